@@ -31,7 +31,7 @@ export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
         reportFailure,
       );
     } else if (status === 'rebuilding') {
-      rebuildDatabase(services.database).then(
+      rebuildDatabase(services.database, services.storage).then(
         () => setState({ status: 'starting' }),
         reportFailure,
       );

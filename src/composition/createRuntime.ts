@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { showToast } from '../components/ui/Toast';
 import { migrateDatabase } from '../database/migrations';
 import { listPackFailures } from '../database/packRepository';
+import { restoreBackup } from '../database/rebuildDatabase';
 import { announcePackEvent } from '../features/packs/announcePackEvent';
 import { contentKeys, packIndexKeys, practiceKeys } from '../runtime/queryKeys';
 import type { Runtime } from '../runtime/Runtime';
@@ -17,7 +18,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     createSettingsStore(services.storage, () =>
       showToast({ tone: 'danger', message: 'Your settings couldn’t be saved' }),
     ),
-    migrateDatabase(services.database),
+    migrateDatabase(services.database).then(() =>
+      restoreBackup(services.database, services.storage),
+    ),
   ]);
   const queryClient = createQueryClient();
 

@@ -1,28 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { listFavourites } from '../../src/database/favouriteRepository';
 import { SETTINGS_KEY } from '../../src/store/settingsStore';
-import { advanceTime, openTab, pressControl, renderApp } from '../appDriver';
+import { advanceTime, openScenario, openTab, pressControl, renderApp } from '../appDriver';
 import { createFakePhone } from '../fakes/createFakePhone';
-import { createTestDatabase } from '../fakes/createTestDatabase';
+import { damageTable, storeSearchIndex } from './support/packDriver';
 
-const PAGE_SIZE = 4096;
-
-/** Zeroes the first page of `table`. The page of `sqlite_master` starts with the file's header. */
-async function launchWithDamagedTable(table) {
+async function launchWithDamagedTable(table, { isIndexed = true } = {}) {
   const phone = await createFakePhone({
     installedCodes: ['fr'],
     favouriteIds: ['fr.cafe.coffee'],
     settings: { radiusM: 200 },
   });
   const { database } = phone.services;
-  const [{ rootpage } = { rootpage: 1 }] = await database.executeQuery(
-    'SELECT rootpage FROM sqlite_master WHERE name = ?',
-    [table],
-  );
-  const bytes = database.connection
-    .export()
-    .fill(0, (rootpage - 1) * PAGE_SIZE, rootpage * PAGE_SIZE);
-  phone.services.database = await createTestDatabase(bytes);
+  if (isIndexed) await storeSearchIndex(database, 'fr');
+  phone.services.database = await damageTable(database, table);
   renderApp(phone);
   return phone;
 }
@@ -40,8 +31,14 @@ test('the emergency numbers need no storage', async () => {
 
 test('a damaged page is named when it is first read', async () => {
   await launchWithDamagedTable('responses');
+  await openScenario('Café');
+  await pressControl('A coffee, thanks.');
+  expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
+});
+
+test('a damaged page is named when background indexing reads it', async () => {
+  await launchWithDamagedTable('responses', { isIndexed: false });
   await screen.findByRole('tab', { name: 'Live' });
-  // Indexing for Search is the first to read the replies.
   await advanceTime(1000);
   expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
 });

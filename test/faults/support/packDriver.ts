@@ -1,10 +1,17 @@
+import { addFavourite } from '../../../src/database/favouriteRepository';
+import { addPracticeEvent } from '../../../src/database/practiceRepository';
+import { saveReview } from '../../../src/database/reviewRepository';
 import { listInstalledPacks, listPackFailures } from '../../../src/database/packRepository';
 import { LANGUAGE_CODES } from '../../../src/domain/languages';
 import { getLanguagePacks } from '../../../src/features/packs/languagePacks';
+import { buildMissingIndex } from '../../../src/features/search/indexing/storedIndex';
 import { createPackManager } from '../../../src/store/packManager';
 import { SETTINGS_KEY } from '../../../src/store/settingsStore';
 import { createFakePhone } from '../../fakes/createFakePhone';
+import { createTestDatabase } from '../../fakes/createTestDatabase';
 import { createItalianPack } from '../../fixtures/packs';
+
+const PAGE_SIZE = 4096;
 
 /** Runs the pack manager of one app process on `phone`, without rendering. */
 export async function startPackManager(phone) {
@@ -44,6 +51,53 @@ export async function createPhoneWithUpdate() {
   const phone = await createFakePhone({ installedCodes: ['fr'], favouriteIds: ['fr.cafe.coffee'] });
   phone.server.packs.fr.version = 2;
   return phone;
+}
+
+export function createReview(phraseId) {
+  const schedule = { stability: 2.5, difficulty: 5, reviewedDay: 20_000, dueDay: 20_003 };
+  return { phraseId, reviewCount: 1, isKnown: true, ...schedule };
+}
+
+/** Stores a filled-in favourite, a practice event and a review of `phraseId`. */
+export async function addUserRows(database, phraseId) {
+  const slotValues = { city: { text: 'L’Aquila' } };
+  await addFavourite(database, { phrase: { id: phraseId }, slotValues, createdAt: '2027-01-02' });
+  await addPracticeEvent(database, phraseId, 'slow');
+  await saveReview(database, createReview(phraseId));
+}
+
+/** Makes SQLite reject the statement at `failingIndex`, counted across batches. */
+export function failStatement({ services: { database } }, failingIndex) {
+  const { executeBatch } = database;
+  let index = 0;
+  database.executeBatch = statements =>
+    executeBatch(
+      statements.map(statement =>
+        index++ === failingIndex ? { sql: 'DELETE FROM missingTable' } : statement,
+      ),
+    );
+  return () => (database.executeBatch = executeBatch);
+}
+
+/** Returns a copy of `database` with the page `pageNumber` zeroed. Page 1 has the file's header. */
+export function damagePage(database, pageNumber) {
+  const bytes = database.connection.export();
+  return createTestDatabase(bytes.fill(0, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE));
+}
+
+export async function damageTable(database, table) {
+  const [{ rootpage } = { rootpage: 1 }] = await database.executeQuery(
+    'SELECT rootpage FROM sqlite_master WHERE name = ?',
+    [table],
+  );
+  return damagePage(database, rootpage);
+}
+
+/** Stores the search index of `code`, as the app does after an installation. */
+export async function storeSearchIndex(database, code) {
+  const build = buildMissingIndex(database, code);
+  await jest.advanceTimersByTimeAsync(1000);
+  await build;
 }
 
 export function publishAllLanguages(server) {
