@@ -1,13 +1,42 @@
 import fc from 'fast-check';
-import { createPhoneWithUpdate, readStoredData, startPackManager } from './support/packDriver';
+import { USER_TABLES } from '../../src/database/packImport';
+import { activatePlaceIndex, stagePlaceTiles } from '../../src/database/placeIndexRepository';
+import { findPackRevision, saveSearchIndex } from '../../src/database/searchIndexRepository';
+import { createUser } from '../../src/domain/people';
+import { SETTINGS_KEY } from '../../src/store/settingsStore';
+import { FLORE } from '../fixtures/packs';
+import { createPlaceIndex } from '../fixtures/placeIndex';
+import {
+  addUserRows,
+  createPhoneWithUpdate,
+  failStatement,
+  readStoredData,
+  startPackManager,
+} from './support/packDriver';
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
 
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 200 };
 
+const PRESERVED_KEYS = ['settings', 'placeIndexes', 'placeTiles', ...USER_TABLES];
+
+/** The phone has a card, both indexes and rows in each of the USER_TABLES. */
+async function createUsedPhone() {
+  const phone = await createPhoneWithUpdate();
+  const { database, storage } = phone.services;
+  await storage.setItem(SETTINGS_KEY, JSON.stringify({ people: [createUser(['peanuts'])] }));
+  await addUserRows(database, 'fr.cafe.coffee');
+  const packRevision = await findPackRevision(database, 'fr');
+  await saveSearchIndex(database, { code: 'fr', format: 1, packRevision, text: '{}' });
+  const { entry, parts } = createPlaceIndex('FR', [{ category: 'cafe', ...FLORE }]);
+  await stagePlaceTiles(database, entry, JSON.parse(parts[0]));
+  await activatePlaceIndex(database, entry);
+  return phone;
+}
+
 /** `injectFault` returns the function that removes the fault. */
 async function expectUpdateToRecover(injectFault, expectedReason) {
-  const phone = await createPhoneWithUpdate();
+  const phone = await createUsedPhone();
   const manager = await startPackManager(phone);
   const storedData = await readStoredData(phone);
 
@@ -19,6 +48,11 @@ async function expectUpdateToRecover(injectFault, expectedReason) {
   removeFault();
   await manager.downloadPack('fr');
   expect(await manager.getPack('fr')).toMatchObject({ state: 'ready', installedVersion: 2 });
+  const updatedData = await readStoredData(phone);
+  for (const key of PRESERVED_KEYS) {
+    expect(storedData[key]).not.toHaveLength(0);
+    expect(updatedData[key]).toEqual(storedData[key]);
+  }
   phone.services.database.connection.close();
 }
 
@@ -38,19 +72,6 @@ async function countUpdateStatements() {
   const executeBatch = jest.spyOn(phone.services.database, 'executeBatch');
   await (await startPackManager(phone)).downloadPack('fr');
   return executeBatch.mock.calls.flat(2).length;
-}
-
-/** Makes SQLite reject the statement at `failingIndex`, counted across batches. */
-function failStatement({ services: { database } }, failingIndex) {
-  const { executeBatch } = database;
-  let index = 0;
-  database.executeBatch = statements =>
-    executeBatch(
-      statements.map(statement =>
-        index++ === failingIndex ? { sql: 'DELETE FROM missingTable' } : statement,
-      ),
-    );
-  return () => (database.executeBatch = executeBatch);
 }
 
 describe('an update changes nothing, and Retry succeeds', () => {

@@ -13,7 +13,7 @@ import { getDistanceM } from '../../src/utils/geometry';
 import { createFakePhone } from '../fakes/createFakePhone';
 import { FLORE } from '../fixtures/packs';
 import { createPlaceIndex } from '../fixtures/placeIndex';
-import { flushPromises, startPackManager } from './support/packDriver';
+import { failStatement, flushPromises, startPackManager } from './support/packDriver';
 
 const createIndex = (...categories) =>
   createPlaceIndex(
@@ -128,6 +128,33 @@ describe.each([
       reason: expectedReason,
     });
   });
+});
+
+test('any one failed statement leaves the old index, and the next update replaces it', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const { manager, services } = await startPhoneWithUpdate();
+  const executeBatch = jest.spyOn(services.database, 'executeBatch');
+  await manager.downloadPack('fr');
+
+  for (const index of executeBatch.mock.calls.flat(2).keys()) {
+    const { phone, manager, listCategories, countTiles } = await startPhoneWithUpdate();
+    failStatement(phone, index);
+    await manager.downloadPack('fr');
+    expect([await listCategories(), await countTiles()]).toEqual([['bar', 'cafe'], 2]);
+    await manager.downloadPack('fr');
+    expect([await listCategories(), await countTiles()]).toEqual([['bakery', 'pharmacy'], 2]);
+  }
+  console.warn.mockRestore();
+});
+
+test('a part that is cut at any offset leaves the old index', async () => {
+  const { manager, server, listCategories } = await startPhoneWithUpdate();
+  const [firstPart, lastPart] = NEW_INDEX.parts;
+  for (let offset = 0; offset < lastPart.length; offset++) {
+    server.placeIndexes = [{ ...NEW_INDEX, parts: [firstPart, lastPart.slice(0, offset)] }];
+    await manager.downloadPack('fr');
+    expect(await listCategories()).toEqual(['bar', 'cafe']);
+  }
 });
 
 test('a cancelled download keeps the old index and reports no failure', async () => {

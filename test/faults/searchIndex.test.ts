@@ -7,6 +7,7 @@ import {
 import { INDEX_FORMAT } from '../../src/features/search/indexing/searchIndex';
 import { buildMissingIndex } from '../../src/features/search/indexing/storedIndex';
 import { createFakePhone } from '../fakes/createFakePhone';
+import { failStatement } from './support/packDriver';
 
 let database;
 let updatedPack;
@@ -60,6 +61,13 @@ test('a failed save still gives Search its index', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const executeBatch = () => Promise.reject(new Error('database or disk is full'));
   expect(await buildMissingIndex({ ...database, executeBatch }, 'fr')).toContain('Café de Flore');
+});
+
+test.each([0, 1, 2])('a save whose statement %i fails keeps the previous index', async index => {
+  await saveText('previous');
+  failStatement({ services: { database } }, index);
+  await expect(saveText('x'.repeat(400_000))).rejects.toThrow('missingTable');
+  expect(await readIndex()).toBe('previous');
 });
 
 test('a large index is stored whole, in rows under 2 MB', async () => {

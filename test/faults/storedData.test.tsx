@@ -23,7 +23,8 @@ async function loadSettings({ services: { storage } }) {
   return (await createSettingsStore(storage, () => undefined)).getState();
 }
 
-// Never edit a fixture: it is what a released version left on phones. Add one for each migration.
+// Never edit a fixture: it is what a released version left on phones. Add one for each
+// schema version that is released.
 describe.each([1])('the data of schema version %i', version => {
   const readFixture = extension =>
     readFileSync(path.join(__dirname, `fixtures/version${version}.${extension}`), 'utf8');
