@@ -15,28 +15,28 @@ items:
     target: gece saat on iki kırk beş civarında
     english: at about 12:45 am
   01:00:
-    target: sabaha karşı saat bir civarında
+    target: gece saat bir civarında
     english: at about 1 am
   01:15:
-    target: sabaha karşı saat bir on beş civarında
+    target: gece saat bir on beş civarında
     english: at about 1:15 am
   01:30:
-    target: sabaha karşı saat bir buçuk civarında
+    target: gece saat bir buçuk civarında
     english: at about 1:30 am
   01:45:
-    target: sabaha karşı saat bir kırk beş civarında
+    target: gece saat bir kırk beş civarında
     english: at about 1:45 am
   02:00:
-    target: sabaha karşı saat iki civarında
+    target: gece saat iki civarında
     english: at about 2 am
   02:15:
-    target: sabaha karşı saat iki on beş civarında
+    target: gece saat iki on beş civarında
     english: at about 2:15 am
   02:30:
-    target: sabaha karşı saat iki buçuk civarında
+    target: gece saat iki buçuk civarında
     english: at about 2:30 am
   02:45:
-    target: sabaha karşı saat iki kırk beş civarında
+    target: gece saat iki kırk beş civarında
     english: at about 2:45 am
   03:00:
     target: sabaha karşı saat üç civarında

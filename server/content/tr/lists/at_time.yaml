@@ -15,28 +15,28 @@ items:
     target: gece saat on iki kırk beşte
     english: at 12:45 am
   01:00:
-    target: sabaha karşı saat birde
+    target: gece saat birde
     english: at 1 am
   01:15:
-    target: sabaha karşı saat bir on beşte
+    target: gece saat bir on beşte
     english: at 1:15 am
   01:30:
-    target: sabaha karşı saat bir buçukta
+    target: gece saat bir buçukta
     english: at 1:30 am
   01:45:
-    target: sabaha karşı saat bir kırk beşte
+    target: gece saat bir kırk beşte
     english: at 1:45 am
   02:00:
-    target: sabaha karşı saat ikide
+    target: gece saat ikide
     english: at 2 am
   02:15:
-    target: sabaha karşı saat iki on beşte
+    target: gece saat iki on beşte
     english: at 2:15 am
   02:30:
-    target: sabaha karşı saat iki buçukta
+    target: gece saat iki buçukta
     english: at 2:30 am
   02:45:
-    target: sabaha karşı saat iki kırk beşte
+    target: gece saat iki kırk beşte
     english: at 2:45 am
   03:00:
     target: sabaha karşı saat üçte

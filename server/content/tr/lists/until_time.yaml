@@ -15,28 +15,28 @@ items:
     target: gece saat on iki kırk beşe kadar
     english: until 12:45 am
   01:00:
-    target: sabaha karşı saat bire kadar
+    target: gece saat bire kadar
     english: until 1 am
   01:15:
-    target: sabaha karşı saat bir on beşe kadar
+    target: gece saat bir on beşe kadar
     english: until 1:15 am
   01:30:
-    target: sabaha karşı saat bir buçuğa kadar
+    target: gece saat bir buçuğa kadar
     english: until 1:30 am
   01:45:
-    target: sabaha karşı saat bir kırk beşe kadar
+    target: gece saat bir kırk beşe kadar
     english: until 1:45 am
   02:00:
-    target: sabaha karşı saat ikiye kadar
+    target: gece saat ikiye kadar
     english: until 2 am
   02:15:
-    target: sabaha karşı saat iki on beşe kadar
+    target: gece saat iki on beşe kadar
     english: until 2:15 am
   02:30:
-    target: sabaha karşı saat iki buçuğa kadar
+    target: gece saat iki buçuğa kadar
     english: until 2:30 am
   02:45:
-    target: sabaha karşı saat iki kırk beşe kadar
+    target: gece saat iki kırk beşe kadar
     english: until 2:45 am
   03:00:
     target: sabaha karşı saat üçe kadar

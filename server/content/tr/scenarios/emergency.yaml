@@ -556,7 +556,7 @@ sections:
           meaning: What were they wearing?
           answers:
             - target: '{colour} bir üst giyiyordu.'
-              english: They were wearing something {colour} on top.
+              english: Their top was {colour}.
               slots: {colour: colour=red}
             - target: Fotoğrafını göstereyim.
               english: I’ll show you a photo.

@@ -214,7 +214,7 @@ sections:
           meaning: What was he wearing?
           answers:
             - target: '{colour} bir üst.'
-              english: Something {colour} on top.
+              english: His top was {colour}.
               slots: {colour: colour}
             - target: Hatırlamıyorum.
               english: I don’t remember.
