@@ -18,9 +18,9 @@ sections:
       target: Για ποια ώρα είναι το εισιτήριό σας;
       english: What time is your ticket for?
       responses:
-        - target: '{at_time}.'
-          meaning: '{at_time}.'
-          slots: {at_time: at_time=10:00}
+        - target: '{for_time}.'
+          meaning: '{for_time}.'
+          slots: {for_time: for_time=10:00}
         - target: Δεν έχω βγάλει ακόμα.
           meaning: I haven’t bought one yet.
     missed-slot:

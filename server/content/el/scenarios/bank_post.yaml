@@ -157,13 +157,13 @@ sections:
       english: '{stamp_count} for postcards abroad, please.'
       slots: {stamp_count: stamp_count}
       responses:
-        - target: Για πού;
-          meaning: Where to?
+        - target: Πού θα τις στείλετε;
+          meaning: Where are you sending them?
           answers:
             - target: '{to_country}.'
               english: '{to_country}.'
               slots: {to_country: to_country}
-            - target: Για Ευρώπη.
+            - target: Στην Ευρώπη.
               english: To Europe.
         - target: Γραμματόσημα δεν έχουμε.
           meaning: We don’t have stamps.

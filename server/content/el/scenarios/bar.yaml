@@ -422,8 +422,8 @@ sections:
         - target: Τι χρώμα είναι;
           meaning: What colour is it?
           answers:
-            - target: Το χρώμα είναι {colour}.
-              english: The colour is {colour}.
+            - target: Είναι {colour}.
+              english: It’s {colour}.
               slots: {colour: colour}
             - target: Σας δείχνω φωτογραφία.
               english: I’ll show you a photo.

@@ -54,7 +54,7 @@ sections:
       intent: ask_hire_child_seat
       target: Χρειάζομαι κάθισμα για παιδί {child_age}.
       english: I need a car seat for a child aged {child_age}.
-      slots: {child_age: child_age=2}
+      slots: {child_age: child_seat_age=2}
       responses:
         - target: Πόσα κιλά είναι;
           meaning: How much does the child weigh?

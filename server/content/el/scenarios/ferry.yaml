@@ -35,8 +35,8 @@ sections:
           answers:
             - target: Ορίστε τα διαβατήρια.
               english: Here are the passports.
-            - target: Στο όνομα {name}.
-              english: In the name of {name}.
+            - target: Το επώνυμο είναι {name}.
+              english: The surname is {name}.
               slots: {name: name}
         - target: Έμειναν μόνο αριθμημένες θέσεις.
           meaning: There are only numbered seats left.

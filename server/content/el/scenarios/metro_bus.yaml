@@ -95,8 +95,8 @@ sections:
       english: '{ticket_count}, please.'
       slots: {ticket_count: ticket_count}
       responses:
-        - target: Για πού;
-          meaning: Where to?
+        - target: Πού πάτε;
+          meaning: Where are you going?
           answers:
             - target: '{place}.'
               english: To {place}.

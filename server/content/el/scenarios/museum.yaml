@@ -414,8 +414,8 @@ sections:
         - target: Πώς είναι η τσάντα;
           meaning: What does the bag look like?
           answers:
-            - target: Το χρώμα είναι {colour}.
-              english: The colour is {colour}.
+            - target: Είναι σε {colour} χρώμα.
+              english: It’s {colour}.
               slots: {colour: colour}
             - target: Σας δείχνω φωτογραφία.
               english: I’ll show you a photo.

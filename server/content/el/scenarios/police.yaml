@@ -160,8 +160,8 @@ sections:
   Descriptions:
     describe-item-colour:
       intent: describe_item_colour
-      target: Το χρώμα είναι {colour}.
-      english: The colour is {colour}.
+      target: Είναι σε {colour} χρώμα.
+      english: It’s {colour}.
       slots: {colour: colour}
       responses:
         - target: Έχετε φωτογραφία;

@@ -21,9 +21,9 @@ sections:
       target: Έχετε κάνει κράτηση;
       english: Have you booked?
       responses:
-        - target: Ναι, {at_time}.
-          meaning: Yes, {at_time}.
-          slots: {at_time: at_time=21:00}
+        - target: Ναι, {for_time}.
+          meaning: Yes, {for_time}.
+          slots: {for_time: for_time=21:00}
         - target: Όχι, υπάρχει κάτι ελεύθερο;
           meaning: No, is anything free?
     how-many:
@@ -79,9 +79,9 @@ sections:
         - target: Για τι ώρα;
           meaning: For what time?
           answers:
-            - target: '{at_time}.'
-              english: '{at_time}.'
-              slots: {at_time: at_time}
+            - target: '{for_time}.'
+              english: '{for_time}.'
+              slots: {for_time: for_time}
             - target: Για τώρα.
               english: For now.
     ask-sit-outside:

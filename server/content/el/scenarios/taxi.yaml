@@ -99,8 +99,8 @@ sections:
       target: Μου καλείτε ένα ταξί;
       english: Could you call me a taxi?
       responses:
-        - target: Ναι, για πού;
-          meaning: Yes, where to?
+        - target: Ναι, πού θα πάτε;
+          meaning: Yes, where are you going?
           answers:
             - target: '{place}.'
               english: To {place}.
