@@ -166,7 +166,7 @@ sections:
           meaning: No, I’m afraid not.
     buy-cable-car-return:
       intent: buy_cable_car_return
-      target: '{tickets} für Bergfahrt und Talfahrt, bitte.'
+      target: '{tickets} für die Berg- und Talfahrt, bitte.'
       english: '{tickets} to the top and back, please.'
       slots: {tickets: ticket_count}
       responses:
