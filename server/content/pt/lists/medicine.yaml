@@ -200,7 +200,7 @@ items:
     english: immunosuppressants
   contraceptive_pill:
     label: Contraceptive pill
-    target: pílulas contracetivas
+    target: pílula contracetiva
     english: contraceptive pills
   adrenaline_auto_injector:
     label: Adrenaline auto-injectors

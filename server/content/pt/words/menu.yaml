@@ -246,8 +246,8 @@ Soups:
   sopa_de_peixe:
     target: sopa de peixe
     english: fish soup
-    description: Fish in tomato broth, often with pasta and prawns.
-    usualIngredients: [fish, crustaceans, gluten, alcohol, sulphites]
+    description: Fish in tomato broth, often with pasta, prawns and clams.
+    usualIngredients: [fish, crustaceans, molluscs, gluten, alcohol, sulphites]
   sopa_da_pedra:
     target: sopa da pedra
     english: stone soup
@@ -509,8 +509,8 @@ Fish:
   massada_de_peixe:
     target: massada de peixe
     english: fish and pasta stew
-    description: Fish and short pasta in tomato broth, often with prawns.
-    usualIngredients: [fish, gluten, crustaceans, alcohol, sulphites]
+    description: Fish and short pasta in tomato broth, often with prawns and clams.
+    usualIngredients: [fish, gluten, crustaceans, molluscs, alcohol, sulphites]
   cataplana_de_peixe:
     target: cataplana de peixe
     english: copper-pan fish stew
