@@ -65,7 +65,7 @@ sections:
           answers:
             - target: Pesa {weight}.
               english: '{weight}.'
-              slots: {weight: child_weight}
+              slots: {weight: child_seat_weight}
             - target: Non lo so.
               english: I don’t know.
         - target: Eccolo, deve montarlo lei.

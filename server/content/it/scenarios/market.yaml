@@ -10,7 +10,7 @@ sections:
       responses:
         - target: '{weight} di {food}.'
           meaning: '{weight} of {food}.'
-          slots: {weight: weight=500, food: produce}
+          slots: {weight: produce_weight=500, food: produce}
         - target: Sto ancora guardando.
           meaning: I’m still looking.
     ask-what-is-this:
@@ -62,8 +62,8 @@ sections:
       responses:
         - target: Sì, è produzione nostra.
           meaning: Yes, it’s our own produce.
-        - target: No, viene dalla Sicilia.
-          meaning: No, it comes from Sicily.
+        - target: No, viene da un’altra regione.
+          meaning: No, it comes from another region.
     ask-pasteurised:
       intent: ask_pasteurised
       target: È fatto con latte pastorizzato?
@@ -99,7 +99,7 @@ sections:
       answerInput: price
       target: '{weight} di {food}, per favore.'
       english: '{weight} of {food}, please.'
-      slots: {weight: weight=500, food: produce}
+      slots: {weight: produce_weight=500, food: produce}
       responses:
         - target: È un po’ di più, lascio?
           meaning: It’s a bit over. Is that all right?
@@ -160,7 +160,7 @@ sections:
       responses:
         - target: Anche {weight} di {food}.
           meaning: '{weight} of {food} too.'
-          slots: {weight: weight=1000, food: produce=orange}
+          slots: {weight: produce_weight=1000, food: produce=orange}
         - target: No, quant’è?
           meaning: No, how much is it?
     say-enough:
