@@ -71,7 +71,7 @@ sections:
           answers:
             - target: Pesa {kilos}.
               english: The child weighs {kilos}.
-              slots: {kilos: body_weight}
+              slots: {kilos: child_seat_weight}
             - target: No lo sé.
               english: I don’t know.
         - target: Se la dan con el coche; la instala usted.

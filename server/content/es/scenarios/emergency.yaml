@@ -267,7 +267,7 @@ sections:
           answers:
             - target: '{pain}.'
               english: '{pain}.'
-              slots: {pain: body_pain=hip}
+              slots: {pain: injury_pain}
             - target: Aquí.
               english: Here.
     report-pregnancy-emergency:
