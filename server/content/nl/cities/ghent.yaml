@@ -726,7 +726,7 @@ venues:
             meaning: Several; I’ll bring you a tasting plate.
       shrimp-croquettes-made:
         target: Zijn de garnaalkroketten met grijze garnalen?
-        english: Are the shrimp croquettes made with grey shrimps?
+        english: Are the shrimp croquettes made with brown shrimps?
         responses:
           - target: Ja, uit de Noordzee.
             meaning: Yes, from the North Sea.

@@ -393,7 +393,7 @@ venues:
             meaning: Now; just stand it on the lid.
       tomato-stuffed-grey:
         target: Hebt u een tomaat met grijze garnalen?
-        english: Do you have tomato stuffed with grey shrimps?
+        english: Do you have tomato stuffed with brown shrimps?
         responses:
           - target: Ja, met frietjes of brood?
             meaning: Yes, with chips or bread?

@@ -376,7 +376,7 @@ venues:
             meaning: No, on the centre side.
       where-enormous-bike:
         target: Waar is die enorme fietsenstalling?
-        english: Where’s that enormous bike park?
+        english: Where’s that enormous cycle park?
         responses:
           - target: Onder het plein met het bollendak.
             meaning: Under the square with the bubble roof.

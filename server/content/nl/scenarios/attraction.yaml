@@ -110,8 +110,8 @@ sections:
       target: Hoe oud is uw kind?
       english: How old is your child?
       responses:
-        - target: '{age} jaar.'
-          meaning: Aged {age}.
+        - target: Mijn kind is {age} jaar.
+          meaning: My child is {age}.
           slots: {age: child_age=5}
         - target: Nog geen jaar.
           meaning: Under a year old.

@@ -80,9 +80,9 @@ sections:
         - target: Kleine of grote?
           meaning: Small or large?
           answers:
-            - target: Klein, graag.
+            - target: Kleine, graag.
               english: Small, please.
-            - target: Groot, graag.
+            - target: Grote, graag.
               english: Large, please.
         - target: Even een nieuw vat aansluiten.
           meaning: Just putting on a new keg.

@@ -142,7 +142,7 @@ sections:
       english: Where may I park the bike?
       responses:
         - target: In een rek of stalling.
-          meaning: In a rack or bike park.
+          meaning: In a rack or cycle park.
         - target: Niet op de brug, daar halen ze hem weg.
           meaning: Not on the bridge, they’ll remove it.
   Problems:

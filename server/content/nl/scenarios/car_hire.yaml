@@ -55,14 +55,14 @@ sections:
       intent: ask_hire_child_seat
       target: Ik heb een autostoeltje nodig voor een kind van {age} jaar.
       english: I need a child seat for a child aged {age}.
-      slots: {age: child_age=2}
+      slots: {age: child_seat_age=2}
       responses:
         - target: Hoeveel weegt uw kind?
           meaning: How much does your child weigh?
           answers:
             - target: '{weight}.'
               english: '{weight}.'
-              slots: {weight: body_weight}
+              slots: {weight: child_seat_weight}
             - target: Dat weet ik niet.
               english: I don’t know.
         - target: Die zijn allemaal verhuurd.

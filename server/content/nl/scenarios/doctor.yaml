@@ -79,8 +79,8 @@ sections:
         - target: Wat is het adres?
           meaning: What’s the address?
           answers:
-            - target: Het is {address}.
-              english: It’s {address}.
+            - target: Ik verblijf op {address}.
+              english: I’m staying at {address}.
               slots: {address: address}
             - target: Ik schrijf het op.
               english: I’ll write it down.

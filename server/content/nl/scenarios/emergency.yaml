@@ -44,8 +44,8 @@ sections:
         - target: Wat is het adres?
           meaning: What’s the address?
           answers:
-            - target: Het is {address}.
-              english: It’s {address}.
+            - target: We zijn op {address}.
+              english: We’re at {address}.
               slots: {address: address}
             - target: Bij {place}.
               english: Near {place}.
@@ -607,8 +607,8 @@ sections:
         - target: Hoe oud is hij?
           meaning: How old is he?
           answers:
-            - target: '{age} jaar.'
-              english: Aged {age}.
+            - target: Hij is {age} jaar.
+              english: He’s {age}.
               slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.
@@ -627,8 +627,8 @@ sections:
         - target: Hoe oud is ze?
           meaning: How old is she?
           answers:
-            - target: '{age} jaar.'
-              english: Aged {age}.
+            - target: Ze is {age} jaar.
+              english: She’s {age}.
               slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.

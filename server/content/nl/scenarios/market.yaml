@@ -55,7 +55,7 @@ sections:
           meaning: I’ll write it down for you.
     ask-in-season:
       intent: ask_in_season
-      target: Waarvoor is het nu het seizoen?
+      target: Wat zijn nu de seizoensproducten?
       english: What’s in season now?
       responses:
         - target: Alles wat hier vooraan ligt.

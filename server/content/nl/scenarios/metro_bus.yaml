@@ -216,8 +216,8 @@ sections:
   Tapping in:
     ask-contactless-fare:
       intent: ask_contactless_fare
-      target: Kan ik contactloos betalen met mijn bankkaart?
-      english: Can I tap my bank card to pay?
+      target: Kan ik hier contactloos betalen?
+      english: Can I pay by contactless here?
       responses:
         - countryCodes: [NL]
           target: Ja, met OVpay. Check in en check ook weer uit.

@@ -143,8 +143,8 @@ sections:
         - target: Hoe oud en hoe zwaar?
           meaning: What age and weight?
           answers:
-            - target: '{age} jaar en {weight}.'
-              english: Aged {age}, and {weight}.
+            - target: Mijn kind is {age} jaar en weegt {weight}.
+              english: My child is {age} and weighs {weight}.
               slots: {age: child_age=3, weight: body_weight}
             - target: Nog geen jaar oud, en {weight}.
               english: Under a year old, and {weight}.

@@ -35,8 +35,8 @@ sections:
             - target: Voor {people}.
               english: For {people}.
               slots: {people: person_count}
-            - target: Ik schrijf het op.
-              english: I’ll write it down.
+            - target: Dat weet ik nog niet.
+              english: I don’t know yet.
         - target: Morgen zitten we vol.
           meaning: We’re full tomorrow.
     state-table-booking:

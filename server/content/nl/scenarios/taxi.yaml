@@ -354,8 +354,8 @@ sections:
       target: We halen onderweg nog iemand op.
       english: We’re picking someone up on the way.
       responses:
-        - target: In welke straat?
-          meaning: In which street?
+        - target: Op welk adres?
+          meaning: At what address?
           answers:
             - target: Ik laat het u zien.
               english: I’ll show you.

@@ -66,8 +66,8 @@ sections:
         - target: Hoe oud is de jongste?
           meaning: How old is the youngest?
           answers:
-            - target: '{age} jaar.'
-              english: Aged {age}.
+            - target: De jongste is {age} jaar.
+              english: The youngest is {age}.
               slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.

@@ -203,8 +203,8 @@ sections:
         - target: Hoe oud is uw kind?
           meaning: How old is your child?
           answers:
-            - target: '{age} jaar.'
-              english: Aged {age}.
+            - target: Mijn kind is {age} jaar.
+              english: My child is {age}.
               slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.

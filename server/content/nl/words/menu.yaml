@@ -91,7 +91,7 @@ Soups and starters:
   garnaalkroketten:
     target: garnaalkroketten
     english: shrimp croquettes
-    description: Fried croquettes of grey shrimps in a creamy filling, a Belgian classic.
+    description: Fried croquettes of brown shrimps in a creamy filling, a Belgian classic.
     usualIngredients: [crustaceans, fish, gluten, milk, egg, celery]
   kaaskroketten:
     target: kaaskroketten
@@ -101,7 +101,7 @@ Soups and starters:
   tomaat_garnaal:
     target: tomaat garnaal
     english: tomato with shrimps
-    description: A cold Belgian dish of tomato stuffed with grey shrimps and mayonnaise.
+    description: A cold Belgian dish of tomato stuffed with brown shrimps and mayonnaise.
     usualIngredients: [crustaceans, egg, mustard]
   huzarensalade:
     target: huzarensalade
@@ -723,7 +723,7 @@ Fish and seafood:
     usualIngredients: [molluscs, gluten, egg, milk]
   grijze_garnalen:
     target: grijze garnalen
-    english: grey shrimps
+    english: brown shrimps
     description: Tiny North Sea shrimps, called Hollandse garnalen in the Netherlands.
     usualIngredients: [crustaceans]
   gambas:

@@ -267,7 +267,7 @@ Stations and stops:
     english: Emergency brake
   fietsenstalling:
     target: Fietsenstalling
-    english: Bike park
+    english: Cycle parking
 Roads and parking:
   fietspad:
     target: Fietspad
