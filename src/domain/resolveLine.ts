@@ -35,10 +35,11 @@ type Filler = Record<TextField, string> & { typedText?: string };
 const PLACEHOLDER = /\{([a-z_]+)\}/;
 const SENTENCE_START = /(^|[.?!]\s)[¿¡“]*$/;
 
-/** Turkish keeps the dot of its i, and Dutch capitalises ij as one letter. */
+/** Turkish keeps the dot of its i, and Dutch writes IJ and Eén. */
 function capitalize(text: string, languageCode: string): string {
   if (languageCode === 'tr' && text.startsWith('i')) return `İ${text.slice(1)}`;
   if (languageCode === 'nl' && text.startsWith('ij')) return `IJ${text.slice(2)}`;
+  if (languageCode === 'nl' && text.startsWith('één')) return `Eén${text.slice(3)}`;
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -52,6 +52,7 @@ test('a woman gets the feminine form', () => {
 test.each([
   ['tr', '{item}.', 'iki bilet', 'İki bilet.'],
   ['nl', '{item}.', 'ijs', 'IJs.'],
+  ['nl', '{item}.', 'één kaartje', 'Eén kaartje.'],
   ['el', '{item}.', 'ένα', 'Ένα.'],
   ['es', 'Hola. ¿{item}?', 'dos', 'Hola. ¿Dos?'],
   ['es', 'Hola, ¿{item}?', 'dos', 'Hola, ¿dos?'],
