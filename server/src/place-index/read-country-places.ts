@@ -1,8 +1,11 @@
 import { iso1A2Codes } from '@rapideditor/country-coder';
 import type { EntityManager } from 'typeorm';
-import type { IndexPlace } from './build-tiles.js';
+import type { PlaceTile } from '../domain/place-index.schema.js';
+import { buildTiles, type IndexPlace } from './build-tiles.js';
 
-const BATCH_SIZE = 20_000;
+const BATCH_SIZE = 2000;
+/** The places that one country holds in memory before they become tiles. */
+export const CHUNK_SIZE = 32_768;
 
 /** The places of these states go to the neighbour's index, unless a pack has a city there. */
 const NEIGHBOURS: Partial<Record<string, string>> = { LI: 'CH', MC: 'FR', SM: 'IT', VA: 'IT' };
@@ -11,10 +14,11 @@ const SELECT_PLACES = `
   SELECT lat, lon, outline, category || other_categories AS categories, is_minor AS "isMinor", id
   FROM places WHERE id NOT LIKE 'venue/%'`;
 
-// The order makes the content hash independent of the table's physical order.
+// Bands of latitude keep a chunk's places close together. The id makes the content hash
+// independent of the table's physical order.
 const CURSOR_STATEMENT = `
   DECLARE imported_places CURSOR FOR
-  ${SELECT_PLACES} ORDER BY id COLLATE "C"`;
+  ${SELECT_PLACES} ORDER BY floor(lat), lon, id COLLATE "C"`;
 
 interface PlaceRow extends Omit<IndexPlace, 'traits'> {
   id: string;
@@ -40,13 +44,15 @@ export async function hashImportedPlaces(manager: EntityManager): Promise<string
   return hash;
 }
 
-/** Returns the imported places of each of `countryCodes`. `manager` must be inside a transaction. */
-export async function readCountryPlaces(
+/** Returns the tiles of each of `countryCodes`. `manager` must be inside a transaction. */
+export async function readCountryTiles(
   manager: EntityManager,
   countryCodes: string[],
   linkedIds: Set<string | null>,
-): Promise<Map<string, IndexPlace[]>> {
-  const placesByCountry = new Map(countryCodes.map(code => [code, [] as IndexPlace[]]));
+): Promise<{ countryCode: string; tiles: PlaceTile[] }[]> {
+  const countries = new Map(
+    countryCodes.map(code => [code, { chunk: [] as IndexPlace[], tiles: [] as PlaceTile[] }]),
+  );
   const traitsByKey = new Map<string, IndexPlace['traits']>();
 
   for await (const rows of readPlaceRows(manager)) {
@@ -58,9 +64,14 @@ export async function readCountryPlaces(
       // A territory is listed before its country: the Canary Islands give IC, then ES.
       const countryCode = iso1A2Codes([lon, lat])
         .flatMap(code => [code, NEIGHBOURS[code] ?? code])
-        .find(code => placesByCountry.has(code));
-      placesByCountry.get(countryCode ?? '')?.push({ lat, lon, outline, traits });
+        .find(code => countries.has(code));
+      const country = countries.get(countryCode ?? '');
+      if (country?.chunk.push({ lat, lon, outline, traits }) === CHUNK_SIZE)
+        country.tiles.push(...buildTiles(country.chunk.splice(0)));
     }
   }
-  return placesByCountry;
+  return [...countries].map(([countryCode, { chunk, tiles }]) => ({
+    countryCode,
+    tiles: [...tiles, ...buildTiles(chunk)],
+  }));
 }

@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import type { EntityManager } from 'typeorm';
 import type { PlaceIndexEntry } from '../domain/place-index.schema.js';
-import { buildTiles } from './build-tiles.js';
 import { encodeParts } from './encode-parts.js';
 import { PlaceIndexPartEntity } from './place-index-part.entity.js';
-import { readCountryPlaces } from './read-country-places.js';
+import { readCountryTiles } from './read-country-places.js';
 
 async function storeParts(
   manager: EntityManager,
@@ -34,9 +33,9 @@ export async function replacePlaceIndexes(
 ): Promise<PlaceIndexEntry[]> {
   await manager.deleteAll(PlaceIndexPartEntity);
   const entries: PlaceIndexEntry[] = [];
-  for (const [countryCode, places] of await readCountryPlaces(manager, countryCodes, linkedIds)) {
-    if (places.length === 0) continue;
-    entries.push(await storeParts(manager, countryCode, encodeParts(buildTiles(places))));
+  for (const { countryCode, tiles } of await readCountryTiles(manager, countryCodes, linkedIds)) {
+    if (tiles.length === 0) continue;
+    entries.push(await storeParts(manager, countryCode, encodeParts(tiles)));
   }
   return entries;
 }

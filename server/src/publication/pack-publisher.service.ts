@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, In, Not } from 'typeorm';
 import { compilePack } from '../content/compile-pack.js';
+import type { ScenarioCatalog } from '../content/schemas/catalog.schema.js';
 import {
   CONTENT_DIRECTORY,
   listLanguageCodes,
@@ -42,6 +43,7 @@ async function publishPack(
   manager: EntityManager,
   code: LanguageCode,
   contentDirectory: string,
+  catalog: ScenarioCatalog,
 ): Promise<PublicationReport> {
   const stored = await manager.findOneBy(PackEntity, { code });
   const sourceHash = hashSource(code, contentDirectory);
@@ -50,7 +52,7 @@ async function publishPack(
       ? decodeCompiledPack(stored)
       : compileSuccessor(code, contentDirectory, stored);
 
-  const links = await linkVenues(manager, compiledPack, loadScenarioCatalog(contentDirectory));
+  const links = await linkVenues(manager, compiledPack, catalog);
   await replacePlaces(manager, `content/${code}`, listBundledPlaces(compiledPack, links));
 
   const pack = { ...compiledPack, venues: links.map(applyLink) };
@@ -75,9 +77,11 @@ export class PackPublisher {
     const codes = listLanguageCodes(contentDirectory);
     if (codes.length === 0) throw new Error(`${contentDirectory} contains no language directory.`);
 
+    const catalog = loadScenarioCatalog(contentDirectory);
     return runExclusiveTransaction(this.dataSource, 'publication', async manager => {
       const reports: PublicationReport[] = [];
-      for (const code of codes) reports.push(await publishPack(manager, code, contentDirectory));
+      for (const code of codes)
+        reports.push(await publishPack(manager, code, contentDirectory, catalog));
       const keptPacks = await manager.find(PackEntity, {
         select: { code: true, version: true },
         where: { code: Not(In(codes)) },

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTiles } from '../../src/place-index/build-tiles.js';
 import { encodeParts, MAX_PART_BYTES } from '../../src/place-index/encode-parts.js';
+import { CHUNK_SIZE } from '../../src/place-index/read-country-places.js';
 import { createCity, createVenue, writeContent } from '../support/content-fixture.js';
 import {
   createCafes,
@@ -107,6 +108,23 @@ test('a changed import replaces the index', async () => {
   const [newEntry] = await publishIndexes(createCafes(4));
   expect((await requestPart(oldEntry)).statusCode).toBe(404);
   expect((await requestPart(newEntry)).statusCode).toBe(200);
+});
+
+test('a country of several chunks has every place once', async () => {
+  const placeCount = CHUNK_SIZE + 100;
+  await database.dataSource.query(
+    `INSERT INTO places (id, osm_id, aliases, category, lat, lon, location, sources)
+     SELECT 'node/' || id, 'node/' || id, '{}', 'cafe', 47, 2 + id / 1e5, point(0, 0), '{import/test}'
+     FROM generate_series(1, $1) AS id`,
+    [placeCount],
+  );
+  const [entry] = await publishIndexes();
+  let positionCount = 0;
+  for (let partNumber = 0; partNumber < entry.partCount; partNumber++) {
+    const groups = (await requestPart(entry, partNumber)).json().flatMap(tile => tile.groups);
+    for (const { positions } of groups) positionCount += positions.length / 2;
+  }
+  expect(positionCount).toBe(placeCount);
 });
 
 test('the parts hold every position once, and stay under the size limit', () => {
