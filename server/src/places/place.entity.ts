@@ -28,6 +28,7 @@ export class PlaceEntity {
 
   /** `lat` and `lon` in Mercator coordinates. */
   @Index('places_location_index', { type: 'gist', where: 'extent IS NULL' })
+  @Index('places_minor_location_index', { type: 'gist', where: 'extent IS NULL AND is_minor' })
   @Column('point')
   location!: string;
 

@@ -10,8 +10,12 @@ import {
 const MAX_PLACE_COUNT = 50;
 const MAX_MINOR_PLACE_COUNT = 15;
 
+// Sorting only these columns is cheaper than sorting whole rows.
+const COLUMNS = `osm_id, name, category, other_categories, is_minor, lat, lon, outline,
+  extent IS NULL AS is_point`;
+
 function selectPoints(condition: string, limit: number): string {
-  return `(SELECT *, location <-> $1::point AS distance FROM places
+  return `(SELECT ${COLUMNS}, location <-> $1::point AS distance FROM places
     WHERE ${IS_POINT_IN_RADIUS} AND ${condition} ORDER BY distance LIMIT ${limit})`;
 }
 
@@ -23,7 +27,7 @@ const NEARBY_QUERY = `
     UNION ALL
     ${selectPoints('is_minor', MAX_MINOR_PLACE_COUNT)}
     UNION ALL
-    SELECT *, coalesce(
+    SELECT ${COLUMNS}, coalesce(
       (SELECT min(path(hole) <-> $1::point) FROM unnest(holes) AS hole WHERE hole @> $1::point),
       extent <-> $1::point)
     FROM places WHERE ${IS_EXTENT_IN_RADIUS}
@@ -32,7 +36,7 @@ const NEARBY_QUERY = `
       is_minor AS "isMinor", lat, lon, round(distance * $3 * 10) / 10 AS "distanceM", outline
     FROM (SELECT DISTINCT ON (osm_id) * FROM candidates ORDER BY osm_id, distance) AS distinct_places
     WHERE distance <= $2
-    ORDER BY distance, extent IS NULL LIMIT ${MAX_PLACE_COUNT}
+    ORDER BY distance, is_point LIMIT ${MAX_PLACE_COUNT}
   )
   SELECT array_to_json(ARRAY(SELECT nearest FROM nearest))::text AS json`;
 

@@ -17,6 +17,8 @@ export class AddPlaceIndex1799650000000 implements MigrationInterface {
         FROM regexp_matches(extent::text, '([^(),]+),([^(),]+)', 'g')
           WITH ORDINALITY AS vertices (vertex, vertex_number))
       WHERE extent IS NOT NULL AND id NOT LIKE 'venue/%';
+      CREATE INDEX places_minor_location_index ON places USING gist (location)
+        WHERE extent IS NULL AND is_minor;
       CREATE TABLE place_index_parts (
         content_hash text NOT NULL,
         part_number integer NOT NULL,
