@@ -15,7 +15,6 @@ export type {
   SpokenLine,
 } from '../api/schema';
 
-export type SpeakerRole = Api.Phrase['speakerRole'];
 export type SpeakerGender = 'masculine' | 'feminine';
 export type PlaybackRate = 'normal' | 'slow';
 
@@ -38,7 +37,7 @@ export interface InstalledPack {
   emergencyNumbers: Api.EmergencyNumber[];
 }
 
-export interface CountryNote {
+interface CountryNote {
   countryCodes: string[];
   text: string;
 }

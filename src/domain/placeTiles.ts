@@ -1,11 +1,9 @@
 import type { PlaceGroup, PlaceTile } from '../api/schema';
 import { getBoundingBox, type Position } from '../utils/geometry';
-import { INDEX_UNITS_PER_DEGREE, type MapPlace } from './places';
+import { INDEX_UNITS_PER_DEGREE, type MapPlace, MAX_ANSWER_PLACE_COUNT } from './places';
 
 /** The default search radius. */
 const INNER_RADIUS_M = 150;
-/** As many as the server's answer holds. */
-const SUFFICIENT_PLACE_COUNT = 50;
 
 /** In index units. */
 type TileBounds = Omit<PlaceTile, 'groups'>;
@@ -72,6 +70,6 @@ export function decodeNearestPlaces(
   };
   const innerPlaces = decodeWithin(Math.min(radiusM, INNER_RADIUS_M));
   const pointCount = innerPlaces.filter(place => !place.outline && !place.isMinor).length;
-  const isSufficient = radiusM <= INNER_RADIUS_M || pointCount >= SUFFICIENT_PLACE_COUNT;
+  const isSufficient = radiusM <= INNER_RADIUS_M || pointCount >= MAX_ANSWER_PLACE_COUNT;
   return isSufficient ? innerPlaces : decodeWithin(radiusM);
 }

@@ -13,6 +13,9 @@ export interface MapPlace extends Position {
   outline: Position[][] | null;
 }
 
+/** The server's limit. An answer of this length may omit places within its radius. */
+export const MAX_ANSWER_PLACE_COUNT = 50;
+
 /** The place index stores positions in these units, which is five decimals. */
 export const INDEX_UNITS_PER_DEGREE = 100_000;
 

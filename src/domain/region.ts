@@ -1,5 +1,5 @@
 import { sortBy } from '../utils/collections';
-import { getDistanceM, type Position } from '../utils/geometry';
+import { getDistanceM, type MeasuredPosition } from '../utils/geometry';
 import { findCountryCode } from './findCountryCode';
 import type { City, LanguageCode } from './models';
 
@@ -26,16 +26,19 @@ const COUNTRY_LANGUAGES: Partial<Record<string, LanguageCode[]>> = {
   VA: ['it'],
 };
 
+/** A city's `radiusKm` also covers its day trips, which are other towns. */
+const MAX_CITY_NAME_DISTANCE_M = 10_000;
+
 export interface Region {
   countryCode: string | null;
-  /** The nearest installed city of that country whose radius contains the position. */
+  /** The nearest installed city of that country that contains the position. */
   cityName: string | null;
   /** The languages that are certainly spoken at the position, the likeliest first. */
   languageCodes: LanguageCode[];
 }
 
 /** `cities` are those of every installed pack. */
-export function findRegion(position: Position, cities: City[]): Region {
+export function findRegion(position: MeasuredPosition, cities: City[]): Region {
   const countryCode = findCountryCode(position);
   const localCities = sortBy(
     cities.filter(
@@ -44,10 +47,13 @@ export function findRegion(position: Position, cities: City[]): Region {
     ),
     city => getDistanceM(position, city),
   );
+  const namedCity = localCities.find(
+    city => getDistanceM(position, city) <= MAX_CITY_NAME_DISTANCE_M,
+  );
   const countryLanguages = COUNTRY_LANGUAGES[countryCode ?? ''] ?? [];
   return {
     countryCode,
-    cityName: localCities[0]?.name ?? null,
+    cityName: namedCity?.name ?? null,
     languageCodes: [
       ...localCities.map(city => city.languageCode),
       ...(countryLanguages.length === 1 ? countryLanguages : []),

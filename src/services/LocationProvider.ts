@@ -1,16 +1,12 @@
+import type { MeasuredPosition } from '../utils/geometry';
+
 export const LOCATION_TIMEOUT_MS = 8000;
 
 /** `undetermined` means that a request would show the system prompt. */
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
-export interface DevicePosition {
-  lat: number;
-  lon: number;
-  accuracyM: number;
-}
-
 export type PositionResult =
-  | { status: 'located'; position: DevicePosition }
+  | { status: 'located'; position: MeasuredPosition }
   | { status: 'denied' | 'locationOff' | 'timeout' };
 
 export interface LocationProvider {

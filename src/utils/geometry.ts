@@ -3,6 +3,11 @@ export interface Position {
   lon: number;
 }
 
+/** The true position lies within `accuracyM` of it. */
+export interface MeasuredPosition extends Position {
+  accuracyM: number;
+}
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

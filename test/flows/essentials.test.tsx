@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, pressControl } from '../appDriver';
 import { ROME } from '../fixtures/packs';
 import { deferPosition } from '../liveDriver';
@@ -38,6 +38,27 @@ test('the country is found when Live had no position yet', async () => {
     deferPosition(phone);
   });
   expect(await listNumbers()).toEqual(['119', '110', '118']);
+});
+
+test('a border that was crossed since Live’s last position changes the numbers', async () => {
+  const phone = await launchApp({ installedCodes: ['fr'] });
+  await advanceTime(10);
+  phone.positionResult = { status: 'located', position: { ...GENEVA, accuracyM: 10 } };
+  await pressControl('Essentials');
+  await advanceTime(10);
+  expect(await listNumbers()).toEqual(['112', '144', '117', '118', '1414']);
+});
+
+test.each([
+  [29, /^Call 112.*France$/],
+  [31, /^Call 112.*European Union/],
+])('%i minutes after the position was lost, the first number is %s', async (minuteCount, name) => {
+  const phone = await launchApp({ installedCodes: ['fr'] });
+  await advanceTime(10);
+  await act(async () => phone.setPositionResult({ status: 'timeout' }));
+  await advanceTime(minuteCount * 60_000);
+  await pressControl('Essentials');
+  expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
 test.each([

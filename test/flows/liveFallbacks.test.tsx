@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, pressControl } from '../appDriver';
 import { createPlace, FLORE, ROME } from '../fixtures/packs';
 import { deferPosition, findCard, stubPlacesAtFlore } from '../liveDriver';
@@ -78,6 +78,17 @@ describe('fallbacks', () => {
     await screen.findByText('Looking up the places around you…');
     await advanceTime(30_000);
     expect(await screen.findByRole('button', { name: 'Change place' })).toBeVisible();
+  });
+
+  test('a query that fails behind another screen shows no toast', async () => {
+    let rejectQuery;
+    await launchApp({}, ({ services }) => {
+      services.placeService.nearby = () => new Promise((_, reject) => (rejectQuery = reject));
+    });
+    await screen.findByText('Looking up the places around you…');
+    await pressControl('Essentials');
+    await act(async () => rejectQuery(new Error('Network Error')));
+    expect(screen.queryByText('Nearby places unavailable')).toBeNull();
   });
 
   test('without a pack, Live asks for a language', async () => {

@@ -30,7 +30,7 @@ test.each([
 ])(
   '%s at %d, %d in %s names the city %s and offers %s',
   (_, lat, lon, currentCode, cityName, expectedCode) => {
-    const region = findRegion({ lat, lon }, CITIES);
+    const region = findRegion({ lat, lon, accuracyM: 10 }, CITIES);
     expect([region.cityName, getSuggestedLanguage(region, currentCode)]).toEqual([
       cityName,
       expectedCode,
@@ -43,6 +43,37 @@ test.each([
   ['Réunion', -20.9, 55.45, 'FR'],
   ['Curaçao', 12.11, -68.93, 'CW'],
   ['the Atlantic', 45, -10, null],
+  ['Basel', 47.5596, 7.5886, 'CH'],
+  ['Weil am Rhein', 47.594, 7.62, 'DE'],
+  ['EuroAirport', 47.5996, 7.5323, 'FR'],
+  ['Geneva airport', 46.2306, 6.1089, 'CH'],
+  ['Lugano', 46.004, 8.951, 'CH'],
+  ['Campione d’Italia', 45.969, 8.971, 'IT'],
+  ['Menton', 43.775, 7.5, 'FR'],
+  ['Irun', 43.339, -1.789, 'ES'],
+  ['Hendaye', 43.353, -1.782, 'FR'],
+  ['St Peter’s', 41.9022, 12.4539, 'VA'],
 ])('%s at %d, %d has the code %s', (_, lat, lon, expectedCode) => {
-  expect(findCountryCode({ lat, lon })).toBe(expectedCode);
+  expect(findCountryCode({ lat, lon, accuracyM: 10 })).toBe(expectedCode);
+});
+
+test.each([
+  ['Kehl', 48.5725, 7.8156, null],
+  ['Basel', 47.565, 7.59, null],
+  ['Paris', 48.85, 2.35, 'FR'],
+  ['Lisbon', 38.71, -9.14, 'PT'],
+])('%s at %d, %d with an accuracy of 3 km has the code %s', (_, lat, lon, expectedCode) => {
+  expect(findCountryCode({ lat, lon, accuracyM: 3000 })).toBe(expectedCode);
+});
+
+describe('Nyon, 22 km from Geneva,', () => {
+  const region = findRegion({ lat: 46.383, lon: 6.239, accuracyM: 10 }, CITIES);
+
+  test('is not named Geneva', () => {
+    expect(region.cityName).toBeNull();
+  });
+
+  test('has the language of Geneva', () => {
+    expect(getSuggestedLanguage(region, 'de')).toBe('fr');
+  });
 });

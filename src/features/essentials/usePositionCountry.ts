@@ -4,7 +4,7 @@ import { deviceKeys } from '../../runtime/queryKeys';
 import { useCountryCode } from '../../runtime/useCountryCode';
 import { useRuntime } from '../../runtime/useRuntime';
 
-/** Live's country. If the traveller left Live before its first position, this reads one. */
+/** Reads a position, since Live's may be from across a border. Without one, returns Live's country. */
 export function usePositionCountry(): string | null {
   const { locationProvider } = useRuntime();
   const liveCountryCode = useCountryCode();
@@ -13,10 +13,9 @@ export function usePositionCountry(): string | null {
     queryFn: async () => {
       if ((await locationProvider.getPermission()) !== 'granted') return null;
       const result = await locationProvider.getPosition();
-      return result.status === 'located' ? findCountryCode(result.position) : null;
+      return result.status === 'located' ? { countryCode: findCountryCode(result.position) } : null;
     },
-    enabled: liveCountryCode === null,
     gcTime: 0,
   });
-  return liveCountryCode ?? data ?? null;
+  return data ? data.countryCode : liveCountryCode;
 }

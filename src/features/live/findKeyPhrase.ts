@@ -2,7 +2,7 @@ import { holdsInCountry } from '../../domain/countries';
 import type { Phrase } from '../../domain/models';
 import type { PhraseCollection } from '../phrases/phraseCollection';
 
-/** A pack of schema 1 marks no key phrases, so its first phrase stands in. */
+/** A pack of schema 1 marks no key phrases, so the fallback is its first phrase. */
 export function findKeyPhrase(
   { venuePhrases, scenarioPhrases }: PhraseCollection,
   countryCode: string | null,

@@ -22,7 +22,7 @@ const COUNTRIES = NUMBER_COUNTRY_CODES.map(code => ({ code, name: getCountryName
 );
 
 interface EmergencyNumbersProps {
-  /** That of the position, if known. */
+  /** The country of the position, if known. */
   countryCode?: string | null;
   packNumbers?: EmergencyNumber[];
 }

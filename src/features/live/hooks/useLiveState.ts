@@ -7,6 +7,7 @@ import { INITIAL_LIVE_STATE, type Visibility } from '../state/liveState';
 import { reduceLive } from '../state/reduceLive';
 import { usePlaceQuery } from './usePlaceQuery';
 import { usePositionEvents } from './usePositionEvents';
+import { useRegionSync } from './useRegionSync';
 
 function useVisibility(): Visibility {
   const isFocused = useIsFocused();
@@ -16,7 +17,7 @@ function useVisibility(): Visibility {
 
 /** Connects Live's reducer to the phone and the server. */
 export function useLiveState(languageCode: LanguageCode | null) {
-  const { connectivity, countryStore } = useRuntime();
+  const { connectivity } = useRuntime();
   const [state, dispatch] = useReducer(reduceLive, { ...INITIAL_LIVE_STATE, languageCode });
   if (state.languageCode !== languageCode) dispatch({ type: 'language', languageCode });
 
@@ -34,12 +35,8 @@ export function useLiveState(languageCode: LanguageCode | null) {
     [connectivity],
   );
 
-  const { region } = state;
-  useEffect(() => {
-    countryStore.setState({ countryCode: region?.countryCode ?? null });
-  }, [countryStore, region]);
-
   usePositionEvents(state, dispatch);
   usePlaceQuery(state, dispatch);
+  useRegionSync(state, dispatch);
   return [state, dispatch] as const;
 }

@@ -9,6 +9,12 @@ export function usePlaceQuery(state: LiveState, dispatch: Dispatch<LiveEvent>): 
   const { placeService } = useRuntime();
   const dueQuery = getDueQuery(state);
 
+  const reportFailure = useEffectEvent(() => {
+    dispatch({ type: 'queryFailure' });
+    if (state.visibility !== 'visible') return;
+    showToast({ tone: 'warning', message: 'Nearby places unavailable' });
+  });
+
   const sendQuery = useEffectEvent(async () => {
     if (!dueQuery) return;
     dispatch({ type: 'querySent', query: dueQuery, timeMs: Date.now() });
@@ -16,8 +22,7 @@ export function usePlaceQuery(state: LiveState, dispatch: Dispatch<LiveEvent>): 
       const places = await placeService.nearby(dueQuery.lat, dueQuery.lon, dueQuery.radiusM);
       dispatch({ type: 'answer', places });
     } catch {
-      dispatch({ type: 'queryFailure' });
-      showToast({ tone: 'warning', message: 'Nearby places unavailable' });
+      reportFailure();
     }
   });
 

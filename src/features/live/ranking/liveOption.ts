@@ -6,8 +6,8 @@ import { getOutlineDistanceM } from '../../../utils/outline';
 
 export const HERE_DISTANCE_M = 40;
 
-/** The ground that a place covers: its outline, else the circle of `radiusM`, else one point. */
-export interface Footprint extends Position {
+/** The area that a place covers: its outline, else the circle of `radiusM`, else one point. */
+interface Footprint extends Position {
   outline: Position[][] | null;
   radiusM?: number;
 }
@@ -45,7 +45,7 @@ export function createScenarioOption(scenario: Scenario): LiveOption {
   };
 }
 
-/** A guessed circle is a venue's ground only at an airport, whose terminals lie far apart. */
+/** A guessed circle is a venue's footprint only at an airport, whose terminals lie far apart. */
 export function createVenueOption(
   position: Position,
   venue: Venue,

@@ -1,11 +1,8 @@
 import type { Venue } from '../../../domain/models';
-import { getPositionKey, type MapPlace } from '../../../domain/places';
+import { getPositionKey, MAX_ANSWER_PLACE_COUNT, type MapPlace } from '../../../domain/places';
 import type { NearbyPlace } from '../../../services/PlaceService';
 import { getDistanceM, type Position } from '../../../utils/geometry';
 import { getMapId } from './matchVenues';
-
-/** The server's limit. An answer of this length may omit places within its radius. */
-const MAX_PLACE_COUNT = 50;
 
 export interface PlaceQuery extends Position {
   radiusM: number;
@@ -26,7 +23,7 @@ function toMapPlace({ category, otherCategories = [], outline, ...place }: Nearb
 }
 
 export function createAnswer({ lat, lon, radiusM }: PlaceQuery, places: NearbyPlace[]): Answer {
-  const lastPlace = places[MAX_PLACE_COUNT - 1];
+  const lastPlace = places[MAX_ANSWER_PLACE_COUNT - 1];
   return { lat, lon, radiusM: lastPlace?.distanceM ?? radiusM, places: places.map(toMapPlace) };
 }
 

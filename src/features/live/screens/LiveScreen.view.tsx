@@ -30,10 +30,10 @@ import type { LiveDisplay } from '../state/selectors';
 
 const SCROLL_THROTTLE_MS = 100;
 
-export interface LiveViewProps extends LiveDisplay {
+interface LiveViewProps extends LiveDisplay {
   languageSelector: LanguageSelectorProps;
   scenarios: LoadState<Scenario[]>;
-  /** That of `suggestion`. */
+  /** The first key phrase of `suggestion`. */
   keyPhrase: Phrase | undefined;
   statusActions: StatusActions;
   languageBanner: ReactNode;

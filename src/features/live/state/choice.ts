@@ -1,14 +1,13 @@
-import type { DevicePosition } from '../../../services/LocationProvider';
-import { getDistanceM } from '../../../utils/geometry';
+import { getDistanceM, type MeasuredPosition } from '../../../utils/geometry';
 import { getFootprintDistanceM } from '../ranking/liveOption';
 import type { Choice } from './liveState';
 
-/** Each is measured beyond the position's accuracy. The ground of a grid choice is unknown. */
+/** Each is measured beyond the position's accuracy. A grid choice has no footprint. */
 const PLACE_EXIT_DISTANCE_M = 25;
 const GRID_EXIT_DISTANCE_M = 75;
 
 /** Returns null once `position` is away both from the chosen place and from where it was chosen. */
-export function updateChoice(choice: Choice, position: DevicePosition): Choice | null {
+export function updateChoice(choice: Choice, position: MeasuredPosition): Choice | null {
   const { option, origin } = choice;
   if (!origin) return { option, origin: position };
 

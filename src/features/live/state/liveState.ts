@@ -1,8 +1,8 @@
 import type { LanguageCode, Scenario, Venue } from '../../../domain/models';
 import type { MapPlace } from '../../../domain/places';
 import type { Region } from '../../../domain/region';
-import type { DevicePosition } from '../../../services/LocationProvider';
 import type { NearbyPlace } from '../../../services/PlaceService';
+import type { MeasuredPosition } from '../../../utils/geometry';
 import type { LiveOption, LocatedOption } from '../ranking/liveOption';
 import type { Answer, PlaceQuery } from '../ranking/mergePlaces';
 
@@ -12,8 +12,8 @@ export type LocationFailure = 'notAsked' | 'denied' | 'locationOff' | 'timeout' 
 export type Visibility = 'visible' | 'covered' | 'background';
 
 /** A position, with what the phone itself knows around it in one language. */
-export interface Surroundings {
-  position: DevicePosition;
+interface Surroundings {
+  position: MeasuredPosition;
   radiusM: number;
   scenarios: Scenario[];
   venues: Venue[];
@@ -24,7 +24,7 @@ export interface Choice {
   /** Null selects the grid. */
   option: LiveOption | null;
   /** Where the traveller chose it, or else the first position after that. */
-  origin: DevicePosition | null;
+  origin: MeasuredPosition | null;
 }
 
 export interface LiveState {
@@ -50,7 +50,7 @@ export interface LiveState {
   /** The owner of the phrase list. Null shows the grid. */
   shownOption: LiveOption | null;
   /** The user has scrolled, so a new place is offered and does not replace `shownOption`. */
-  isHeld: boolean;
+  isListLocked: boolean;
 }
 
 export type PositionEvent =
@@ -62,6 +62,7 @@ export type LiveEvent =
   | { type: 'visibility'; visibility: Visibility; timeMs: number }
   | { type: 'language'; languageCode: LanguageCode | null }
   | { type: 'connectivity'; isOnline: boolean }
+  | { type: 'regionTimeout' }
   | { type: 'refresh' }
   | { type: 'querySent'; query: PlaceQuery; timeMs: number }
   | { type: 'answer'; places: NearbyPlace[] }
@@ -86,5 +87,5 @@ export const INITIAL_LIVE_STATE: LiveState = {
   options: [],
   choice: null,
   shownOption: null,
-  isHeld: false,
+  isListLocked: false,
 };

@@ -4,7 +4,7 @@ import type { PlaceQuery } from '../ranking/mergePlaces';
 import type { LiveState } from './liveState';
 
 export const QUERY_INTERVAL_MS = 30_000;
-/** Keeps position noise from causing queries where an answer covers little ground. */
+/** Keeps position noise from causing queries when `answer.radiusM` is small. */
 const MIN_AREA_RADIUS_M = 25;
 
 /** An answer's area ends where a place that is "here" could lie outside it. */

@@ -10,9 +10,14 @@ import {
 } from './liveState';
 import { getCurrentPosition, getDetectedOption, getOfferedOption } from './selectors';
 
-export const BACKGROUND_TIMEOUT_MS = 10 * 60 * 1000;
+const BACKGROUND_TIMEOUT_MS = 10 * 60 * 1000;
 
-const NO_PLACE = { surroundings: null, choice: null, shownOption: null, isHeld: false };
+const INITIAL_PLACE_STATE = {
+  surroundings: null,
+  choice: null,
+  shownOption: null,
+  isListLocked: false,
+};
 
 function changeVisibility(state: LiveState, visibility: Visibility, timeMs: number): LiveState {
   const hasExpired =
@@ -20,7 +25,7 @@ function changeVisibility(state: LiveState, visibility: Visibility, timeMs: numb
     Math.abs(timeMs - state.visibilityTimeMs) >= BACKGROUND_TIMEOUT_MS;
   return {
     ...state,
-    ...(hasExpired && { ...NO_PLACE, region: null, answer: null }),
+    ...(hasExpired && { ...INITIAL_PLACE_STATE, region: null, answer: null }),
     ...(visibility === 'visible' && { locationStatus: 'locating', isQueryRequested: true }),
     visibility,
     visibilityTimeMs: timeMs,
@@ -29,17 +34,17 @@ function changeVisibility(state: LiveState, visibility: Visibility, timeMs: numb
 
 function applyPosition(previousState: LiveState, event: PositionEvent): LiveState {
   const state = previousState.isRefreshing
-    ? { ...previousState, ...NO_PLACE, isRefreshing: false }
+    ? { ...previousState, ...INITIAL_PLACE_STATE, isRefreshing: false }
     : previousState;
   if (event.type === 'positionFailure') {
-    // Indoors a position is often lost for a while, which ends neither the country nor a hold.
+    // Indoors a position is often lost briefly, which resets neither `region` nor `isListLocked`.
     const isTransient = event.status === 'timeout' || event.status === 'imprecise';
     return {
       ...state,
       locationStatus: event.status,
       surroundings: null,
       region: event.region ?? (isTransient ? state.region : null),
-      isHeld: state.isHeld && isTransient,
+      isListLocked: state.isListLocked && isTransient,
     };
   }
   const { surroundings, region, isOnline } = event;
@@ -58,7 +63,7 @@ function applyEvent(state: LiveState, event: LiveEvent): LiveState {
     case 'language':
       return {
         ...state,
-        ...NO_PLACE,
+        ...INITIAL_PLACE_STATE,
         languageCode: event.languageCode,
         locationStatus: 'locating',
       };
@@ -67,6 +72,8 @@ function applyEvent(state: LiveState, event: LiveEvent): LiveState {
       const isQueryRequested = state.isQueryRequested || canRecover;
       return { ...state, isOnline: event.isOnline, isQueryRequested };
     }
+    case 'regionTimeout':
+      return { ...state, region: null };
     case 'refresh':
       return {
         ...state,
@@ -92,14 +99,14 @@ function applyEvent(state: LiveState, event: LiveEvent): LiveState {
       return { ...state, query: query && { ...query, status: 'failed' }, answer: null };
     case 'choice': {
       const choice = { option: event.option, origin: getCurrentPosition(state) };
-      return { ...state, choice, isHeld: false, isRefreshing: false };
+      return { ...state, choice, isListLocked: false, isRefreshing: false };
     }
     case 'scroll': {
-      const isHeld = !event.isAtTop || getOfferedOption(state) !== null;
-      return isHeld === state.isHeld ? state : { ...state, isHeld };
+      const isListLocked = !event.isAtTop || getOfferedOption(state) !== null;
+      return isListLocked === state.isListLocked ? state : { ...state, isListLocked };
     }
     case 'offerAccepted':
-      return { ...state, isHeld: false };
+      return { ...state, isListLocked: false };
   }
 }
 
@@ -111,8 +118,8 @@ function rankOptions({ surroundings, answer }: LiveState): LiveState['options'] 
 
 function selectShownOption(state: LiveState): LiveState['shownOption'] {
   if (state.choice) return state.choice.option;
-  const isStill = state.isHeld || state.locationStatus === 'locating';
-  return isStill ? state.shownOption : getDetectedOption(state);
+  const keepsShownOption = state.isListLocked || state.locationStatus === 'locating';
+  return keepsShownOption ? state.shownOption : getDetectedOption(state);
 }
 
 /** Every new position and every new answer is ranked again. */

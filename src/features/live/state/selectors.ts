@@ -1,4 +1,4 @@
-import type { DevicePosition } from '../../../services/LocationProvider';
+import type { MeasuredPosition } from '../../../utils/geometry';
 import { findNearVenues } from '../ranking/findNearVenues';
 import {
   getFootprintDistanceM,
@@ -14,7 +14,7 @@ import { isQueryNeeded } from './querySchedule';
 export type FallbackStatus =
   LocationFailure | 'locating' | 'querying' | 'offline' | 'serviceFailure' | 'nothingNearby';
 
-export function getCurrentPosition(state: LiveState): DevicePosition | null {
+export function getCurrentPosition(state: LiveState): MeasuredPosition | null {
   return state.locationStatus === 'located' ? (state.surroundings?.position ?? null) : null;
 }
 
@@ -35,8 +35,8 @@ export function getDetectedOption(state: LiveState): LocatedOption | null {
 
 /** The detected place, while a scrolled list keeps it from being shown. */
 export function getOfferedOption(state: LiveState): LocatedOption | null {
-  const { isHeld, choice, shownOption, options } = state;
-  if (!isHeld || choice) return null;
+  const { isListLocked, choice, shownOption, options } = state;
+  if (!isListLocked || choice) return null;
   const option = shownOption && getCurrentPosition(state) ? options[0] : getDetectedOption(state);
   const hasSamePhrases = option && shownOption && getOwnerId(option) === getOwnerId(shownOption);
   return option && !hasSamePhrases ? option : null;
@@ -60,7 +60,7 @@ function getSuggestedOption(state: LiveState): LocatedOption | null {
 
 function getChips(state: LiveState): LocatedOption[] {
   const { surroundings, shownOption, options } = state;
-  // Beside a card, the chips keep their room during a check, so that the list does not jump.
+  // Beside a card, the chips stay rendered during a check, so that the list does not jump.
   if (!surroundings || (!shownOption && !getCurrentPosition(state))) return [];
   const { position, venues, scenarios } = surroundings;
   const cardOption = shownOption ?? options[0];
