@@ -5,69 +5,41 @@ export type CountryNumber = Omit<EmergencyNumber, 'countryCodes'>;
 
 type Entry = [number: string, label: string];
 
-const GENERAL_NUMBER: Entry = ['112', 'All emergencies'];
+const ALL: Entry = ['112', 'All emergencies'];
 
 /** Bundled, because the traveller's language may not be the local one. The most urgent is first. */
 const NUMBERS_BY_COUNTRY: Record<string, Entry[]> = {
-  AT: [
-    GENERAL_NUMBER,
-    ['144', 'Ambulance'],
-    ['133', 'Police'],
-    ['122', 'Fire'],
-    ['140', 'Mountain rescue'],
-  ],
-  BE: [GENERAL_NUMBER, ['101', 'Police'], ['1733', 'Out-of-hours doctor']],
-  CH: [
-    GENERAL_NUMBER,
-    ['144', 'Ambulance'],
-    ['117', 'Police'],
-    ['118', 'Fire'],
-    ['1414', 'Air rescue'],
-  ],
-  CY: [GENERAL_NUMBER],
-  CZ: [
-    GENERAL_NUMBER,
-    ['155', 'Ambulance'],
-    ['158', 'Police'],
-    ['150', 'Fire'],
-    ['156', 'Municipal police'],
-  ],
+  AT: [ALL, ['144', 'Ambulance'], ['133', 'Police'], ['122', 'Fire'], ['140', 'Mountain rescue']],
+  BE: [ALL, ['101', 'Police'], ['1733', 'Out-of-hours doctor']],
+  CH: [ALL, ['144', 'Ambulance'], ['117', 'Police'], ['118', 'Fire'], ['1414', 'Air rescue']],
+  CY: [ALL],
+  CZ: [ALL, ['155', 'Ambulance'], ['158', 'Police'], ['150', 'Fire'], ['156', 'Municipal police']],
   DE: [
     ['112', 'Ambulance and fire'],
     ['110', 'Police'],
     ['116117', 'Out-of-hours doctor'],
   ],
-  ES: [
-    GENERAL_NUMBER,
-    ['091', 'National Police'],
-    ['062', 'Guardia Civil (roads and countryside)'],
-  ],
-  FR: [GENERAL_NUMBER, ['15', 'Ambulance'], ['17', 'Police'], ['18', 'Fire and rescue']],
-  GR: [
-    GENERAL_NUMBER,
-    ['166', 'Ambulance'],
-    ['100', 'Police'],
-    ['199', 'Fire'],
-    ['108', 'Coastguard'],
-  ],
-  IT: [GENERAL_NUMBER, ['118', 'Ambulance and mountain rescue'], ['1530', 'Coastguard']],
+  ES: [ALL, ['091', 'National Police'], ['062', 'Guardia Civil (roads and countryside)']],
+  FR: [ALL, ['15', 'Ambulance'], ['17', 'Police'], ['18', 'Fire and rescue']],
+  GR: [ALL, ['166', 'Ambulance'], ['100', 'Police'], ['199', 'Fire'], ['108', 'Coastguard']],
+  IT: [ALL, ['118', 'Ambulance and mountain rescue'], ['1530', 'Coastguard']],
   JP: [
     ['119', 'Ambulance and fire'],
     ['110', 'Police'],
     ['118', 'Coastguard'],
   ],
-  LI: [GENERAL_NUMBER, ['144', 'Ambulance'], ['117', 'Police'], ['118', 'Fire']],
-  LU: [GENERAL_NUMBER, ['113', 'Police']],
-  MC: [GENERAL_NUMBER, ['18', 'Ambulance and fire'], ['17', 'Police']],
-  NL: [GENERAL_NUMBER, ['09008844', 'Police, not urgent']],
-  PT: [GENERAL_NUMBER, ['808242424', 'SNS 24 health advice']],
+  LI: [ALL, ['144', 'Ambulance'], ['117', 'Police'], ['118', 'Fire']],
+  LU: [ALL, ['113', 'Police']],
+  MC: [ALL, ['18', 'Ambulance and fire'], ['17', 'Police']],
+  NL: [ALL, ['09008844', 'Police, not urgent']],
+  PT: [ALL, ['808242424', 'SNS 24 health advice']],
   SM: [
     ['118', 'Ambulance'],
     ['112', 'Police'],
     ['115', 'Fire'],
   ],
-  TR: [GENERAL_NUMBER],
-  VA: [GENERAL_NUMBER],
+  TR: [ALL],
+  VA: [ALL],
 };
 
 export const NUMBER_COUNTRY_CODES = Object.keys(NUMBERS_BY_COUNTRY);
