@@ -1,7 +1,7 @@
 import type { ContentProblem } from '../content-error.js';
 import { listPhrases, type PhraseItem } from '../source/list-phrases.js';
 import type { LanguageSource } from '../source/load-source.js';
-import { groupWordsByFile } from './check-pronunciations.js';
+import { createWordProblems } from './create-problems.js';
 
 function checkIntents({ code, intents, language }: LanguageSource, items: PhraseItem[]) {
   const problems: ContentProblem[] = [];
@@ -23,13 +23,13 @@ function checkIntents({ code, intents, language }: LanguageSource, items: Phrase
       }
     }
   }
-  return [...problems, ...groupWordsByFile(fileByMissingIntent, 'No phrase for the intents')];
+  return [...problems, ...createWordProblems(fileByMissingIntent, 'No phrase for the intents')];
 }
 
 function checkVocabulary({ code, vocabulary, words }: LanguageSource) {
   const missingKeys = [...vocabulary.keys()].filter(key => !(key in words.vocabulary));
   const file = `${code}/words/vocabulary.yaml`;
-  return groupWordsByFile(new Map(missingKeys.map(key => [key, file])), 'No word for');
+  return createWordProblems(new Map(missingKeys.map(key => [key, file])), 'No word for');
 }
 
 /** Checks that the language has every intent and vocabulary word. */

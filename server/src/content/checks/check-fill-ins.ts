@@ -6,6 +6,7 @@ import { listLines } from '../source/list-lines.js';
 import { listSlotItems } from '../source/list-slot-items.js';
 import { listWords } from '../source/list-words.js';
 import type { LanguageSource } from '../source/load-source.js';
+import { createProblems } from './create-problems.js';
 
 // Japanese writes no spaces, so only a Latin or Greek letter beside a slot would join two words.
 const JOINED_PLACEHOLDER =
@@ -55,9 +56,7 @@ export function checkFillIns(source: LanguageSource): ContentProblem[] {
   );
 
   const listProblems = source.lists.flatMap(({ file, key, data }) =>
-    listValueErrors(data, valuesByList.get(key) ?? []).flatMap(message =>
-      message ? [{ file, key: '', message }] : [],
-    ),
+    createProblems(file, '', listValueErrors(data, valuesByList.get(key) ?? [])),
   );
   const typedLines = new Set(source.lists.map(({ data }) => data.typed));
   const lineProblems = listLines(source).flatMap(({ file, key, line }) => {
@@ -69,11 +68,7 @@ export function checkFillIns(source: LanguageSource): ContentProblem[] {
       return isListed ? [] : [`"${defaultValue}" is not an item of ${listKey}`];
     });
     const slotNames = typedLines.has(line) ? ['text'] : Object.keys(slots);
-    return [...slotErrors, ...listPlaceholderErrors(line, slotNames)].map(message => ({
-      file,
-      key,
-      message,
-    }));
+    return createProblems(file, key, [...slotErrors, ...listPlaceholderErrors(line, slotNames)]);
   });
   return [...listProblems, ...lineProblems];
 }

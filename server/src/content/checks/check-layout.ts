@@ -1,6 +1,7 @@
 import type { ContentProblem } from '../content-error.js';
 import { listPhrases, type PhraseItem } from '../source/list-phrases.js';
 import type { LanguageSource } from '../source/load-source.js';
+import { createProblems } from './create-problems.js';
 
 const KEY_PHRASE_COUNT = { minimum: 4, maximum: 6 };
 /** Two screens of rows, so that any phrase is one tap and one screen of scrolling away. */
@@ -11,7 +12,7 @@ function checkScenarioLayouts({ scenarios }: LanguageSource, items: PhraseItem[]
     const keyItems = items.filter(item => item.file === file && item.phrase.isKeyPhrase);
     const keyPhraseCount = new Set(keyItems.map(({ id, phrase }) => phrase.intent ?? id)).size;
     const { minimum, maximum } = KEY_PHRASE_COUNT;
-    return [
+    return createProblems(file, '', [
       (keyPhraseCount < minimum || keyPhraseCount > maximum) &&
         `${keyPhraseCount} key phrases, expected ${minimum} to ${maximum}`,
       ...Object.entries(data.sections).map(
@@ -19,7 +20,7 @@ function checkScenarioLayouts({ scenarios }: LanguageSource, items: PhraseItem[]
           Object.keys(phrases).length > MAX_SECTION_PHRASE_COUNT &&
           `Section "${section}" has over ${MAX_SECTION_PHRASE_COUNT} phrases`,
       ),
-    ].flatMap(message => (message ? [{ file, key: '', message }] : []));
+    ]);
   });
 }
 

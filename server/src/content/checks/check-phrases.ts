@@ -2,6 +2,7 @@ import type { ContentProblem } from '../content-error.js';
 import type { SourcePhrase } from '../schemas/phrase.schema.js';
 import { listPhrases } from '../source/list-phrases.js';
 import type { LanguageSource } from '../source/load-source.js';
+import { createProblems } from './create-problems.js';
 
 function listSuitabilityErrors({ dietaryRestriction, speakerRole, responses }: SourcePhrase) {
   const suitabilities = responses.map(response => response.suitability);
@@ -62,6 +63,6 @@ export function checkPhrases(source: LanguageSource): ContentProblem[] {
     ];
     seenIds.add(id);
     seenTargets.add(ownedTarget);
-    return messages.flatMap(message => (message ? [{ file, key, message }] : []));
+    return createProblems(file, key, messages);
   });
 }

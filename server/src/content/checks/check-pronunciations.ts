@@ -6,6 +6,7 @@ import { Lexicon } from '../pronunciation/lexicon.js';
 import { createRespellingValidator } from '../pronunciation/respelling.js';
 import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
+import { createProblems, createWordProblems } from './create-problems.js';
 
 export function checkLexicon({ code, language, lexiconEntries }: LanguageSource): ContentProblem[] {
   const { stressRule } = LANGUAGE_RULES[code];
@@ -23,7 +24,7 @@ export function checkLexicon({ code, language, lexiconEntries }: LanguageSource)
     ) {
       messages.push(`"${pronunciation}" does not stress the syllable with the written accent`);
     }
-    return messages.map(message => ({ file: `${code}/lexicon.tsv`, key: words, message }));
+    return createProblems(`${code}/lexicon.tsv`, words, messages);
   });
 }
 
@@ -37,13 +38,8 @@ export function checkLinePronunciations(source: LanguageSource): ContentProblem[
 
   for (const { file, key, line } of listSpokenLines(source)) {
     if (line.pronunciation) {
-      problems.push(
-        ...validateRespelling(removePlaceholders(line.pronunciation)).map(message => ({
-          file,
-          key,
-          message,
-        })),
-      );
+      const messages = validateRespelling(removePlaceholders(line.pronunciation));
+      problems.push(...createProblems(file, key, messages));
     } else if (hasLexicon) {
       for (const word of lexicon.composePronunciation(line.target).missingWords) {
         if (!fileByMissingWord.has(word)) fileByMissingWord.set(word, file);
@@ -52,13 +48,5 @@ export function checkLinePronunciations(source: LanguageSource): ContentProblem[
       problems.push({ file, key, message: 'pronunciation is required in this language' });
     }
   }
-  return [...problems, ...groupWordsByFile(fileByMissingWord, 'No lexicon entry')];
-}
-
-/** Reports a list of words once for each file, which keeps a long list readable. */
-export function groupWordsByFile(fileByWord: Map<string, string>, label: string): ContentProblem[] {
-  return [...new Set(fileByWord.values())].map(file => {
-    const words = [...fileByWord.keys()].filter(word => fileByWord.get(word) === file);
-    return { file, key: '', message: `${label}: ${words.join(' ')}` };
-  });
+  return [...problems, ...createWordProblems(fileByMissingWord, 'No lexicon entry')];
 }

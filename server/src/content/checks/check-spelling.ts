@@ -5,7 +5,7 @@ import { removePlaceholders } from '../placeholders.js';
 import { splitWords } from '../pronunciation/split-words.js';
 import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
-import { groupWordsByFile } from './check-pronunciations.js';
+import { createWordProblems } from './create-problems.js';
 
 interface DictionaryModule {
   default: { aff: Uint8Array; dic: Uint8Array };
@@ -50,5 +50,5 @@ export async function checkSpelling(source: LanguageSource): Promise<ContentProb
     }
   }
   hunspell.dispose();
-  return groupWordsByFile(fileByUnknownWord, 'Not in the dictionary or accepted-words.txt');
+  return createWordProblems(fileByUnknownWord, 'Not in the dictionary or accepted-words.txt');
 }

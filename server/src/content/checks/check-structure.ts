@@ -11,7 +11,10 @@ const AIRPORT_MARGIN_KM = 50;
 
 export function checkScenarios({ code, catalog, scenarios }: LanguageSource): ContentProblem[] {
   const missingScenarios = Object.entries(catalog)
-    .filter(([key, { group }]) => group === 'universal' && !scenarios.some(s => s.key === key))
+    .filter(
+      ([key, { group }]) =>
+        group === 'universal' && !scenarios.some(scenario => scenario.key === key),
+    )
     .map(([key]) => ({
       file: `${code}/scenarios/${key}.yaml`,
       key: '',

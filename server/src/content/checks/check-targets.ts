@@ -4,6 +4,7 @@ import { LANGUAGE_RULES, type LanguageRules } from '../language-rules.js';
 import { removePlaceholders } from '../placeholders.js';
 import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
+import { createProblems } from './create-problems.js';
 
 const UNSPEAKABLE_CHARACTER = /[\p{Nd}/／\\()（）[\]{}<>_%€&+*#@=]/u;
 
@@ -24,10 +25,10 @@ export function checkTargets(source: LanguageSource): ContentProblem[] {
     const unspeakable = UNSPEAKABLE_CHARACTER.exec(target)?.[0];
     const foreign = FOREIGN_LETTER[script].exec(target)?.[0];
     const ambiguous = AMBIGUOUS_KANJI.exec(line.audioText ?? line.target)?.[0];
-    return [
+    return createProblems(file, key, [
       unspeakable && `target contains "${unspeakable}", which cannot be spoken as written`,
       foreign && `target contains "${foreign}", which is not in ${script} script`,
       ambiguous && `"${ambiguous}" has several readings; write it in kana in audioText`,
-    ].flatMap(message => (message ? [{ file, key, message }] : []));
+    ]);
   });
 }

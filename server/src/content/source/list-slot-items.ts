@@ -9,11 +9,11 @@ export interface SourceSlotItem extends SourceLine {
 }
 
 export function listSlotItems(list: ListFile, words: SourceWord[]): SourceSlotItem[] {
-  const listWords = words.filter(word => list.wordCategories.includes(word.category));
-  if (!list.items) return listWords.map(word => ({ ...word, value: word.key, word }));
+  const categoryWords = words.filter(word => list.wordCategories.includes(word.category));
+  if (!list.items) return categoryWords.map(word => ({ ...word, value: word.key, word }));
   return Object.entries(list.items).map(([value, item]) => ({
     ...item,
     value,
-    word: listWords.find(word => word.key === value),
+    word: categoryWords.find(word => word.key === value),
   }));
 }

@@ -1,10 +1,11 @@
 import { EARTH_RADIUS_M, getDistanceM, type Position, toRadians } from '../../domain/distance.js';
 import { getMercatorScale } from './mercator.js';
 
+export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * toRadians(1);
 const CIRCLE_VERTEX_COUNT = 48;
 
 export function createCircle(centre: Position, radiusM: number): Position[] {
-  const radiusDegrees = radiusM / (EARTH_RADIUS_M * toRadians(1));
+  const radiusDegrees = radiusM / METRES_PER_LATITUDE_DEGREE;
   return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
     return {

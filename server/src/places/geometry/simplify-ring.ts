@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
-import { EARTH_RADIUS_M, type Position, toRadians } from '../../domain/distance.js';
+import type { Position } from '../../domain/distance.js';
 import { getMercatorScale } from './mercator.js';
-import { measureBounds } from './rings.js';
+import { measureBounds, METRES_PER_LATITUDE_DEGREE } from './rings.js';
 
 const MIN_TOLERANCE_M = 4;
 const TOLERANCE_PER_DIAGONAL = 1 / 300;
@@ -16,7 +16,7 @@ export function simplifyRing(ring: Position[]): Position[] {
   const toleranceM = Math.max(MIN_TOLERANCE_M, diagonalM * TOLERANCE_PER_DIAGONAL);
   const scale = getMercatorScale(centre);
   const points = ring.map(({ lat, lon }) => ({ x: lon * scale, y: lat }));
-  return simplify(points, toleranceM / (EARTH_RADIUS_M * toRadians(1)), true).map(({ x, y }) => ({
+  return simplify(points, toleranceM / METRES_PER_LATITUDE_DEGREE, true).map(({ x, y }) => ({
     lat: roundDegrees(y),
     lon: roundDegrees(x / scale),
   }));
