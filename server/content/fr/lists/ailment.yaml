@@ -143,3 +143,13 @@ items:
     target: les vomissements
     pronunciation: lay voh-mees-mahn
     english: vomiting
+  nosebleed:
+    label: Nosebleeds
+    target: les saignements de nez
+    pronunciation: lay sehn-yuh-mahn duh nay
+    english: nosebleeds
+  conjunctivitis:
+    label: Conjunctivitis
+    target: la conjonctivite
+    pronunciation: lah kohn-zhohnk-tee-veet
+    english: conjunctivitis

@@ -68,3 +68,8 @@ items:
     target: le chauffe-eau
     pronunciation: luh shohf oh
     english: the water heater
+  remote_control:
+    label: Remote control
+    target: la télécommande
+    pronunciation: lah tay-lay-koh-mahnd
+    english: the remote control

@@ -32,8 +32,8 @@ items:
     pronunciation: dah-voh-kah
     english: avocado
   bacon:
-    target: de lardons
-    pronunciation: duh lahr-dohn
+    target: de bacon ni de lardons
+    pronunciation: duh bay-kon nee duh lahr-dohn
     english: bacon
   banana:
     target: de bananes
@@ -108,8 +108,8 @@ items:
     pronunciation: duh suh-reez
     english: cherries
   chestnut:
-    target: de châtaignes
-    pronunciation: duh shah-tehny
+    target: de châtaignes ni de marrons
+    pronunciation: duh shah-tehny nee duh mah-rohn
     english: chestnuts
   chicken:
     target: de poulet
@@ -144,8 +144,8 @@ items:
     pronunciation: duh nwah duh koh-koh
     english: coconut
   cod:
-    target: de cabillaud
-    pronunciation: duh kah-bee-yoh
+    target: de cabillaud ni de morue
+    pronunciation: duh kah-bee-yoh nee duh moh-rew
     english: cod
   coriander:
     target: de coriandre
@@ -348,8 +348,8 @@ items:
     pronunciation: duh pehsh
     english: peaches
   peanuts:
-    target: d’arachides
-    pronunciation: dah-rah-sheed
+    target: de cacahuètes ni d’arachide
+    pronunciation: duh kah-kah-weht nee dah-rah-sheed
     english: peanuts
   pear:
     target: de poires
@@ -519,3 +519,47 @@ items:
     target: de yaourt
     pronunciation: duh yah-oort
     english: yoghurt
+  fruit:
+    target: de fruits
+    pronunciation: duh frwee
+    english: fruit
+  vegetables:
+    target: de légumes
+    pronunciation: duh lay-gewm
+    english: vegetables
+  ice_cream:
+    target: de glaces
+    pronunciation: duh glahs
+    english: ice cream
+  pasta:
+    target: de pâtes
+    pronunciation: duh paht
+    english: pasta
+  biscuit:
+    target: de biscuits
+    pronunciation: duh bees-kwee
+    english: biscuits
+  crisps:
+    target: de chips
+    pronunciation: duh sheeps
+    english: crisps
+  olive_oil:
+    target: d’huile d’olive
+    pronunciation: dweel doh-leev
+    english: olive oil
+  jam:
+    target: de confiture
+    pronunciation: duh kohn-fee-tewr
+    english: jam
+  tofu:
+    target: de tofu
+    pronunciation: duh toh-foo
+    english: tofu
+  fish_stock:
+    target: de bouillon ni de fumet de poisson
+    pronunciation: duh boo-yohn nee duh few-meh duh pwah-sohn
+    english: fish stock
+  meat_stock:
+    target: de bouillon ni de fond de viande
+    pronunciation: duh boo-yohn nee duh fohn duh vyahnd
+    english: meat stock

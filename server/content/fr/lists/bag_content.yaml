@@ -98,3 +98,8 @@ items:
     target: ma montre
     pronunciation: mah mohntr
     english: my watch
+  car_key:
+    label: Car key
+    target: ma clé de voiture
+    pronunciation: mah klay duh vwah-tewr
+    english: my car key

@@ -163,3 +163,43 @@ items:
     target: mon fauteuil roulant
     pronunciation: mohn foh-tuhy roo-lahn
     english: my wheelchair
+  car_key:
+    label: Car key
+    target: ma clé de voiture
+    pronunciation: mah klay duh vwah-tewr
+    english: my car key
+  crutches:
+    label: Crutches
+    target: mes béquilles
+    pronunciation: may bay-keey
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: mon casque
+    pronunciation: mohn kahsk
+    english: my helmet
+  skis:
+    label: Skis
+    target: mes skis
+    pronunciation: may skee
+    english: my skis
+  ski_boots:
+    label: Ski boots
+    target: mes chaussures de ski
+    pronunciation: may shoh-sewr duh skee
+    english: my ski boots
+  tent:
+    label: Tent
+    target: ma tente
+    pronunciation: mah tahnt
+    english: my tent
+  water_bottle:
+    label: Water bottle
+    target: ma gourde
+    pronunciation: mah goord
+    english: my water bottle
+  soft_toy:
+    label: Soft toy
+    target: le doudou de mon enfant
+    pronunciation: luh doo-doo duh mohn nahn-fahn
+    english: my child’s soft toy

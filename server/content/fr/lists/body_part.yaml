@@ -153,3 +153,8 @@ items:
     target: au poignet
     pronunciation: oh pwah-nyeh
     english: my wrist
+  thumb:
+    label: Thumb
+    target: au pouce
+    pronunciation: oh poos
+    english: my thumb

@@ -58,3 +58,18 @@ items:
     target: un parapluie
     pronunciation: an pah-rah-plwee
     english: an umbrella
+  pen:
+    label: Pen
+    target: un stylo
+    pronunciation: an stee-loh
+    english: a pen
+  padlock:
+    label: Padlock
+    target: un cadenas
+    pronunciation: an kahd-nah
+    english: a padlock
+  jump_leads:
+    label: Jump leads
+    target: des câbles de démarrage
+    pronunciation: day kahbl duh day-mah-rahzh
+    english: some jump leads

@@ -103,3 +103,8 @@ items:
     target: le rétroviseur
     pronunciation: luh ray-troh-vee-zuhr
     english: the wing mirror
+  warning_light:
+    label: Warning light
+    target: un voyant
+    pronunciation: an vwah-yahn
+    english: a warning light

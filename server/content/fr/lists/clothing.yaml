@@ -118,3 +118,13 @@ items:
     target: des sous-vêtements
     pronunciation: day soo-veht-mahn
     english: underwear
+  helmet:
+    label: Helmet
+    target: un casque
+    pronunciation: an kahsk
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: des chaussures de ski
+    pronunciation: day shoh-sewr duh skee
+    english: ski boots

@@ -36,8 +36,8 @@ items:
     pronunciation: day zah-voh-kah
     english: avocados
   bacon:
-    target: des lardons
-    pronunciation: day lahr-dohn
+    target: du bacon
+    pronunciation: dew bay-kon
     english: bacon
   banana:
     target: des bananes
@@ -168,9 +168,10 @@ items:
     pronunciation: duh lah krehm
     english: cream
   cucumber:
-    target: du concombre
-    pronunciation: dew kohn-kohnbr
-    english: cucumber
+    label: Cucumber
+    target: un concombre
+    pronunciation: an kohn-kohnbr
+    english: a cucumber
   duck:
     target: du canard
     pronunciation: dew kah-nahr
@@ -284,9 +285,10 @@ items:
     pronunciation: duh lah vyahnd
     english: meat
   melon:
-    target: du melon
-    pronunciation: dew muh-lohn
-    english: melon
+    label: Melon
+    target: un melon
+    pronunciation: an muh-lohn
+    english: a melon
   milk:
     target: du lait
     pronunciation: dew leh
@@ -344,8 +346,8 @@ items:
     pronunciation: day pehsh
     english: peaches
   peanuts:
-    target: des arachides
-    pronunciation: day zah-rah-sheed
+    target: des cacahuètes
+    pronunciation: day kah-kah-weht
     english: peanuts
   pear:
     target: des poires
@@ -508,8 +510,8 @@ items:
     pronunciation: duh lah luh-vewr
     english: yeast
   yoghurt:
-    target: du yaourt
-    pronunciation: dew yah-oort
+    target: des yaourts
+    pronunciation: day yah-oort
     english: yoghurt
   antiseptic:
     label: Antiseptic
@@ -694,3 +696,91 @@ items:
     target: du vin blanc
     pronunciation: dew van blahn
     english: white wine
+  fruit:
+    target: des fruits
+    pronunciation: day frwee
+    english: fruit
+  vegetables:
+    target: des légumes
+    pronunciation: day lay-gewm
+    english: vegetables
+  ice_cream:
+    target: des glaces
+    pronunciation: day glahs
+    english: ice cream
+  pasta:
+    target: des pâtes
+    pronunciation: day paht
+    english: pasta
+  biscuit:
+    target: des biscuits
+    pronunciation: day bees-kwee
+    english: biscuits
+  crisps:
+    target: des chips
+    pronunciation: day sheeps
+    english: crisps
+  olive_oil:
+    target: de l’huile d’olive
+    pronunciation: duh lweel doh-leev
+    english: olive oil
+  jam:
+    target: de la confiture
+    pronunciation: duh lah kohn-fee-tewr
+    english: jam
+  tofu:
+    target: du tofu
+    pronunciation: dew toh-foo
+    english: tofu
+  fish_stock:
+    target: du fumet de poisson
+    pronunciation: dew few-meh duh pwah-sohn
+    english: fish stock
+  meat_stock:
+    target: du bouillon de viande
+    pronunciation: dew boo-yohn duh vyahnd
+    english: meat stock
+  ice_cubes:
+    target: des glaçons
+    pronunciation: day glah-sohn
+    english: ice cubes
+  shower_gel:
+    label: Shower gel
+    target: du gel douche
+    pronunciation: dew zhehl doosh
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: du lait après-soleil
+    pronunciation: dew leh ah-preh soh-lehy
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: un baume à lèvres
+    pronunciation: an bohm ah lehvr
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: une pince à épiler
+    pronunciation: ewn pans ah ay-pee-lay
+    english: tweezers
+  comb:
+    label: Comb
+    target: un peigne
+    pronunciation: an pehny
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberon
+    pronunciation: an bee-brohn
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: de la lessive
+    pronunciation: duh lah leh-seev
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: des protections pour l’incontinence
+    pronunciation: day proh-tehk-syohn poor lan-kohn-tee-nahns
+    english: incontinence pads

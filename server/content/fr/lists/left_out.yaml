@@ -127,3 +127,15 @@ items:
     target: pain
     pronunciation: pan
     english: bread
+  ice_cubes:
+    target: glaçons
+    pronunciation: glah-sohn
+    english: ice
+  olive_oil:
+    target: huile d’olive
+    pronunciation: zweel doh-leev
+    english: olive oil
+  vegetables:
+    target: légumes
+    pronunciation: lay-gewm
+    english: vegetables

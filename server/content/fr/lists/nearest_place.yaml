@@ -103,3 +103,33 @@ items:
     target: l’office de tourisme le plus proche
     pronunciation: loh-fees duh too-reesm luh plew prosh
     english: the nearest tourist office
+  restaurant:
+    label: Restaurant
+    target: le restaurant le plus proche
+    pronunciation: luh rehs-toh-rahn luh plew prosh
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: la supérette la plus proche
+    pronunciation: lah sew-pay-reht lah plew prosh
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: la piscine la plus proche
+    pronunciation: lah pee-seen lah plew prosh
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: le garage le plus proche
+    pronunciation: luh gah-rahzh luh plew prosh
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: le magasin de vélos le plus proche
+    pronunciation: luh mah-gah-zan duh vay-loh luh plew prosh
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: l’opticien le plus proche
+    pronunciation: lop-tee-syan luh plew prosh
+    english: the nearest optician

@@ -258,6 +258,11 @@ items:
     target: de la warfarine
     pronunciation: duh lah wahr-fah-reen
     english: warfarin
+  cough_syrup:
+    label: Cough syrup
+    target: du sirop contre la toux
+    pronunciation: dew see-roh kohntr lah too
+    english: cough syrup
 typed:
   target: 'ce médicament : {text}'
   pronunciation: suh may-dee-kah-mahn, {text}

@@ -123,3 +123,33 @@ items:
     target: mon portefeuille
     pronunciation: mohn por-tuh-fuhy
     english: my wallet
+  car_key:
+    label: Car key
+    target: ma clé de voiture
+    pronunciation: mah klay duh vwah-tewr
+    english: my car key
+  crutches:
+    label: Crutches
+    target: mes béquilles
+    pronunciation: may bay-keey
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: mon casque
+    pronunciation: mohn kahsk
+    english: my helmet
+  skis:
+    label: Skis
+    target: mes skis
+    pronunciation: may skee
+    english: my skis
+  water_bottle:
+    label: Water bottle
+    target: ma gourde
+    pronunciation: mah goord
+    english: my water bottle
+  soft_toy:
+    label: Soft toy
+    target: le doudou de mon enfant
+    pronunciation: luh doo-doo duh mohn nahn-fahn
+    english: my child’s soft toy

@@ -88,3 +88,13 @@ items:
     target: mon fauteuil roulant
     pronunciation: mohn foh-tuhy roo-lahn
     english: my wheelchair
+  skis:
+    label: Skis
+    target: mes skis
+    pronunciation: may skee
+    english: my skis
+  tent:
+    label: Tent
+    target: ma tente
+    pronunciation: mah tahnt
+    english: my tent

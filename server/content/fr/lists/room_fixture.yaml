@@ -108,3 +108,13 @@ items:
     target: le wifi
     pronunciation: luh wee-fee
     english: the Wi-Fi
+  remote_control:
+    label: Remote control
+    target: la télécommande
+    pronunciation: lah tay-lay-koh-mahnd
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: la machine à café
+    pronunciation: lah mah-sheen ah kah-fay
+    english: the coffee machine

@@ -98,3 +98,53 @@ items:
     target: une canne
     pronunciation: ewn kahnn
     english: a walking stick
+  pen:
+    label: Pen
+    target: un stylo
+    pronunciation: an stee-loh
+    english: a pen
+  padlock:
+    label: Padlock
+    target: un cadenas
+    pronunciation: an kahd-nah
+    english: a padlock
+  gas_canister:
+    label: Gas canister
+    target: une cartouche de gaz
+    pronunciation: ewn kahr-toosh duh gahz
+    english: a gas canister
+  water_bottle:
+    label: Water bottle
+    target: une gourde
+    pronunciation: ewn goord
+    english: a water bottle
+  tent:
+    label: Tent
+    target: une tente
+    pronunciation: ewn tahnt
+    english: a tent
+  crutches:
+    label: Crutches
+    target: des béquilles
+    pronunciation: day bay-keey
+    english: crutches
+  corkscrew:
+    label: Corkscrew
+    target: un tire-bouchon
+    pronunciation: an teer boo-shohn
+    english: a corkscrew
+  contact_lenses:
+    label: Contact lenses
+    target: des lentilles de contact
+    pronunciation: day lahn-teey duh kohn-tahkt
+    english: contact lenses
+  laundry_detergent:
+    label: Laundry detergent
+    target: de la lessive
+    pronunciation: duh lah leh-seev
+    english: laundry detergent
+  soft_toy:
+    label: Soft toy
+    target: une peluche
+    pronunciation: ewn puh-lewsh
+    english: a soft toy

@@ -32,8 +32,8 @@ items:
     pronunciation: duh lah-voh-kah
     english: avocado
   bacon:
-    target: des lardons
-    pronunciation: day lahr-dohn
+    target: du bacon ou des lardons
+    pronunciation: dew bay-kon oo day lahr-dohn
     english: bacon
   banana:
     target: des bananes
@@ -108,8 +108,8 @@ items:
     pronunciation: day suh-reez
     english: cherries
   chestnut:
-    target: des châtaignes
-    pronunciation: day shah-tehny
+    target: des châtaignes ou des marrons
+    pronunciation: day shah-tehny oo day mah-rohn
     english: chestnuts
   chicken:
     target: du poulet
@@ -144,8 +144,8 @@ items:
     pronunciation: duh lah nwah duh koh-koh
     english: coconut
   cod:
-    target: du cabillaud
-    pronunciation: dew kah-bee-yoh
+    target: du cabillaud ou de la morue
+    pronunciation: dew kah-bee-yoh oo duh lah moh-rew
     english: cod
   coriander:
     target: de la coriandre
@@ -348,8 +348,8 @@ items:
     pronunciation: day pehsh
     english: peaches
   peanuts:
-    target: des arachides
-    pronunciation: day zah-rah-sheed
+    target: des cacahuètes ou de l’arachide
+    pronunciation: day kah-kah-weht oo duh lah-rah-sheed
     english: peanuts
   pear:
     target: des poires
@@ -519,3 +519,47 @@ items:
     target: du yaourt
     pronunciation: dew yah-oort
     english: yoghurt
+  fruit:
+    target: des fruits
+    pronunciation: day frwee
+    english: fruit
+  vegetables:
+    target: des légumes
+    pronunciation: day lay-gewm
+    english: vegetables
+  ice_cream:
+    target: de la crème glacée
+    pronunciation: duh lah krehm glah-say
+    english: ice cream
+  pasta:
+    target: des pâtes
+    pronunciation: day paht
+    english: pasta
+  biscuit:
+    target: des biscuits
+    pronunciation: day bees-kwee
+    english: biscuits
+  crisps:
+    target: des chips
+    pronunciation: day sheeps
+    english: crisps
+  olive_oil:
+    target: de l’huile d’olive
+    pronunciation: duh lweel doh-leev
+    english: olive oil
+  jam:
+    target: de la confiture
+    pronunciation: duh lah kohn-fee-tewr
+    english: jam
+  tofu:
+    target: du tofu
+    pronunciation: dew toh-foo
+    english: tofu
+  fish_stock:
+    target: du bouillon ou du fumet de poisson
+    pronunciation: dew boo-yohn oo dew few-meh duh pwah-sohn
+    english: fish stock
+  meat_stock:
+    target: du bouillon ou du fond de viande
+    pronunciation: dew boo-yohn oo dew fohn duh vyahnd
+    english: meat stock

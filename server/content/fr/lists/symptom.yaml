@@ -143,3 +143,23 @@ items:
     target: le mal des transports
     pronunciation: luh mahl day trahn-spor
     english: travel sickness
+  shortness_of_breath:
+    label: Shortness of breath
+    target: le souffle court
+    pronunciation: luh soofl koor
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: des palpitations
+    pronunciation: day pahl-pee-tah-syohn
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: le nez qui saigne
+    pronunciation: luh nay kee sehny
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: une conjonctivite
+    pronunciation: ewn kohn-zhohnk-tee-veet
+    english: conjunctivitis

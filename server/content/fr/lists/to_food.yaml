@@ -32,8 +32,8 @@ items:
     pronunciation: ah lah-voh-kah
     english: avocado
   bacon:
-    target: aux lardons
-    pronunciation: oh lahr-dohn
+    target: au bacon et aux lardons
+    pronunciation: oh bay-kon ay oh lahr-dohn
     english: bacon
   banana:
     target: aux bananes
@@ -108,8 +108,8 @@ items:
     pronunciation: oh suh-reez
     english: cherries
   chestnut:
-    target: aux châtaignes
-    pronunciation: oh shah-tehny
+    target: aux châtaignes et aux marrons
+    pronunciation: oh shah-tehny ay oh mah-rohn
     english: chestnuts
   chicken:
     target: au poulet
@@ -144,8 +144,8 @@ items:
     pronunciation: ah lah nwah duh koh-koh
     english: coconut
   cod:
-    target: au cabillaud
-    pronunciation: oh kah-bee-yoh
+    target: au cabillaud et à la morue
+    pronunciation: oh kah-bee-yoh ay ah lah moh-rew
     english: cod
   coriander:
     target: à la coriandre
@@ -519,3 +519,47 @@ items:
     target: au yaourt
     pronunciation: oh yah-oort
     english: yoghurt
+  fruit:
+    target: aux fruits
+    pronunciation: oh frwee
+    english: fruit
+  vegetables:
+    target: aux légumes
+    pronunciation: oh lay-gewm
+    english: vegetables
+  ice_cream:
+    target: aux crèmes glacées
+    pronunciation: oh krehm glah-say
+    english: ice cream
+  pasta:
+    target: aux pâtes
+    pronunciation: oh paht
+    english: pasta
+  biscuit:
+    target: aux biscuits
+    pronunciation: oh bees-kwee
+    english: biscuits
+  crisps:
+    target: aux chips
+    pronunciation: oh sheeps
+    english: crisps
+  olive_oil:
+    target: à l’huile d’olive
+    pronunciation: ah lweel doh-leev
+    english: olive oil
+  jam:
+    target: à la confiture
+    pronunciation: ah lah kohn-fee-tewr
+    english: jam
+  tofu:
+    target: au tofu
+    pronunciation: oh toh-foo
+    english: tofu
+  fish_stock:
+    target: au bouillon et au fumet de poisson
+    pronunciation: oh boo-yohn ay oh few-meh duh pwah-sohn
+    english: fish stock
+  meat_stock:
+    target: au bouillon et au fond de viande
+    pronunciation: oh boo-yohn ay oh fohn duh vyahnd
+    english: meat stock

@@ -239,3 +239,7 @@ items:
     target: à la warfarine
     pronunciation: ah lah wahr-fah-reen
     english: warfarin
+  cough_syrup:
+    target: au sirop contre la toux
+    pronunciation: oh see-roh kohntr lah too
+    english: cough syrup

@@ -111,3 +111,8 @@ items:
     target: à cet hôtel
     pronunciation: ah seht oh-tehl
     english: to this hotel
+  swimming_pool:
+    label: Swimming pool
+    target: à la piscine
+    pronunciation: ah lah pee-seen
+    english: to the swimming pool

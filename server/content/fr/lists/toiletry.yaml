@@ -138,3 +138,43 @@ items:
     target: du dentifrice
     pronunciation: dew dahn-tee-frees
     english: toothpaste
+  shower_gel:
+    label: Shower gel
+    target: du gel douche
+    pronunciation: dew zhehl doosh
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: du lait après-soleil
+    pronunciation: dew leh ah-preh soh-lehy
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: un baume à lèvres
+    pronunciation: an bohm ah lehvr
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: une pince à épiler
+    pronunciation: ewn pans ah ay-pee-lay
+    english: tweezers
+  comb:
+    label: Comb
+    target: un peigne
+    pronunciation: an pehny
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberon
+    pronunciation: an bee-brohn
+    english: a baby’s bottle
+  incontinence_pads:
+    label: Incontinence pads
+    target: des protections pour l’incontinence
+    pronunciation: day proh-tehk-syohn poor lan-kohn-tee-nahns
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: des lentilles de contact
+    pronunciation: day lahn-teey duh kohn-tahkt
+    english: contact lenses

@@ -648,3 +648,34 @@ sections:
         - target: Avancez les frais et gardez les factures.
           pronunciation: ah-vahn-say lay freh ay gahr-day lay fahk-tewr
           meaning: Pay for now and keep the receipts.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Mon fauteuil roulant a été endommagé.
+      pronunciation: mohn foh-tuhy roo-lahn ah ay-tay ahn-doh-mah-zhay
+      english: My wheelchair has been damaged.
+      responses:
+        - target: On va remplir une déclaration.
+          pronunciation: ohn vah rahn-pleer ewn day-klah-rah-syohn
+          meaning: We’ll fill in a report.
+        - target: Il vous faut un fauteuil de prêt ?
+          pronunciation: eel voo foh an foh-tuhy duh preh
+          meaning: Do you need to borrow a wheelchair?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Vous pouvez me mettre sur le prochain vol ?
+      pronunciation: voo poo-vay muh mehtr sewr luh proh-shan vol
+      english: Can you put me on the next flight?
+      responses:
+        - target: Oui, il reste des places.
+          pronunciation: wee, eel rehst day plahs
+          meaning: Yes, there are seats left.
+        - target: Il est complet, je vous mets sur liste d’attente.
+          pronunciation: eel eh kohn-pleh, zhuh voo meh sewr leest dah-tahnt
+          meaning: It’s full. I’ll put you on the waiting list.

@@ -293,3 +293,31 @@ sections:
         - target: Restez ici, j’appelle un secouriste.
           pronunciation: rehs-tay ee-see, zhah-pehl an suh-koo-reest
           meaning: Stay here, I’ll call a first-aider.
+  Pools and spas:
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Où sont les vestiaires ?
+      pronunciation: oo sohn lay vehs-tyehr
+      english: Where are the changing rooms?
+      responses:
+        - target: Au fond du couloir.
+          pronunciation: oh fohn dew koo-lwahr
+          meaning: At the end of the corridor.
+        - target: En bas, à droite.
+          pronunciation: ahn bah, ah drwaht
+          meaning: Downstairs, on the right.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Il faut porter un maillot de bain ici ?
+      pronunciation: eel foh por-tay an mah-yoh duh ban ee-see
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Oui, le maillot est obligatoire.
+          pronunciation: wee, luh mah-yoh eh toh-blee-gah-twahr
+          meaning: Yes, a swimsuit is compulsory.
+        - target: Oui, mais les shorts sont interdits.
+          pronunciation: wee, meh lay short sohn tan-tehr-dee
+          meaning: Yes, but swimming shorts aren’t allowed.
+        - target: Non, ici c’est sans maillot.
+          pronunciation: nohn, ee-see seh sahn mah-yoh
+          meaning: No, it’s no swimsuits in here.

@@ -202,6 +202,74 @@ sections:
         - target: Vous pouvez téléphoner d’ici.
           pronunciation: voo poo-vay tay-lay-foh-nay dee-see
           meaning: You can phone from here.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Je voudrais payer en monnaie locale, sans conversion.
+      pronunciation: zhuh voo-dreh pay-yay ahn moh-neh loh-kahl, sahn kohn-vehr-syohn
+      english: I’d like to pay in the local currency, with no conversion.
+      responses:
+        - target: Pas de problème.
+          pronunciation: pah duh proh-blehm
+          meaning: No problem.
+        - target: Choisissez la devise sur le terminal.
+          pronunciation: shwah-zee-say lah duh-veez sewr luh tehr-mee-nahl
+          meaning: Choose the currency on the card machine.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Je crois qu’il y a une erreur dans la monnaie.
+      pronunciation: zhuh krwah keel yah ewn eh-ruhr dahn lah moh-neh
+      english: I think the change is wrong.
+      responses:
+        - target: Pardon, je recompte.
+          pronunciation: pahr-dohn, zhuh ruh-kohnt
+          meaning: Sorry, I’ll count it again.
+        - target: Non, le compte est bon.
+          pronunciation: nohn, luh kohnt eh bohn
+          meaning: No, it’s the right amount.
+    report-double-charge:
+      intent: report_double_charge
+      target: Ma carte a été débitée deux fois.
+      pronunciation: mah kahrt ah ay-tay day-bee-tay duh fwah
+      english: My card has been charged twice.
+      responses:
+        - target: Vous avez le ticket ?
+          pronunciation: voo zah-vay luh tee-keh
+          meaning: Do you have the receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
+        - target: Je vous rembourse le deuxième paiement.
+          pronunciation: zhuh voo rahn-boors luh duh-zyehm peh-mahn
+          meaning: I’ll refund the second payment.
+    ask-money-back:
+      intent: ask_money_back
+      target: Je voudrais me faire rembourser.
+      pronunciation: zhuh voo-dreh muh fehr rahn-boor-say
+      english: I’d like my money back.
+      responses:
+        - target: D’accord, je vous rembourse.
+          pronunciation: dah-kor, zhuh voo rahn-boors
+          meaning: All right, I’ll refund you.
+        - target: Je peux seulement vous faire un avoir.
+          pronunciation: zhuh puh suhl-mahn voo fehr an nah-vwahr
+          meaning: I can only give you a credit note.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Je peux avoir une facture au nom de ma société ?
+      pronunciation: zhuh puh ah-vwahr ewn fahk-tewr oh nohn duh mah soh-syay-tay
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Oui, notez-moi le nom et l’adresse.
+          pronunciation: wee, noh-tay mwah luh nohn ay lah-drehs
+          meaning: Yes, write down the name and address for me.
+        - target: On vous l’enverra par mail.
+          pronunciation: ohn voo lahn-veh-rah pahr mehl
+          meaning: We’ll email it to you.
   Post:
     ask-post-office:
       intent: ask_post_office

@@ -139,6 +139,57 @@ sections:
         - target: Dormez bien.
           pronunciation: dor-may byan
           meaning: Sleep well.
+    say-hi:
+      target: Salut !
+      pronunciation: sah-lew
+      english: Hi! or Bye! (to friends)
+      responses:
+        - target: Salut, ça va ?
+          pronunciation: sah-lew, sah vah
+          meaning: Hi, how’s it going?
+          answers:
+            - target: Ça va, et toi ?
+              pronunciation: sah vah, ay twah
+              english: Fine, and you?
+            - target: Pas mal, merci.
+              pronunciation: pah mahl, mehr-see
+              english: Not bad, thanks.
+        - target: Salut, à plus !
+          pronunciation: sah-lew, ah plews
+          meaning: Bye, see you!
+    ask-how-is-it-going:
+      target: Ça va ?
+      pronunciation: sah vah
+      english: How’s it going?
+      responses:
+        - target: Ça va, merci.
+          pronunciation: sah vah, mehr-see
+          meaning: Fine, thanks.
+        - target: On fait aller.
+          pronunciation: ohn feh ah-lay
+          meaning: Can’t complain.
+    say-see-you-soon:
+      target: À bientôt !
+      pronunciation: ah byan-toh
+      english: See you soon!
+      responses:
+        - target: À la prochaine !
+          pronunciation: ah lah proh-shehn
+          meaning: Until next time!
+        - target: Au revoir !
+          pronunciation: oh ruh-vwahr
+          meaning: Goodbye!
+    say-see-you-tomorrow:
+      target: À demain !
+      pronunciation: ah duh-man
+      english: See you tomorrow!
+      responses:
+        - target: À demain, bonne soirée !
+          pronunciation: ah duh-man, bon swah-ray
+          meaning: See you tomorrow, have a good evening!
+        - target: Rentrez bien !
+          pronunciation: rahn-tray byan
+          meaning: Get home safely!
   Being polite:
     thanks:
       intent: say_thank_you
@@ -284,6 +335,28 @@ sections:
         - target: Je reviens tout à l’heure.
           pronunciation: zhuh ruh-vyan too tah luhr
           meaning: I’ll come back in a bit.
+    say-agreed:
+      target: D’accord.
+      pronunciation: dah-kor
+      english: All right.
+      responses:
+        - target: Parfait.
+          pronunciation: pahr-feh
+          meaning: Perfect.
+        - target: Alors on fait comme ça.
+          pronunciation: ah-lor ohn feh kom sah
+          meaning: That’s what we’ll do, then.
+    say-never-mind:
+      target: Ce n’est pas grave.
+      pronunciation: suh neh pah grahv
+      english: It doesn’t matter.
+      responses:
+        - target: Merci, c’est gentil.
+          pronunciation: mehr-see, seh zhahn-tee
+          meaning: Thank you, that’s kind.
+        - target: Encore pardon.
+          pronunciation: ahn-kor pahr-dohn
+          meaning: Sorry again.
   Understanding:
     english:
       intent: ask_speak_english
@@ -425,6 +498,18 @@ sections:
         - target: On va se renseigner.
           pronunciation: ohn vah suh rahn-seh-nyay
           meaning: We’ll find out.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Vous pouvez le taper sur mon téléphone ?
+      pronunciation: voo poo-vay luh tah-pay sewr mohn tay-lay-fon
+      english: Could you type it into my phone?
+      responses:
+        - target: Oui, donnez-le-moi.
+          pronunciation: wee, doh-nay luh mwah
+          meaning: Yes, pass it here.
+        - target: Je préfère l’écrire sur un papier.
+          pronunciation: zhuh pray-fehr lay-kreer sewr an pah-pyay
+          meaning: I’d rather write it on paper.
   Getting by:
     toilets:
       intent: ask_toilet
@@ -557,6 +642,45 @@ sections:
         - target: Pas à ce robinet.
           pronunciation: pah ah suh roh-bee-neh
           meaning: Not from this tap.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Il faut une clé ou un code pour les toilettes ?
+      pronunciation: eel foh ewn klay oo an kod poor lay twah-leht
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Le code est sur votre ticket.
+          pronunciation: luh kod eh sewr votr tee-keh
+          meaning: The code is on your receipt.
+        - target: Voici la clé.
+          pronunciation: vwah-see lah klay
+          meaning: Here’s the key.
+        - target: Non, c’est ouvert.
+          pronunciation: nohn, seh too-vehr
+          meaning: No, it’s open.
+    ask-item-available:
+      intent: ask_item_available
+      target: Est-ce que vous avez ça ?
+      pronunciation: ehs kuh voo zah-vay sah
+      english: Do you have this?
+      responses:
+        - target: Oui, suivez-moi.
+          pronunciation: wee, swee-vay mwah
+          meaning: Yes, follow me.
+        - target: Non, on n’en a pas.
+          pronunciation: nohn, ohn nahn nah pah
+          meaning: No, we don’t have any.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Il faut réserver ?
+      pronunciation: eel foh ray-zehr-vay
+      english: Do I need to book?
+      responses:
+        - target: Oui, c’est plus sûr.
+          pronunciation: wee, seh plew sewr
+          meaning: Yes, it’s safer.
+        - target: Non, ce n’est pas la peine.
+          pronunciation: nohn, suh neh pah lah pehn
+          meaning: No, there’s no need.
   Paying:
     how-much:
       intent: ask_price
@@ -630,6 +754,242 @@ sections:
         - target: Il est dans le sac.
           pronunciation: eel eh dahn luh sahk
           meaning: It’s in the bag.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Je n’ai pas d’argent sur moi. Je peux payer plus tard ?
+      pronunciation: zhuh nay pah dahr-zhahn sewr mwah, zhuh puh pay-yay plew tahr
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Oui, laissez-moi vos coordonnées.
+          pronunciation: wee, leh-say mwah voh koh-or-doh-nay
+          meaning: Yes, leave me your contact details.
+        - target: Non, il faut régler maintenant.
+          pronunciation: nohn, eel foh ray-glay mant-nahn
+          meaning: No, you have to pay now.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Il y a un tarif réduit pour les personnes handicapées ?
+      pronunciation: eel yah an tah-reef ray-dwee poor lay pehr-son ahn-dee-kah-pay
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Oui, vous avez un justificatif ?
+          pronunciation: wee, voo zah-vay an zhews-tee-fee-kah-teef
+          meaning: Yes, do you have proof?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
+        - target: Non, c’est le même tarif pour tous.
+          pronunciation: nohn, seh luh mehm tah-reef poor toos
+          meaning: No, it’s the same price for everyone.
+  Favours:
+    ask-permission:
+      intent: ask_permission
+      target: Je peux ?
+      pronunciation: zhuh puh
+      english: May I?
+      responses:
+        - target: Allez-y, je vous en prie.
+          pronunciation: ah-lay zee, zhuh voo zahn pree
+          meaning: Please, go ahead.
+        - target: Non, ce n’est pas permis.
+          pronunciation: nohn, suh neh pah pehr-mee
+          meaning: No, it isn’t allowed.
+    ask-show-how:
+      intent: ask_show_how
+      target: Vous pouvez me montrer comment faire ?
+      pronunciation: voo poo-vay muh mohn-tray koh-mahn fehr
+      english: Could you show me how to do it?
+      responses:
+        - target: Regardez, comme ça.
+          pronunciation: ruh-gahr-day, kom sah
+          meaning: Look, like this.
+        - target: Je ne sais pas non plus.
+          pronunciation: zhuh nuh seh pah nohn plew
+          meaning: I don’t know either.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Vous pouvez les appeler pour moi ?
+      pronunciation: voo poo-vay lay zah-play poor mwah
+      english: Could you phone them for me?
+      responses:
+        - target: Oui, vous avez le numéro ?
+          pronunciation: wee, voo zah-vay luh new-may-roh
+          meaning: Yes, do you have the number?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, vous pouvez le chercher ?
+              pronunciation: nohn, voo poo-vay luh shehr-shay
+              english: No, could you look it up?
+        - target: J’ai essayé, ça ne répond pas.
+          pronunciation: zhay eh-say-yay, sah nuh ray-pohn pah
+          meaning: I’ve tried, there’s no answer.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: Vous pouvez surveiller mes affaires un instant ?
+      pronunciation: voo poo-vay sewr-vay-yay may zah-fehr an nan-stahn
+      english: Could you watch my things for a moment?
+      responses:
+        - target: Oui, bien sûr.
+          pronunciation: wee, byan sewr
+          meaning: Yes, of course.
+        - target: Non, je dois partir.
+          pronunciation: nohn, zhuh dwah pahr-teer
+          meaning: No, I have to go.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Vous pouvez m’aider à porter ça ?
+      pronunciation: voo poo-vay may-day ah por-tay sah
+      english: Could you help me carry this?
+      responses:
+        - target: Bien sûr, donnez-moi ça.
+          pronunciation: byan sewr, doh-nay mwah sah
+          meaning: Of course, let me take it.
+        - target: Je ne peux pas, j’ai mal au dos.
+          pronunciation: zhuh nuh puh pah, zhay mahl oh doh
+          meaning: I can’t, I have a bad back.
+  Waiting:
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Je peux attendre ici ?
+      pronunciation: zhuh puh ah-tahndr ee-see
+      english: Can I wait here?
+      responses:
+        - target: Oui, asseyez-vous.
+          pronunciation: wee, ah-say-yay voo
+          meaning: Yes, have a seat.
+        - target: Non, il faut attendre dehors.
+          pronunciation: nohn, eel foh ah-tahndr duh-or
+          meaning: No, you have to wait outside.
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: J’attends quelqu’un.
+      pronunciation: zhah-tahn kehl-kan
+      english: I’m waiting for someone.
+      responses:
+        - target: Pas de problème.
+          pronunciation: pah duh proh-blehm
+          meaning: No problem.
+        - target: Très bien, je repasserai.
+          pronunciation: treh byan, zhuh ruh-pahs-ray
+          meaning: Very well, I’ll come back.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Je reviens tout de suite.
+      pronunciation: zhuh ruh-vyan toot sweet
+      english: I’ll be right back.
+      responses:
+        - target: D’accord, je vous attends.
+          pronunciation: dah-kor, zhuh voo zah-tahn
+          meaning: All right, I’ll wait for you.
+        - target: Faites vite, s’il vous plaît.
+          pronunciation: feht veet, seel voo pleh
+          meaning: Please be quick.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Je suis pressé.
+      pronunciation: zhuh swee pray-say
+      feminineForm:
+        target: Je suis pressée.
+        pronunciation: zhuh swee pray-say
+      english: I’m in a hurry.
+      responses:
+        - target: Je fais au plus vite.
+          pronunciation: zhuh feh oh plew veet
+          meaning: I’ll be as quick as I can.
+        - target: Il y a du monde avant vous.
+          pronunciation: eel yah dew mohnd ah-vahn voo
+          meaning: There are people ahead of you.
+    ask-more-time:
+      intent: ask_more_time
+      target: Il me faut un peu plus de temps.
+      pronunciation: eel muh foh an puh plews duh tahn
+      english: I need a little more time.
+      responses:
+        - target: Prenez votre temps.
+          pronunciation: pruh-nay votr tahn
+          meaning: Take your time.
+        - target: D’accord, mais on ferme bientôt.
+          pronunciation: dah-kor, meh zohn fehrm byan-toh
+          meaning: All right, but we’re closing soon.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Ça ne marche pas.
+      pronunciation: sah nuh mahrsh pah
+      english: This isn’t working.
+      responses:
+        - target: Je vais regarder.
+          pronunciation: zhuh veh ruh-gahr-day
+          meaning: I’ll take a look.
+        - target: Oui, c’est en panne.
+          pronunciation: wee, seh tahn pahnn
+          meaning: Yes, it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Excusez-moi, c’est à moi.
+      pronunciation: ehks-kew-zay mwah, seh tah mwah
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Oh pardon, tenez.
+          pronunciation: oh pahr-dohn, tuh-nay
+          meaning: Oh, sorry, here you are.
+        - target: Non, je crois que c’est à moi.
+          pronunciation: nohn, zhuh krwah kuh seh tah mwah
+          meaning: No, I think it’s mine.
+    ask-manager:
+      intent: ask_manager
+      target: Je peux parler au responsable ?
+      pronunciation: zhuh puh pahr-lay oh rehs-pohn-sahbl
+      english: Could I speak to the manager?
+      responses:
+        - target: Je vais le chercher.
+          pronunciation: zhuh veh luh shehr-shay
+          meaning: I’ll go and get him.
+        - target: Il n’est pas là aujourd’hui.
+          pronunciation: eel neh pah lah oh-zhoor-dwee
+          meaning: He isn’t in today.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Pardon, je ne savais pas.
+      pronunciation: pahr-dohn, zhuh nuh sah-veh pah
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Ça ira pour cette fois.
+          pronunciation: sah ee-rah poor seht fwah
+          meaning: I’ll let it go this time.
+        - target: C’est pourtant affiché.
+          pronunciation: seh poor-tahn ah-fee-shay
+          meaning: There is a sign, though.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Excusez-moi, j’ai cassé ça sans le faire exprès.
+      pronunciation: ehks-kew-zay mwah, zhay kah-say sah sahn luh fehr ehks-preh
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Ce n’est rien, ça arrive.
+          pronunciation: suh neh ryan, sah ah-reev
+          meaning: Never mind, these things happen.
+        - target: Je vais devoir vous le facturer.
+          pronunciation: zhuh veh duh-vwahr voo luh fahk-tew-ray
+          meaning: I’ll have to charge you for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Ne me prenez pas en photo, s’il vous plaît.
+      pronunciation: nuh muh pruh-nay pah ahn foh-toh, seel voo pleh
+      english: Please don’t photograph me.
+      responses:
+        - target: Pardon, je l’efface.
+          pronunciation: pahr-dohn, zhuh lay-fahs
+          meaning: Sorry, I’ll delete it.
+        - target: Vous n’êtes pas sur la photo.
+          pronunciation: voo neht pah sewr lah foh-toh
+          meaning: You aren’t in the picture.
   Access and babies:
     hearing:
       target: J’entends mal, parlez bien en face de moi, s’il vous plaît.
@@ -773,3 +1133,107 @@ sections:
         - target: Je prends un papier.
           pronunciation: zhuh prahn an pah-pyay
           meaning: I’ll get some paper.
+  Assistance:
+    decline-assistance:
+      intent: decline_assistance
+      target: Je vais me débrouiller, merci.
+      pronunciation: zhuh veh muh day-broo-yay, mehr-see
+      english: I can manage, thank you.
+      responses:
+        - target: Comme vous voulez.
+          pronunciation: kom voo voo-lay
+          meaning: As you wish.
+        - target: N’hésitez pas, si besoin.
+          pronunciation: nay-zee-tay pah, see buh-zwan
+          meaning: Just ask if you need anything.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Je ne peux pas prendre les escaliers.
+      pronunciation: zhuh nuh puh pah prahndr lay zehs-kah-lyay
+      english: I can’t manage stairs.
+      responses:
+        - target: L’ascenseur est par ici.
+          pronunciation: lah-sahn-suhr eh pahr ee-see
+          meaning: The lift is this way.
+        - target: Il n’y a pas d’autre accès, malheureusement.
+          pronunciation: eel nyah pah dohtr ahk-seh, mah-luh-ruhz-mahn
+          meaning: There’s no other way in, unfortunately.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Adressez-vous directement à moi, s’il vous plaît.
+      pronunciation: ah-dray-say voo dee-rehk-tuh-mahn ah mwah, seel voo pleh
+      english: Please speak to me directly.
+      responses:
+        - target: Bien sûr, excusez-moi.
+          pronunciation: byan sewr, ehks-kew-zay mwah
+          meaning: Of course, I’m sorry.
+        - target: Vous avez raison, je vous écoute.
+          pronunciation: voo zah-vay reh-zohn, zhuh voo zay-koot
+          meaning: You’re right, I’m listening.
+  Everyday wishes:
+    say-enjoy-meal:
+      target: Bon appétit !
+      pronunciation: bon ah-pay-tee
+      english: Enjoy your meal!
+      responses:
+        - target: Merci, vous aussi !
+          pronunciation: mehr-see, voo zoh-see
+          meaning: Thank you, you too!
+        - target: Merci !
+          pronunciation: mehr-see
+          meaning: Thank you!
+    wish-good-evening:
+      target: Bonne soirée !
+      pronunciation: bon swah-ray
+      english: Have a good evening!
+      responses:
+        - target: Merci, vous aussi !
+          pronunciation: mehr-see, voo zoh-see
+          meaning: Thank you, you too!
+        - target: Au revoir !
+          pronunciation: oh ruh-vwahr
+          meaning: Goodbye!
+    wish-good-journey:
+      target: Bon voyage !
+      pronunciation: bohn vwah-yahzh
+      english: Have a good trip!
+      responses:
+        - target: Merci, vous aussi !
+          pronunciation: mehr-see, voo zoh-see
+          meaning: Thank you, you too!
+        - target: Merci, à bientôt !
+          pronunciation: mehr-see, ah byan-toh
+          meaning: Thank you, see you soon!
+    wish-courage:
+      target: Bon courage !
+      pronunciation: bohn koo-rahzh
+      english: Good luck with your work!
+      responses:
+        - target: Merci, c’est gentil.
+          pronunciation: mehr-see, seh zhahn-tee
+          meaning: Thank you, that’s kind.
+        - target: Merci, bonne journée !
+          pronunciation: mehr-see, bon zhoor-nay
+          meaning: Thank you, have a good day!
+    say-bless-you:
+      target: À vos souhaits !
+      pronunciation: ah voh sweh
+      english: Bless you!
+      responses:
+        - target: Merci !
+          pronunciation: mehr-see
+          meaning: Thank you!
+        - target: Merci, excusez-moi.
+          pronunciation: mehr-see, ehks-kew-zay mwah
+          meaning: Thank you, excuse me.
+    say-after-you:
+      target: Après vous.
+      pronunciation: ah-preh voo
+      english: After you.
+      responses:
+        - target: Merci, c’est gentil.
+          pronunciation: mehr-see, seh zhahn-tee
+          meaning: Thank you, that’s kind.
+        - target: Non, allez-y.
+          pronunciation: nohn, ah-lay zee
+          meaning: No, go ahead.

@@ -290,3 +290,30 @@ sections:
         - target: Plus tôt que d’habitude, à cause de l’orage.
           pronunciation: plew toh kuh dah-bee-tewd, ah kohz duh loh-rahzh
           meaning: Earlier than usual, because of the storm.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: Un forfait de ski pour {duration}, s’il vous plaît.
+      pronunciation: an for-feh duh skee poor {duration}, seel voo pleh
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration=three_days}
+      responses:
+        - target: Avec l’assurance ?
+          pronunciation: ah-vehk lah-sew-rahns
+          meaning: With insurance?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: Vous avez déjà une carte rechargeable ?
+          pronunciation: voo zah-vay day-zhah ewn kahrt ruh-shahr-zhahbl
+          meaning: Do you already have a reloadable card?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas encore.
+              pronunciation: nohn, pah zahn-kor
+              english: No, not yet.

@@ -514,6 +514,28 @@ sections:
         - target: Non, c’est parfait.
           pronunciation: nohn, seh pahr-feh
           meaning: No, that’s perfect.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Un cornet deux boules, s’il vous plaît.
+      pronunciation: an kor-neh duh bool, seel voo pleh
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Quels parfums ?
+          pronunciation: kehl pahr-fan
+          meaning: Which flavours?
+          answers:
+            - target: Vanille et chocolat.
+              pronunciation: vah-neey ay shoh-koh-lah
+              english: Vanilla and chocolate.
+            - target: Fraise et citron.
+              pronunciation: frehz ay see-trohn
+              english: Strawberry and lemon.
+            - target: Je vous montre.
+              pronunciation: zhuh voo mohntr
+              english: I’ll show you.
+        - target: Il ne me reste que des pots.
+          pronunciation: eel nuh muh rehst kuh day poh
+          meaning: I only have tubs left.
   Staying a while:
     wifi:
       target: Vous avez le wifi ?

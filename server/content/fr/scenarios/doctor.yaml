@@ -804,3 +804,61 @@ sections:
             - target: Non.
               pronunciation: nohn
               english: No.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Je peux accompagner cette personne ?
+      pronunciation: zhuh puh ah-kohn-pah-nyay seht pehr-son
+      english: Can I come with the patient?
+      responses:
+        - target: Oui, venez avec nous.
+          pronunciation: wee, vuh-nay ah-vehk noo
+          meaning: Yes, come with us.
+        - target: Non, ce n’est pas possible.
+          pronunciation: nohn, suh neh pah poh-seebl
+          meaning: No, that isn’t possible.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Je cherche un membre de ma famille qui a été amené ici.
+      pronunciation: zhuh shehrsh an mahnbr duh mah fah-meey kee ah ay-tay ahm-nay ee-see
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Quel est son nom de famille ?
+          pronunciation: kehl eh sohn nohn duh fah-meey
+          meaning: What’s their surname?
+          answers:
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
+              slots: {name: surname}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+        - target: Demandez à l’accueil des urgences.
+          pronunciation: duh-mahn-day ah lah-kuhy day zewr-zhahns
+          meaning: Ask at the A&E reception.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Quand est-ce que je pourrai sortir de l’hôpital ?
+      pronunciation: kahn tehs kuh zhuh poo-ray sor-teer duh loh-pee-tahl
+      english: When can I leave the hospital?
+      responses:
+        - target: Demain, si tout va bien.
+          pronunciation: duh-man, see too vah byan
+          meaning: Tomorrow, if all goes well.
+        - target: On attend les résultats.
+          pronunciation: ohn nah-tahn lay ray-zewl-tah
+          meaning: We’re waiting for the results.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Mon animal est malade. Où est-ce que je peux trouver un vétérinaire ?
+      pronunciation: mohn nah-nee-mahl eh mah-lahd, oo ehs kuh zhuh puh troo-vay an vay-tay-ree-nehr
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Il y en a un tout près.
+          pronunciation: eel yahn nah an too preh
+          meaning: There’s one very near here.
+        - target: Appelez le vétérinaire de garde.
+          pronunciation: ah-play luh vay-tay-ree-nehr duh gahrd
+          meaning: Call the out-of-hours vet.

@@ -247,6 +247,42 @@ sections:
         - target: Appelez la police, ils vous diront où elle est.
           pronunciation: ah-play lah poh-lees, eel voo dee-rohn oo ehl eh
           meaning: Call the police. They’ll tell you where it is.
+    ask-road-open:
+      intent: ask_road_open
+      target: La route est ouverte ?
+      pronunciation: lah root eh too-vehrt
+      english: Is the road open?
+      responses:
+        - target: Oui, ça passe.
+          pronunciation: wee, sah pahs
+          meaning: Yes, you can get through.
+        - target: Non, suivez la déviation.
+          pronunciation: nohn, swee-vay lah day-vyah-syohn
+          meaning: No, follow the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Il faut des chaînes à neige ?
+      pronunciation: eel foh day shehn ah nehzh
+      english: Do I need snow chains?
+      responses:
+        - target: Oui, elles sont obligatoires pour monter.
+          pronunciation: wee, ehl sohn toh-blee-gah-twahr poor mohn-tay
+          meaning: Yes, they’re compulsory to go up.
+        - target: Non, les pneus hiver suffisent.
+          pronunciation: nohn, lay pnuh ee-vehr sew-feez
+          meaning: No, winter tyres are enough.
+    ask-move-car:
+      intent: ask_move_car
+      target: Vous pouvez déplacer votre voiture ? Je ne peux pas sortir.
+      pronunciation: voo poo-vay day-plah-say votr vwah-tewr, zhuh nuh puh pah sor-teer
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Pardon, j’arrive.
+          pronunciation: pahr-dohn, zhah-reev
+          meaning: Sorry, I’m coming.
+        - target: Ce n’est pas la mienne.
+          pronunciation: suh neh pah lah myehn
+          meaning: It isn’t mine.
   Breakdowns:
     where-is-car:
       speakerRole: staff
@@ -342,6 +378,25 @@ sections:
         - target: Il faut vidanger le réservoir.
           pronunciation: eel foh vee-dahn-zhay luh ray-zehr-vwahr
           meaning: The tank has to be drained.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: J’ai enfermé les clés dans la voiture.
+      pronunciation: zhay ahn-fehr-may lay klay dahn lah vwah-tewr
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Je vous envoie un dépanneur.
+          pronunciation: zhuh voo zahn-vwah an day-pah-nuhr
+          meaning: I’ll send you a breakdown mechanic.
+        - target: C’est une voiture de location ?
+          pronunciation: seh tewn vwah-tewr duh loh-kah-syohn
+          meaning: Is it a hire car?
+          answers:
+            - target: Oui, c’est ça.
+              pronunciation: wee, seh sah
+              english: Yes, that’s right.
+            - target: Non, c’est la mienne.
+              pronunciation: nohn, seh lah myehn
+              english: No, it’s mine.
   Accidents:
     accident-form:
       speakerRole: staff

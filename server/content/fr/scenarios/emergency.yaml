@@ -809,3 +809,59 @@ sections:
         - target: Je vous cherche le numéro.
           pronunciation: zhuh voo shehrsh luh new-may-roh
           meaning: I’ll find you the number.
+  Danger:
+    shout-warning:
+      intent: shout_warning
+      target: Attention !
+      pronunciation: ah-tahn-syohn
+      english: Look out!
+      responses:
+        - target: Merci, je n’avais pas vu !
+          pronunciation: mehr-see, zhuh nah-veh pah vew
+          meaning: Thanks, I hadn’t seen it!
+        - target: Reculez !
+          pronunciation: ruh-kew-lay
+          meaning: Get back!
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Ça va ? Vous avez besoin d’aide ?
+      pronunciation: sah vah, voo zah-vay buh-zwan dehd
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Ça va, je n’ai rien.
+          pronunciation: sah vah, zhuh nay ryan
+          meaning: I’m all right, I’m not hurt.
+        - target: Appelez les secours !
+          pronunciation: ah-play lay suh-koor
+          meaning: Call the emergency services!
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Il faut évacuer ? Où est-ce qu’on doit aller ?
+      pronunciation: eel foh ay-vah-kew-ay, oo ehs kohn dwah ah-lay
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Oui, suivez-moi, vite !
+          pronunciation: wee, swee-vay mwah, veet
+          meaning: Yes, follow me, quickly!
+        - target: Non, restez à l’intérieur.
+          pronunciation: nohn, rehs-tay ah lan-tay-ryuhr
+          meaning: No, stay indoors.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Je ne me sens pas en sécurité. Je peux rester ici avec vous ?
+      pronunciation: zhuh nuh muh sahn pah ahn say-kew-ree-tay, zhuh puh rehs-tay ee-see ah-vehk voo
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Bien sûr, restez là.
+          pronunciation: byan sewr, rehs-tay lah
+          meaning: Of course, stay here.
+        - target: Vous voulez que j’appelle la police ?
+          pronunciation: voo voo-lay kuh zhah-pehl lah poh-lees
+          meaning: Do you want me to call the police?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.

@@ -280,6 +280,54 @@ sections:
         - target: À la laverie, au bout de la rue.
           pronunciation: ah lah lahv-ree, oh boo duh lah rew
           meaning: At the launderette at the end of the street.
+    ask-showers:
+      intent: ask_showers
+      target: Où sont les douches ?
+      pronunciation: oo sohn lay doosh
+      english: Where are the showers?
+      responses:
+        - target: Derrière l’accueil.
+          pronunciation: deh-ryehr lah-kuhy
+          meaning: Behind reception.
+        - target: Là-bas, mais il faut un jeton.
+          pronunciation: lah bah, meh zeel foh an zhuh-tohn
+          meaning: Over there, but you need a token.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: On peut faire un barbecue ici ?
+      pronunciation: ohn puh fehr an bahr-buh-kyoo ee-see
+      english: Can we have a barbecue here?
+      responses:
+        - target: Seulement à l’endroit prévu.
+          pronunciation: suhl-mahn ah lahn-drwah pray-vew
+          meaning: Only in the designated area.
+        - target: Non, il y a un risque d’incendie.
+          pronunciation: nohn, eel yah an reesk dan-sahn-dee
+          meaning: No, there’s a risk of fire.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Où est-ce que je peux vidanger les toilettes du camping-car et faire le plein d’eau ?
+      pronunciation: oo ehs kuh zhuh puh vee-dahn-zhay lay twah-leht dew kahn-peeng kahr ay fehr luh plan doh
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: À l’aire de services, près de la sortie.
+          pronunciation: ah lehr duh sehr-vees, preh duh lah sor-tee
+          meaning: At the service point, near the exit.
+        - target: Pas ici, au prochain village.
+          pronunciation: pah ee-see, oh proh-shan vee-lahzh
+          meaning: Not here, in the next village.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: On peut passer la nuit ici en camping-car ?
+      pronunciation: ohn puh pah-say lah nwee ee-see ahn kahn-peeng kahr
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Oui, mais une seule nuit.
+          pronunciation: wee, meh zewn suhl nwee
+          meaning: Yes, but only for one night.
+        - target: Non, c’est interdit la nuit.
+          pronunciation: nohn, seh tan-tehr-dee lah nwee
+          meaning: No, it isn’t allowed at night.
   Leaving:
     good-stay:
       speakerRole: staff
@@ -318,6 +366,7 @@ sections:
           pronunciation: ruh-meh-tay lay dahn lah bwaht
           meaning: Put them back in the box.
     deposit-back:
+      intent: ask_deposit_return
       target: Quand est-ce que je récupère la caution ?
       pronunciation: kahn tehs kuh zhuh ray-kew-pehr lah koh-syohn
       english: When do I get the deposit back?

@@ -166,6 +166,69 @@ sections:
         - target: Oui, j’ai bien votre réservation.
           pronunciation: wee, zhay byan votr ray-zehr-vah-syohn
           meaning: Yes, I have your booking.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: J’ai déjà payé.
+      pronunciation: zhay day-zhah pay-yay
+      english: I’ve already paid.
+      responses:
+        - target: En effet, excusez-moi.
+          pronunciation: ahn neh-feh, ehks-kew-zay mwah
+          meaning: So you have, I’m sorry.
+        - target: Vous avez un justificatif ?
+          pronunciation: voo zah-vay an zhews-tee-fee-kah-teef
+          meaning: Do you have proof of payment?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
+        - target: Il reste la taxe de séjour.
+          pronunciation: eel rehst lah tahks duh say-zhoor
+          meaning: There’s still the tourist tax to pay.
+    cancel-booking:
+      intent: cancel_booking
+      target: Je voudrais annuler ma réservation.
+      pronunciation: zhuh voo-dreh ah-new-lay mah ray-zehr-vah-syohn
+      english: I’d like to cancel my booking.
+      responses:
+        - target: C’est à quel nom ?
+          pronunciation: seh tah kehl nohn
+          meaning: What name is it under?
+          answers:
+            - target: Au nom de famille {name}.
+              pronunciation: oh nohn duh fah-meey {name}
+              english: Under the surname {name}.
+              slots: {name: surname}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+        - target: Il y a des frais d’annulation.
+          pronunciation: eel yah day freh dah-new-lah-syohn
+          meaning: There’s a cancellation fee.
+    change-booking:
+      intent: change_booking
+      target: Je peux modifier ma réservation ?
+      pronunciation: zhuh puh moh-dee-fyay mah ray-zehr-vah-syohn
+      english: Can I change my booking?
+      responses:
+        - target: Oui, pour quel jour ?
+          pronunciation: wee, poor kehl zhoor
+          meaning: Yes, to which day?
+          answers:
+            - target: '{day}.'
+              pronunciation: '{day}'
+              english: '{day}.'
+              slots: {day: day=tomorrow}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+        - target: Non, elle n’est pas modifiable.
+          pronunciation: nohn, ehl neh pah moh-dee-fyahbl
+          meaning: No, it can’t be changed.
   The room:
     beds:
       speakerRole: staff
@@ -238,6 +301,42 @@ sections:
         - target: La chambre adaptée est déjà prise.
           pronunciation: lah shahnbr ah-dahp-tay eh day-zhah preez
           meaning: The accessible room is already taken.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: On peut avoir des chambres côte à côte ?
+      pronunciation: ohn puh ah-vwahr day shahnbr koht ah koht
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Oui, c’est possible.
+          pronunciation: wee, seh poh-seebl
+          meaning: Yes, that’s possible.
+        - target: Non, mais elles sont au même étage.
+          pronunciation: nohn, meh zehl sohn toh mehm ay-tahzh
+          meaning: No, but they’re on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Je peux avoir une chambre au rez-de-chaussée ?
+      pronunciation: zhuh puh ah-vwahr ewn shahnbr oh rayd-shoh-say
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Oui, il m’en reste une.
+          pronunciation: wee, eel mahn rehst ewn
+          meaning: Yes, I have one left.
+        - target: Toutes les chambres sont à l’étage.
+          pronunciation: toot lay shahnbr sohn tah lay-tahzh
+          meaning: All the rooms are upstairs.
+    ask-door-width:
+      intent: ask_door_width
+      target: La porte fait combien de centimètres de large ?
+      pronunciation: lah port feh kohn-byan duh sahn-tee-mehtr duh lahrzh
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: Quatre-vingts centimètres.
+          pronunciation: kah-truh van sahn-tee-mehtr
+          meaning: Eighty centimetres.
+        - target: Je vais la mesurer.
+          pronunciation: zhuh veh lah muh-zew-ray
+          meaning: I’ll go and measure it.
   Breakfast:
     breakfast-included:
       intent: ask_breakfast_included
@@ -349,6 +448,42 @@ sections:
         - target: C’est bon, au même tarif.
           pronunciation: seh bohn, oh mehm tah-reef
           meaning: That’s fine, at the same rate.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: La piscine est ouverte jusqu’à quelle heure ?
+      pronunciation: lah pee-seen eh too-vehrt zhews-kah kehl uhr
+      english: Until what time is the pool open?
+      responses:
+        - target: Jusqu’à vingt heures.
+          pronunciation: zhews-kah van tuhr
+          meaning: Until 8 pm.
+        - target: Elle est fermée en ce moment.
+          pronunciation: ehl eh fehr-may ahn suh moh-mahn
+          meaning: It’s closed at the moment.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Où est-ce que je peux laisser mon vélo en sécurité ?
+      pronunciation: oo ehs kuh zhuh puh leh-say mohn vay-loh ahn say-kew-ree-tay
+      english: Where can I leave my bike safely?
+      responses:
+        - target: On a un local fermé à clé.
+          pronunciation: ohn nah an loh-kahl fehr-may ah klay
+          meaning: We have a locked storeroom.
+        - target: Dans la cour, mais attachez-le.
+          pronunciation: dahn lah koor, meh ah-tah-shay luh
+          meaning: In the courtyard, but lock it up.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Où est-ce que je peux faire sécher mes vêtements et mes chaussures ?
+      pronunciation: oo ehs kuh zhuh puh fehr say-shay may veht-mahn ay may shoh-sewr
+      english: Where can I dry my clothes and boots?
+      responses:
+        - target: Il y a un séchoir au sous-sol.
+          pronunciation: eel yah an say-shwahr oh soo sol
+          meaning: There’s a drying room in the basement.
+        - target: Dans votre salle de bains.
+          pronunciation: dahn votr sahl duh ban
+          meaning: In your bathroom.
   Requests:
     towels:
       intent: ask_more_towels
@@ -590,6 +725,51 @@ sections:
             - target: Oui, venez voir.
               pronunciation: wee, vuh-nay vwahr
               english: Yes, come and look.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: J’ai perdu la clé de ma chambre.
+      pronunciation: zhay pehr-dew lah klay duh mah shahnbr
+      english: I’ve lost my room key.
+      responses:
+        - target: C’est quelle chambre ?
+          pronunciation: seh kehl shahnbr
+          meaning: Which room is it?
+          answers:
+            - target: Chambre {room}.
+              pronunciation: shahnbr {room}
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Au nom de famille {name}.
+              pronunciation: oh nohn duh fah-meey {name}
+              english: Under the surname {name}.
+              slots: {name: surname}
+        - target: Je vous en donne une autre.
+          pronunciation: zhuh voo zahn don ewn ohtr
+          meaning: I’ll give you another one.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Vous pouvez envoyer quelqu’un pour y jeter un œil ?
+      pronunciation: voo poo-vay ahn-vwah-yay kehl-kan poor ee zhuh-tay an nuhy
+      english: Could you send someone to look at it?
+      responses:
+        - target: Quelqu’un arrive tout de suite.
+          pronunciation: kehl-kan ah-reev toot sweet
+          meaning: Someone’s coming right away.
+        - target: Pas avant demain matin.
+          pronunciation: pah ah-vahn duh-man mah-tan
+          meaning: Not until tomorrow morning.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Vous pouvez faire moins de bruit, s’il vous plaît ?
+      pronunciation: voo poo-vay fehr mwan duh brwee, seel voo pleh
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Pardon, on va faire attention.
+          pronunciation: pahr-dohn, ohn vah fehr ah-tahn-syohn
+          meaning: Sorry, we’ll be careful.
+        - target: Ça ne vient pas de chez nous.
+          pronunciation: sah nuh vyan pah duh shay noo
+          meaning: It isn’t coming from our room.
   Leaving:
     checkout-time:
       intent: ask_checkout_time

@@ -525,6 +525,7 @@ sections:
           pronunciation: rahn-plee-say seht ray-klah-mah-syohn
           meaning: Fill in this claim form.
     missed-stop:
+      intent: report_missed_stop
       target: J’ai raté mon arrêt.
       pronunciation: zhay rah-tay mohn nah-reh
       english: I’ve missed my stop.
@@ -600,3 +601,27 @@ sections:
         - target: Faites d’abord une déclaration en ligne.
           pronunciation: feht dah-bor ewn day-klah-rah-syohn ahn leeny
           meaning: Report it online first.
+    report-ticket-gate-fault:
+      intent: report_ticket_gate_fault
+      target: Mon ticket n’ouvre pas le portillon.
+      pronunciation: mohn tee-keh noovr pah luh por-tee-yohn
+      english: My ticket won’t open the gate.
+      responses:
+        - target: Attendez, je vous ouvre.
+          pronunciation: ah-tahn-day, zhuh voo zoovr
+          meaning: Wait, I’ll let you through.
+        - target: Il n’est plus valable.
+          pronunciation: eel neh plew vah-lahbl
+          meaning: It’s no longer valid.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Où et comment je paie l’amende ?
+      pronunciation: oo ay koh-mahn zhuh peh lah-mahnd
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Tout de suite, par carte.
+          pronunciation: toot sweet, pahr kahrt
+          meaning: Right now, by card.
+        - target: En ligne, avec ce numéro.
+          pronunciation: ahn leeny, ah-vehk suh new-may-roh
+          meaning: Online, with this number.

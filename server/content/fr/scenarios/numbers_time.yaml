@@ -265,6 +265,18 @@ sections:
         - target: Non, regardez l’écran.
           pronunciation: nohn, ruh-gahr-day lay-krahn
           meaning: No, look at the screen.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Qu’est-ce qui est compris dans le prix ?
+      pronunciation: kehs kee eh kohn-pree dahn luh pree
+      english: What’s included in the price?
+      responses:
+        - target: Tout est compris.
+          pronunciation: too teh kohn-pree
+          meaning: Everything’s included.
+        - target: Tout, sauf les boissons.
+          pronunciation: too, sohf lay bwah-sohn
+          meaning: Everything except drinks.
   The time:
     time:
       intent: ask_time
@@ -374,6 +386,42 @@ sections:
         - target: Au moins une heure.
           pronunciation: oh mwan ewn uhr
           meaning: At least an hour.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: Il y a quelque chose plus tôt ?
+      pronunciation: eel yah kehl-kuh shohz plew toh
+      english: Is there anything earlier?
+      responses:
+        - target: Oui, à neuf heures.
+          pronunciation: wee, ah nuh vuhr
+          meaning: Yes, at 9 am.
+        - target: Non, rien avant.
+          pronunciation: nohn, ryan ah-vahn
+          meaning: No, nothing before that.
+    ask-later-time:
+      intent: ask_later_time
+      target: Il y a quelque chose plus tard ?
+      pronunciation: eel yah kehl-kuh shohz plew tahr
+      english: Is there anything later?
+      responses:
+        - target: Oui, à dix-sept heures.
+          pronunciation: wee, ah dee-seht uhr
+          meaning: Yes, at 5 pm.
+        - target: Non, plus rien après.
+          pronunciation: nohn, plew ryan ah-preh
+          meaning: No, nothing after that.
+    ask-return-time:
+      intent: ask_return_time
+      target: On doit être de retour à quelle heure ?
+      pronunciation: ohn dwah ehtr duh ruh-toor ah kehl uhr
+      english: What time do we need to be back?
+      responses:
+        - target: À seize heures au plus tard.
+          pronunciation: ah sehz uhr oh plew tahr
+          meaning: By 4 pm at the latest.
+        - target: Quand vous voulez.
+          pronunciation: kahn voo voo-lay
+          meaning: Whenever you like.
   Days and dates:
     weekdays:
       target: Lundi, mardi, mercredi, jeudi, vendredi.

@@ -216,6 +216,18 @@ sections:
         - target: Tout est déjà loué.
           pronunciation: too teh day-zhah loo-ay
           meaning: They’re all taken.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: La baignade est surveillée ici ?
+      pronunciation: lah beh-nyahd eh sewr-vay-yay ee-see
+      english: Is there a lifeguard here?
+      responses:
+        - target: Oui, entre les drapeaux.
+          pronunciation: wee, ahntr lay drah-poh
+          meaning: Yes, between the flags.
+        - target: Non, c’est à vos risques et périls.
+          pronunciation: nohn, seh tah voh reesk ay pay-reel
+          meaning: No, you swim at your own risk.
   Trails:
     ask-trail-start:
       intent: ask_trail_start
@@ -296,3 +308,96 @@ sections:
         - target: Envoyez-nous votre position.
           pronunciation: ahn-vwah-yay noo votr poh-zee-syohn
           meaning: Send us your location.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Quels sont les parcours faciles ?
+      pronunciation: kehl sohn lay pahr-koor fah-seel
+      english: Which routes are easy?
+      responses:
+        - target: Je vous les montre sur le plan.
+          pronunciation: zhuh voo lay mohntr sewr luh plahn
+          meaning: I’ll show you them on the map.
+        - target: Il n’y a rien de facile par ici.
+          pronunciation: eel nyah ryan duh fah-seel pahr ee-see
+          meaning: There’s nothing easy around here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Tenez votre chien, s’il vous plaît.
+      pronunciation: tuh-nay votr shyan, seel voo pleh
+      english: Please hold on to your dog.
+      responses:
+        - target: Pardon, je l’attache.
+          pronunciation: pahr-dohn, zhuh lah-tahsh
+          meaning: Sorry, I’ll put him on the lead.
+        - target: Il n’est pas méchant.
+          pronunciation: eel neh pah may-shahn
+          meaning: He won’t hurt you.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: On peut louer le matériel ici ?
+      pronunciation: ohn puh loo-ay luh mah-tay-ryehl ee-see
+      english: Can I hire the equipment here?
+      responses:
+        - target: Oui, c’est trente la journée.
+          pronunciation: wee, seh trahnt lah zhoor-nay
+          meaning: Yes, it’s thirty for the day.
+        - target: Non, au magasin d’à côté.
+          pronunciation: nohn, oh mah-gah-zan dah koh-tay
+          meaning: No, at the shop next door.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Ça convient aux débutants ?
+      pronunciation: sah kohn-vyan oh day-bew-tahn
+      english: Is it suitable for beginners?
+      responses:
+        - target: Oui, tout à fait.
+          pronunciation: wee, too tah feh
+          meaning: Yes, absolutely.
+        - target: Non, il faut un bon niveau.
+          pronunciation: nohn, eel foh an bohn nee-voh
+          meaning: No, you need to be experienced.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Je peux réserver un cours en anglais ?
+      pronunciation: zhuh puh ray-zehr-vay an koor ahn nahn-gleh
+      english: Can I book a lesson in English?
+      responses:
+        - target: Oui, pour quel jour ?
+          pronunciation: wee, poor kehl zhoor
+          meaning: Yes, for which day?
+          answers:
+            - target: '{day}.'
+              pronunciation: '{day}'
+              english: '{day}.'
+              slots: {day: day=tomorrow}
+            - target: Le plus tôt possible.
+              pronunciation: luh plew toh poh-seebl
+              english: As soon as possible.
+        - target: Non, seulement en français.
+          pronunciation: nohn, suhl-mahn ahn frahn-seh
+          meaning: No, only in French.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Ces chaussures sont trop serrées.
+      pronunciation: say shoh-sewr sohn troh seh-ray
+      english: These boots are too tight.
+      responses:
+        - target: Essayez la pointure au-dessus.
+          pronunciation: eh-say-yay lah pwan-tewr oh duh-sew
+          meaning: Try the next size up.
+        - target: Je vais les desserrer.
+          pronunciation: zhuh veh lay day-seh-ray
+          meaning: I’ll loosen them.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Mon vélo a un pneu à plat. Vous avez une pompe ?
+      pronunciation: mohn vay-loh ah an pnuh ah plah, voo zah-vay ewn pohnp
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Oui, tenez.
+          pronunciation: wee, tuh-nay
+          meaning: Yes, here you are.
+        - target: Non, mais il y a un réparateur pas loin.
+          pronunciation: nohn, meh zeel yah an ray-pah-rah-tuhr pah lwan
+          meaning: No, but there’s a repair shop not far away.

@@ -383,6 +383,25 @@ sections:
             - target: Non.
               pronunciation: nohn
               english: No.
+    report-jellyfish-sting:
+      intent: report_jellyfish_sting
+      target: Je me suis fait piquer par une méduse.
+      pronunciation: zhuh muh swee feh pee-kay pahr ewn may-dewz
+      english: I’ve been stung by a jellyfish.
+      responses:
+        - target: Montrez-moi, et ne frottez pas.
+          pronunciation: mohn-tray mwah, ay nuh froh-tay pah
+          meaning: Show me, and don’t rub it.
+        - target: Vous avez du mal à respirer ?
+          pronunciation: voo zah-vay dew mahl ah rehs-pee-ray
+          meaning: Are you having trouble breathing?
+          answers:
+            - target: Oui, j’ai du mal à respirer.
+              pronunciation: wee, zhay dew mahl ah rehs-pee-ray
+              english: Yes, I’m having trouble breathing.
+            - target: Non, mais ça brûle.
+              pronunciation: nohn, meh sah brewl
+              english: No, but it stings.
   Asking for something:
     paracetamol:
       target: Une boîte de paracétamol, s’il vous plaît.

@@ -179,6 +179,31 @@ sections:
         - target: Vous la recevrez par mail.
           pronunciation: voo lah ruh-suh-vray pahr mehl
           meaning: You’ll get it by email.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Mon chien s’est enfui. Vous l’avez vu ?
+      pronunciation: mohn shyan seh tahn-fwee, voo lah-vay vew
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Il est comment ?
+          pronunciation: eel eh koh-mahn
+          meaning: What does it look like?
+          answers:
+            - target: Voici une photo.
+              pronunciation: vwah-see ewn foh-toh
+              english: Here’s a photo.
+            - target: Il est petit.
+              pronunciation: eel eh puh-tee
+              english: It’s small.
+            - target: Il est grand.
+              pronunciation: eel eh grahn
+              english: It’s big.
+        - target: Oui, il est parti par là.
+          pronunciation: wee, eel eh pahr-tee pahr lah
+          meaning: Yes, it went that way.
+        - target: Non, appelez la fourrière.
+          pronunciation: nohn, ah-play lah foo-ryehr
+          meaning: No, call the dog pound.
   Details:
     where-and-when:
       speakerRole: staff
@@ -388,6 +413,62 @@ sections:
         - target: Dites-moi ce dont vous vous souvenez.
           pronunciation: deet mwah suh dohn voo voo soov-nay
           meaning: Tell me what you remember.
+  Next steps:
+    ask-form-help:
+      intent: ask_form_help
+      target: Vous pouvez m’aider à remplir ce formulaire ?
+      pronunciation: voo poo-vay may-day ah rahn-pleer suh for-mew-lehr
+      english: Could you help me fill in this form?
+      responses:
+        - target: Oui, on va le faire ensemble.
+          pronunciation: wee, ohn vah luh fehr ahn-sahnbl
+          meaning: Yes, we’ll do it together.
+        - target: Mon collègue va vous aider.
+          pronunciation: mohn koh-lehg vah voo zay-day
+          meaning: My colleague will help you.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Il y a des caméras de surveillance ici ?
+      pronunciation: eel yah day kah-may-rah duh sewr-veh-yahns ee-see
+      english: Are there security cameras here?
+      responses:
+        - target: Oui, la police peut demander les images.
+          pronunciation: wee, lah poh-lees puh duh-mahn-day lay zee-mahzh
+          meaning: Yes, the police can ask for the footage.
+        - target: Non, pas à cet endroit.
+          pronunciation: nohn, pah ah seht ahn-drwah
+          meaning: No, not in this spot.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Contactez-moi si on le retrouve, s’il vous plaît.
+      pronunciation: kohn-tahk-tay mwah see ohn luh ruh-troov, seel voo pleh
+      english: Please contact me if it’s found.
+      responses:
+        - target: À quel numéro ?
+          pronunciation: ah kehl new-may-roh
+          meaning: On what number?
+          answers:
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+            - target: Je préfère par mail.
+              pronunciation: zhuh pray-fehr pahr mehl
+              english: I’d prefer an email.
+        - target: Oui, on vous préviendra.
+          pronunciation: wee, ohn voo pray-vyan-drah
+          meaning: Yes, we’ll let you know.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Où est-ce que je peux faire des photos d’identité ?
+      pronunciation: oo ehs kuh zhuh puh fehr day foh-toh dee-dahn-tee-tay
+      english: Where can I get passport photos?
+      responses:
+        - target: Il y a une cabine à la gare.
+          pronunciation: eel yah ewn kah-been ah lah gahr
+          meaning: There’s a booth at the station.
+        - target: Chez le photographe, dans le centre.
+          pronunciation: shay luh foh-toh-grahf, dahn luh sahntr
+          meaning: At the photographer’s in the centre.
   Being stopped:
     papers:
       speakerRole: staff

@@ -334,6 +334,18 @@ sections:
         - target: Oui, c’est assez relevé.
           pronunciation: wee, seh tah-say ruhl-vay
           meaning: Yes, it’s quite hot.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Il nous faut encore quelques minutes.
+      pronunciation: eel noo foh ahn-kor kehl-kuh mee-newt
+      english: We need a few more minutes.
+      responses:
+        - target: Prenez votre temps.
+          pronunciation: pruh-nay votr tahn
+          meaning: Take your time.
+        - target: D’accord, mais la cuisine ferme bientôt.
+          pronunciation: dah-kor, meh lah kwee-zeen fehrm byan-toh
+          meaning: All right, but the kitchen closes soon.
   Ordering:
     chosen:
       speakerRole: staff
@@ -399,6 +411,7 @@ sections:
           pronunciation: luh shehf nuh shahnzh pah lay plah
           meaning: The chef doesn’t alter dishes.
     sauce:
+      intent: ask_sauce_on_side
       target: La sauce à part, s’il vous plaît.
       pronunciation: lah sohs ah pahr, seel voo pleh
       english: The sauce on the side, please.
@@ -515,6 +528,43 @@ sections:
         - target: C’est un plat par personne.
           pronunciation: seh tan plah pahr pehr-son
           meaning: It’s one dish per person.
+  Special requests:
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Avec très peu de sel, s’il vous plaît.
+      pronunciation: ah-vehk treh puh duh sehl, seel voo pleh
+      english: With very little salt, please.
+      responses:
+        - target: Je le signale en cuisine.
+          pronunciation: zhuh luh see-nyahl ahn kwee-zeen
+          meaning: I’ll tell the kitchen.
+        - target: Ce plat est déjà salé.
+          pronunciation: suh plah eh day-zhah sah-lay
+          meaning: This dish is already salted.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Vous pouvez enlever cette chaise, s’il vous plaît ?
+      pronunciation: voo poo-vay ahnl-vay seht shehz, seel voo pleh
+      english: Could you take this chair away, please?
+      responses:
+        - target: Bien sûr, tout de suite.
+          pronunciation: byan sewr, toot sweet
+          meaning: Of course, right away.
+        - target: Vous aurez plus de place à cette table.
+          pronunciation: voo zoh-ray plews duh plahs ah seht tahbl
+          meaning: You’ll have more room at this table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Je peux avoir de l’eau pour mon chien ?
+      pronunciation: zhuh puh ah-vwahr duh loh poor mohn shyan
+      english: Could I have some water for my dog?
+      responses:
+        - target: Je vous apporte une gamelle.
+          pronunciation: zhuh voo zah-port ewn gah-mehl
+          meaning: I’ll bring you a bowl.
+        - target: Il y a une gamelle à l’entrée.
+          pronunciation: eel yah ewn gah-mehl ah lahn-tray
+          meaning: There’s a bowl by the entrance.
   Drinks:
     tap-water:
       intent: ask_tap_water

@@ -107,6 +107,38 @@ sections:
         - target: Soyez les bienvenus.
           pronunciation: swah-yay lay byan-vuh-new
           meaning: You’re very welcome here.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: J’ai rendez-vous avec cette personne.
+      pronunciation: zhay rahn-day voo ah-vehk seht pehr-son
+      english: I have an appointment with this person.
+      responses:
+        - target: Vous êtes ?
+          pronunciation: voo zeht
+          meaning: And your name is?
+          answers:
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
+              slots: {name: surname}
+            - target: Voici ma carte.
+              pronunciation: vwah-see mah kahrt
+              english: Here’s my card.
+        - target: Je la préviens, asseyez-vous.
+          pronunciation: zhuh lah pray-vyan, ah-say-yay voo
+          meaning: I’ll let them know. Have a seat.
+    ask-join:
+      intent: ask_join
+      target: Je peux me joindre à vous ?
+      pronunciation: zhuh puh muh zhwandr ah voo
+      english: May I join you?
+      responses:
+        - target: Avec plaisir !
+          pronunciation: ah-vehk pleh-zeer
+          meaning: With pleasure!
+        - target: On allait partir, justement.
+          pronunciation: ohn nah-leh pahr-teer, zhews-tuh-mahn
+          meaning: We were just leaving, actually.
   About you:
     state-origin:
       intent: state_origin
@@ -351,3 +383,35 @@ sections:
         - target: Bonne fin de séjour !
           pronunciation: bon fan duh say-zhoor
           meaning: Enjoy the rest of your stay!
+    offer-to-pay:
+      intent: offer_to_pay
+      target: C’est moi qui invite.
+      pronunciation: seh mwah kee an-veet
+      english: It’s on me.
+      responses:
+        - target: Merci, c’est très gentil !
+          pronunciation: mehr-see, seh treh zhahn-tee
+          meaning: Thank you, that’s very kind!
+        - target: Pas question, on partage.
+          pronunciation: pah kehs-tyohn, ohn pahr-tahzh
+          meaning: No way, we’ll split it.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: On pourrait se voir à un autre moment ?
+      pronunciation: ohn poo-reh suh vwahr ah an nohtr moh-mahn
+      english: Could we meet at another time?
+      responses:
+        - target: Oui, quel jour vous arrange ?
+          pronunciation: wee, kehl zhoor voo zah-rahnzh
+          meaning: Yes, which day suits you?
+          answers:
+            - target: '{day}.'
+              pronunciation: '{day}'
+              english: '{day}.'
+              slots: {day: day=tomorrow}
+            - target: Peu importe.
+              pronunciation: puh an-port
+              english: I don’t mind.
+        - target: Ça va être difficile.
+          pronunciation: sah vah ehtr dee-fee-seel
+          meaning: That’s going to be difficult.

@@ -256,6 +256,18 @@ sections:
         - target: On n’a que des couches.
           pronunciation: ohn nah kuh day koosh
           meaning: We only have nappies.
+    ask-batteries:
+      intent: ask_batteries
+      target: Vous avez des piles comme celle-ci ?
+      pronunciation: voo zah-vay day peel kom sehl see
+      english: Do you have batteries like this one?
+      responses:
+        - target: Oui, près des caisses.
+          pronunciation: wee, preh day kehs
+          meaning: Yes, near the tills.
+        - target: Non, pas ce modèle.
+          pronunciation: nohn, pah suh moh-dehl
+          meaning: No, not this type.
   Fresh food:
     weigh:
       intent: ask_weigh_produce

@@ -567,6 +567,18 @@ sections:
         - target: C’est gentil, bonne journée.
           pronunciation: seh zhahn-tee, bon zhoor-nay
           meaning: That’s kind, have a good day.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Attendez que je sois à l’intérieur, s’il vous plaît.
+      pronunciation: ah-tahn-day kuh zhuh swah ah lan-tay-ryuhr, seel voo pleh
+      english: Please wait until I’m inside.
+      responses:
+        - target: Bien sûr, je ne bouge pas.
+          pronunciation: byan sewr, zhuh nuh boozh pah
+          meaning: Of course, I’ll stay right here.
+        - target: D’accord, faites-moi signe.
+          pronunciation: dah-kor, feht mwah seeny
+          meaning: All right, give me a wave.
   Problems:
     not-arrived:
       target: Mon taxi n’est toujours pas là.

@@ -274,6 +274,7 @@ sections:
           pronunciation: pah oh-zhoor-dwee
           meaning: Not today.
     bike:
+      intent: ask_bike_on_board
       target: Je peux prendre mon vélo dans le train ?
       pronunciation: zhuh puh prahndr mohn vay-loh dahn luh tran
       english: Can I take my bike on the train?
@@ -432,6 +433,18 @@ sections:
         - target: Il est en panne, je vous accompagne.
           pronunciation: eel eh tahn pahnn, zhuh voo zah-kohn-pahny
           meaning: It’s out of order. I’ll go with you.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Ce billet est valable ici ?
+      pronunciation: suh bee-yeh eh vah-lahbl ee-see
+      english: Is this ticket valid here?
+      responses:
+        - target: Oui, c’est bon.
+          pronunciation: wee, seh bohn
+          meaning: Yes, it’s fine.
+        - target: Non, il vous faut un autre billet.
+          pronunciation: nohn, eel voo foh an nohtr bee-yeh
+          meaning: No, you need a different ticket.
   On board:
     tickets:
       speakerRole: staff

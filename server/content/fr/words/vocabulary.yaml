@@ -1409,3 +1409,153 @@ beach:
 town_centre:
   target: centre-ville
   pronunciation: sahntr veel
+fruit:
+  target: fruits
+  pronunciation: frwee
+vegetables:
+  target: légumes
+  pronunciation: lay-gewm
+ice_cream:
+  target: glace
+  pronunciation: glahs
+pasta:
+  target: pâtes
+  pronunciation: paht
+biscuit:
+  target: biscuits
+  pronunciation: bees-kwee
+crisps:
+  target: chips
+  pronunciation: sheeps
+olive_oil:
+  target: huile d’olive
+  pronunciation: weel doh-leev
+jam:
+  target: confiture
+  pronunciation: kohn-fee-tewr
+tofu:
+  target: tofu
+  pronunciation: toh-foo
+fish_stock:
+  target: bouillon de poisson
+  pronunciation: boo-yohn duh pwah-sohn
+meat_stock:
+  target: bouillon de viande
+  pronunciation: boo-yohn duh vyahnd
+ice_cubes:
+  target: glaçons
+  pronunciation: glah-sohn
+thumb:
+  target: pouce
+  pronunciation: poos
+shortness_of_breath:
+  target: essoufflement
+  pronunciation: eh-soo-fluh-mahn
+palpitations:
+  target: palpitations
+  pronunciation: pahl-pee-tah-syohn
+nosebleed:
+  target: saignement de nez
+  pronunciation: sehn-yuh-mahn duh nay
+conjunctivitis:
+  target: conjonctivite
+  pronunciation: kohn-zhohnk-tee-veet
+cough_syrup:
+  target: sirop contre la toux
+  pronunciation: see-roh kohntr lah too
+shower_gel:
+  target: gel douche
+  pronunciation: zhehl doosh
+after_sun:
+  target: lait après-soleil
+  pronunciation: leh ah-preh soh-lehy
+lip_balm:
+  target: baume à lèvres
+  pronunciation: bohm ah lehvr
+tweezers:
+  target: pince à épiler
+  pronunciation: pans ah ay-pee-lay
+comb:
+  target: peigne
+  pronunciation: pehny
+baby_bottle:
+  target: biberon
+  pronunciation: bee-brohn
+laundry_detergent:
+  target: lessive
+  pronunciation: leh-seev
+incontinence_pads:
+  target: protections pour l’incontinence
+  pronunciation: proh-tehk-syohn poor lan-kohn-tee-nahns
+contact_lenses:
+  target: lentilles de contact
+  pronunciation: lahn-teey duh kohn-tahkt
+helmet:
+  target: casque
+  pronunciation: kahsk
+ski_boots:
+  target: chaussures de ski
+  pronunciation: shoh-sewr duh skee
+car_key:
+  target: clé de voiture
+  pronunciation: klay duh vwah-tewr
+water_bottle:
+  target: gourde
+  pronunciation: goord
+pen:
+  target: stylo
+  pronunciation: stee-loh
+crutches:
+  target: béquilles
+  pronunciation: bay-keey
+skis:
+  target: skis
+  pronunciation: skee
+tent:
+  target: tente
+  pronunciation: tahnt
+gas_canister:
+  target: cartouche de gaz
+  pronunciation: kahr-toosh duh gahz
+padlock:
+  target: cadenas
+  pronunciation: kahd-nah
+soft_toy:
+  target: peluche
+  pronunciation: puh-lewsh
+warning_light:
+  target: voyant
+  pronunciation: vwah-yahn
+jump_leads:
+  target: câbles de démarrage
+  pronunciation: kahbl duh day-mah-rahzh
+lift:
+  target: ascenseur
+  pronunciation: ah-sahn-suhr
+remote_control:
+  target: télécommande
+  pronunciation: tay-lay-koh-mahnd
+corkscrew:
+  target: tire-bouchon
+  pronunciation: teer boo-shohn
+coffee_machine:
+  target: machine à café
+  pronunciation: mah-sheen ah kah-fay
+restaurant:
+  target: restaurant
+  pronunciation: rehs-toh-rahn
+convenience_store:
+  target: supérette
+  pronunciation: sew-pay-reht
+swimming_pool:
+  target: piscine
+  pronunciation: pee-seen
+repair_garage:
+  target: garage
+  pronunciation: gah-rahzh
+bike_shop:
+  target: magasin de vélos
+  pronunciation: mah-gah-zan duh vay-loh
+optician:
+  target: opticien
+  pronunciation: op-tee-syan
