@@ -228,3 +228,7 @@ items:
     label: Iodinated contrast
     target: iyotlu kontrast madde
     english: iodinated contrast
+  cough_syrup:
+    label: Cough syrup
+    target: öksürük şurubu
+    english: cough syrup

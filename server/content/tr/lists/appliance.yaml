@@ -51,3 +51,11 @@ items:
     label: Iron
     target: ütü
     english: the iron
+  remote_control:
+    label: Remote control
+    target: kumanda
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: kahve makinesi
+    english: the coffee machine

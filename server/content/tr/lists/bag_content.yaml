@@ -91,3 +91,11 @@ items:
     label: Hearing aid
     target: işitme cihazım
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: araba anahtarım
+    english: my car key
+  soft_toy:
+    label: Soft toy
+    target: peluş oyuncağım
+    english: my soft toy

@@ -51,3 +51,27 @@ items:
     label: Wheelchair
     target: tekerlekli sandalye
     english: a wheelchair
+  tweezers:
+    label: Tweezers
+    target: cımbız
+    english: tweezers
+  pen:
+    label: Pen
+    target: tükenmez kalem
+    english: a pen
+  crutches:
+    label: Crutches
+    target: koltuk değneği
+    english: crutches
+  padlock:
+    label: Padlock
+    target: asma kilit
+    english: a padlock
+  jump_leads:
+    label: Jump leads
+    target: akü takviye kablosu
+    english: jump leads
+  corkscrew:
+    label: Corkscrew
+    target: tirbuşon
+    english: a corkscrew

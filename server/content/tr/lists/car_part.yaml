@@ -79,3 +79,7 @@ items:
     label: Tyre
     target: lastik
     english: a tyre
+  warning_light:
+    label: Warning light
+    target: ikaz lambası
+    english: the warning light

@@ -95,3 +95,11 @@ items:
     label: Belt
     target: kemer
     english: a belt
+  helmet:
+    label: Helmet
+    target: kask
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: kayak botu
+    english: ski boots

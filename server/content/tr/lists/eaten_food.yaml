@@ -84,3 +84,19 @@ items:
   mayonnaise:
     target: mayonez
     english: mayonnaise
+  fruit:
+    label: Fruit
+    target: meyve
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: sebze
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: dondurma
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: makarna
+    english: pasta

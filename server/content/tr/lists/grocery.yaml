@@ -402,3 +402,47 @@ items:
   white_wine:
     target: beyaz şarap
     english: white wine
+  fruit:
+    label: Fruit
+    target: meyve
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: sebze
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: dondurma
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: makarna
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: bisküvi
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: cips
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: zeytinyağı
+    english: olive oil
+  jam:
+    label: Jam
+    target: reçel
+    english: jam
+  tofu:
+    label: Tofu
+    target: tofu
+    english: tofu
+  meat_stock:
+    label: Meat stock
+    target: et suyu
+    english: meat stock
+  ice_cubes:
+    label: Ice cubes
+    target: buz
+    english: ice cubes

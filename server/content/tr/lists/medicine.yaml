@@ -220,6 +220,10 @@ items:
     label: Contraceptive pill
     target: doğum kontrol hapı
     english: the contraceptive pill
+  cough_syrup:
+    label: Cough syrup
+    target: öksürük şurubu
+    english: cough syrup
 typed:
   target: '{text}'
   english: '{text}'

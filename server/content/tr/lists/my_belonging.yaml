@@ -119,3 +119,27 @@ items:
     label: Bicycle
     target: bisikletim
     english: my bicycle
+  car_key:
+    label: Car key
+    target: araba anahtarım
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mataram
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: koltuk değneklerim
+    english: my crutches
+  skis:
+    label: Skis
+    target: kayaklarım
+    english: my skis
+  tent:
+    label: Tent
+    target: çadırım
+    english: my tent
+  soft_toy:
+    label: Soft toy
+    target: peluş oyuncağım
+    english: my soft toy

@@ -119,3 +119,27 @@ items:
     label: Bicycle
     target: bisikletimi
     english: my bicycle
+  car_key:
+    label: Car key
+    target: araba anahtarımı
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mataramı
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: koltuk değneklerimi
+    english: my crutches
+  skis:
+    label: Skis
+    target: kayaklarımı
+    english: my skis
+  tent:
+    label: Tent
+    target: çadırımı
+    english: my tent
+  soft_toy:
+    label: Soft toy
+    target: peluş oyuncağımı
+    english: my soft toy

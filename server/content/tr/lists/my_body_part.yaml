@@ -127,3 +127,7 @@ items:
     label: Abdomen
     target: karnım
     english: my abdomen
+  thumb:
+    label: Thumb
+    target: başparmağım
+    english: my thumb

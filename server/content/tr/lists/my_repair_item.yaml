@@ -59,3 +59,11 @@ items:
     label: Wheelchair
     target: tekerlekli sandalyemi
     english: my wheelchair
+  skis:
+    label: Skis
+    target: kayaklarımı
+    english: my skis
+  tent:
+    label: Tent
+    target: çadırımı
+    english: my tent

@@ -115,3 +115,19 @@ items:
     label: Thrush
     target: kandida enfeksiyonum var
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: nefes darlığım var
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: çarpıntım var
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: burnum kanıyor
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: gözümde konjonktivit var
+    english: conjunctivitis

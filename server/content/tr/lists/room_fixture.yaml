@@ -79,3 +79,15 @@ items:
     label: Washing machine
     target: çamaşır makinesi
     english: the washing machine
+  lift:
+    label: Lift
+    target: asansör
+    english: the lift
+  remote_control:
+    label: Remote control
+    target: kumanda
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: kahve makinesi
+    english: the coffee machine

@@ -75,3 +75,59 @@ items:
     label: Walking stick
     target: baston
     english: a walking stick
+  after_sun:
+    label: After-sun lotion
+    target: güneş sonrası losyonu
+    english: after-sun lotion
+  baby_bottle:
+    label: Baby’s bottle
+    target: biberon
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: çamaşır deterjanı
+    english: laundry detergent
+  contact_lenses:
+    label: Contact lenses
+    target: kontakt lens
+    english: contact lenses
+  helmet:
+    label: Helmet
+    target: kask
+    english: a helmet
+  water_bottle:
+    label: Water bottle
+    target: matara
+    english: a water bottle
+  pen:
+    label: Pen
+    target: tükenmez kalem
+    english: a pen
+  crutches:
+    label: Crutches
+    target: koltuk değneği
+    english: crutches
+  tent:
+    label: Tent
+    target: çadır
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: gaz kartuşu
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: asma kilit
+    english: a padlock
+  soft_toy:
+    label: Soft toy
+    target: peluş oyuncak
+    english: a soft toy
+  jump_leads:
+    label: Jump leads
+    target: akü takviye kablosu
+    english: jump leads
+  corkscrew:
+    label: Corkscrew
+    target: tirbuşon
+    english: a corkscrew

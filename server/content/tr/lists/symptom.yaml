@@ -115,3 +115,11 @@ items:
     label: Thrush
     target: kandida enfeksiyonu
     english: thrush
+  nosebleed:
+    label: Nosebleed
+    target: burun kanaması
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: konjonktivit
+    english: conjunctivitis

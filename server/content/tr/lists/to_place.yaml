@@ -93,3 +93,7 @@ items:
     label: This hotel
     target: bu otele
     english: to this hotel
+  swimming_pool:
+    label: Swimming pool
+    target: yüzme havuzuna
+    english: to the swimming pool

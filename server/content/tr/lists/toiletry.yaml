@@ -111,3 +111,39 @@ items:
     label: Face mask
     target: maske
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: duş jeli
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: güneş sonrası losyonu
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: dudak nemlendiricisi
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: cımbız
+    english: tweezers
+  comb:
+    label: Comb
+    target: tarak
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: biberon
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: çamaşır deterjanı
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: mesane pedi
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: kontakt lens
+    english: contact lenses

@@ -322,6 +322,15 @@ sections:
           meaning: Let me see if there’s a seat on the next one.
         - target: Yeni bilet almanız gerekiyor.
           meaning: You need to buy a new ticket.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Beni bir sonraki uçuşa alabilir misiniz?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Evet, yer var. Biletinizi değiştiriyorum.
+          meaning: Yes, there’s room. I’m changing your ticket.
+        - target: O uçuş dolu, yarın yer var.
+          meaning: That flight is full; there’s room tomorrow.
   Border:
     whats-purpose-visit:
       speakerRole: staff
@@ -512,3 +521,12 @@ sections:
           meaning: A bus leaves from the exit.
         - target: Bu saatte sadece taksi var.
           meaning: There are only taxis at this hour.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Tekerlekli sandalyem hasar görmüş.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Hemen hasar raporu düzenleyelim.
+          meaning: Let’s file a damage report right away.
+        - target: Size geçici bir sandalye verelim.
+          meaning: We’ll give you a temporary chair.

@@ -221,3 +221,12 @@ sections:
           meaning: The first aid room is by the entrance.
         - target: Burada kalın, sağlık görevlisini çağırıyorum.
           meaning: Stay here; I’m calling the medic.
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Soyunma odaları nerede?
+      english: Where are the changing rooms?
+      responses:
+        - target: Koridorun sonunda, sağda.
+          meaning: At the end of the corridor, on the right.
+        - target: Alt katta.
+          meaning: Downstairs.

@@ -151,6 +151,48 @@ sections:
           meaning: Only your own bank can do that.
         - target: Buradan arayabilirsiniz.
           meaning: You can ring from here.
+  Payments:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Türk lirası olarak çekin lütfen.
+      english: Please charge me in Turkish lira.
+      responses:
+        - target: Tamam, lira olarak çekiyorum.
+          meaning: All right, I’m charging it in lira.
+        - target: Ekrandan lirayı seçin.
+          meaning: Choose lira on the screen.
+    report-double-charge:
+      intent: report_double_charge
+      target: Kartımdan iki kere çekilmiş.
+      english: My card has been charged twice.
+      responses:
+        - target: Birini hemen iptal ediyorum.
+          meaning: I’ll cancel one right away.
+        - target: Bizde tek işlem görünüyor, bankanızı arayın.
+          meaning: We only see one payment; call your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Paramı geri almak istiyorum.
+      english: I’d like my money back.
+      responses:
+        - target: Fişiniz yanınızda mı?
+          meaning: Do you have your receipt with you?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+        - target: Maalesef iade yapamıyoruz.
+          meaning: I’m afraid we can’t give a refund.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Şirketim adına fatura keser misiniz?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Tabii, şirket bilgilerini yazın.
+          meaning: Of course, write down the company’s details.
+        - target: Faturayı sonra göndeririz.
+          meaning: We’ll send the invoice later.
   Post:
     ask-post-office:
       intent: ask_post_office

@@ -113,6 +113,35 @@ sections:
           meaning: Good night to you too.
         - target: İyi uykular.
           meaning: Sleep well.
+    hi-informal:
+      target: Selam!
+      english: Hi! (informal)
+      responses:
+        - target: Selam, ne haber?
+          meaning: Hi, how’s it going?
+          answers:
+            - target: İyilik, senden?
+              english: Fine, and you?
+            - target: Fena değil.
+              english: Not bad.
+        - target: Merhaba, hoş geldin!
+          meaning: Hello, welcome!
+    see-you:
+      target: Görüşürüz!
+      english: See you!
+      responses:
+        - target: Görüşmek üzere!
+          meaning: See you soon!
+        - target: Güle güle!
+          meaning: Goodbye!
+    reply-to-welcome:
+      target: Hoş bulduk.
+      english: Glad to be here. (the reply to “welcome”)
+      responses:
+        - target: Buyurun, geçin.
+          meaning: Do come in.
+        - target: Şöyle oturun.
+          meaning: Have a seat here.
   Courtesy:
     thank-you:
       intent: say_thank_you
@@ -417,6 +446,142 @@ sections:
           meaning: It is, but we drink bottled water.
         - target: Hayır, içmeyin.
           meaning: No, don’t drink it.
+  Asking:
+    ask-item-available:
+      intent: ask_item_available
+      target: Sizde bundan var mı?
+      english: Do you have this?
+      responses:
+        - target: Var, hemen getireyim.
+          meaning: Yes, I’ll fetch it now.
+        - target: Maalesef bizde yok.
+          meaning: I’m afraid we don’t have it.
+    ask-permission:
+      intent: ask_permission
+      target: İzin verir misiniz?
+      english: May I?
+      responses:
+        - target: Tabii, buyurun.
+          meaning: Of course, go ahead.
+        - target: Maalesef olmaz.
+          meaning: I’m afraid not.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Rezervasyon gerekiyor mu?
+      english: Do I need to book?
+      responses:
+        - target: Gerek yok, direkt gelin.
+          meaning: No need, just come along.
+        - target: Evet, önceden yer ayırtın.
+          meaning: Yes, book ahead.
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Burada bekleyebilir miyim?
+      english: Can I wait here?
+      responses:
+        - target: Tabii, buyurun oturun.
+          meaning: Of course, have a seat.
+        - target: Dışarıda beklemeniz gerekiyor.
+          meaning: You need to wait outside.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Tuvalet için anahtar ya da şifre gerekiyor mu?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Hayır, kapı açık.
+          meaning: No, the door is open.
+        - target: Şifre fişin üzerinde yazıyor.
+          meaning: The code is on the receipt.
+        - target: Anahtar burada, buyurun.
+          meaning: Here’s the key.
+  Favours:
+    ask-show-how:
+      intent: ask_show_how
+      target: Nasıl yapıldığını gösterir misiniz?
+      english: Could you show me how to do it?
+      responses:
+        - target: Tabii, bakın, böyle.
+          meaning: Of course, look, like this.
+        - target: Ben de bilmiyorum.
+          meaning: I don’t know either.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Benim için onları arar mısınız?
+      english: Could you phone them for me?
+      responses:
+        - target: Tabii, numara kaç?
+          meaning: Of course, what’s the number?
+          answers:
+            - target: Göstereyim.
+              english: Let me show you.
+            - target: Bilmiyorum.
+              english: I don’t know.
+        - target: Aradım ama açan yok.
+          meaning: I’ve called, but nobody’s answering.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Telefonuma yazar mısınız?
+      english: Could you type it into my phone?
+      responses:
+        - target: Tabii, verin yazayım.
+          meaning: Of course, pass it here and I’ll type it.
+        - target: Kâğıda yazayım.
+          meaning: I’ll write it on paper.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Bunu taşımama yardım eder misiniz?
+      english: Could you help me carry this?
+      responses:
+        - target: Tabii, ben tutayım.
+          meaning: Of course, let me take it.
+        - target: Kusura bakmayın, ağır kaldıramıyorum.
+          meaning: Sorry, I can’t lift heavy things.
+  Explaining:
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Birini bekliyorum.
+      english: I’m waiting for someone.
+      responses:
+        - target: Tamam, sorun değil.
+          meaning: All right, no problem.
+        - target: Şurada bekleyebilirsiniz.
+          meaning: You can wait over there.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Hemen dönerim.
+      english: I’ll be right back.
+      responses:
+        - target: Tamam, bekliyorum.
+          meaning: All right, I’ll wait.
+        - target: Geç kalmayın lütfen.
+          meaning: Please don’t be long.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Acelem var.
+      english: I’m in a hurry.
+      responses:
+        - target: Hemen hallediyorum.
+          meaning: I’ll see to it right away.
+        - target: Maalesef biraz sürer.
+          meaning: I’m afraid it’ll take a while.
+    ask-more-time:
+      intent: ask_more_time
+      target: Biraz daha zamana ihtiyacım var.
+      english: I need a little more time.
+      responses:
+        - target: Tabii, acele etmeyin.
+          meaning: Of course, take your time.
+        - target: Maalesef fazla vaktimiz yok.
+          meaning: I’m afraid we don’t have much time.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Kusura bakmayın, bilmiyordum.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Önemli değil.
+          meaning: It doesn’t matter.
+        - target: Bir dahaki sefere dikkat edin.
+          meaning: Be careful next time.
   Paying:
     ask-pay-by-card:
       intent: ask_pay_by_card
@@ -445,6 +610,75 @@ sections:
           meaning: Here’s your receipt.
         - target: Hemen kesiyorum.
           meaning: I’ll print it now.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Üzerimde para yok. Sonra ödeyebilir miyim?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Olur, sonra getirirsiniz.
+          meaning: That’s fine, bring it later.
+        - target: Maalesef şimdi ödemeniz gerekiyor.
+          meaning: I’m afraid you need to pay now.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Engelli indirimi var mı?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Var. Engelli kartınız yanınızda mı?
+          meaning: Yes. Do you have your disability card with you?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+        - target: Maalesef indirim yok.
+          meaning: I’m afraid there’s no discount.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Bu çalışmıyor.
+      english: This isn’t working.
+      responses:
+        - target: Bir bakayım.
+          meaning: Let me check.
+        - target: Evet, arızalı.
+          meaning: Yes, it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Affedersiniz, o benim.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Pardon, karıştırmışım.
+          meaning: Sorry, I mixed them up.
+        - target: Hayır, bu benim.
+          meaning: No, this one’s mine.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Özür dilerim, bunu yanlışlıkla kırdım.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Canınız sağ olsun.
+          meaning: Never mind, as long as you’re all right.
+        - target: Maalesef ücretini almam gerekiyor.
+          meaning: I’m afraid I have to charge you for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Lütfen fotoğrafımı çekmeyin.
+      english: Please don’t photograph me.
+      responses:
+        - target: Pardon, çekmiyorum.
+          meaning: Sorry, I won’t.
+        - target: Hemen siliyorum.
+          meaning: I’ll delete it right away.
+    ask-manager:
+      intent: ask_manager
+      target: Yetkili biriyle görüşebilir miyim?
+      english: Could I speak to the manager?
+      responses:
+        - target: Hemen çağırıyorum.
+          meaning: I’ll call them right away.
+        - target: Şu an burada değil.
+          meaning: They aren’t here at the moment.
   Access and babies:
     state-wheelchair-user:
       intent: state_wheelchair_user
@@ -528,3 +762,63 @@ sections:
           meaning: We have a nursing room.
         - target: Şu köşe sakin, oraya geçin.
           meaning: That corner is quiet; go over there.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Merdiven inip çıkamıyorum.
+      english: I can’t manage stairs.
+      responses:
+        - target: Asansör bu tarafta.
+          meaning: The lift is this way.
+        - target: Maalesef sadece merdiven var.
+          meaning: I’m afraid there are only stairs.
+    decline-assistance:
+      intent: decline_assistance
+      target: Ben hallederim, teşekkürler.
+      english: I can manage, thank you.
+      responses:
+        - target: Peki, nasıl isterseniz.
+          meaning: All right, as you wish.
+        - target: Bir şey lazım olursa söyleyin.
+          meaning: Say if you need anything.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Lütfen doğrudan benimle konuşun.
+      english: Please speak to me directly.
+      responses:
+        - target: Haklısınız, özür dilerim.
+          meaning: You’re right, I’m sorry.
+        - target: Tabii, sizi dinliyorum.
+          meaning: Of course, I’m listening.
+  Good wishes:
+    enjoy-your-meal:
+      target: Afiyet olsun!
+      english: Enjoy your meal!
+      responses:
+        - target: Sağ olun, size de.
+          meaning: Thanks, you too.
+        - target: Buyurun, beraber olsun.
+          meaning: Come and share it with us.
+    get-well-soon:
+      target: Geçmiş olsun.
+      english: Get well soon. (also said after any mishap)
+      responses:
+        - target: Sağ olun.
+          meaning: Thanks.
+        - target: Teşekkür ederim, daha iyiyim.
+          meaning: Thank you, I’m better.
+    bless-you:
+      target: Çok yaşayın!
+      english: Bless you! (after a sneeze)
+      responses:
+        - target: Siz de görün.
+          meaning: And may you live to see it. (the set reply)
+        - target: Hep beraber.
+          meaning: All of us together. (the set reply)
+    good-journey:
+      target: İyi yolculuklar!
+      english: Have a good journey!
+      responses:
+        - target: Sağ olun, size de.
+          meaning: Thanks, you too.
+        - target: Teşekkürler, hoşça kalın.
+          meaning: Thanks, goodbye.

@@ -104,6 +104,7 @@ sections:
         - target: Hayır, sığ.
           meaning: No, it’s shallow.
     is-there-a-lifeguard:
+      intent: ask_lifeguard
       isKeyPhrase: true
       isWidgetEligible: true
       target: Cankurtaran var mı?
@@ -154,6 +155,7 @@ sections:
         - target: Gün batımında.
           meaning: At sunset.
     ive-been-stung-by:
+      intent: report_jellyfish_sting
       target: Denizanası çarptı.
       english: I’ve been stung by a jellyfish.
       responses:
@@ -180,6 +182,7 @@ sections:
         - target: Kaç para?
           meaning: How much?
     keep-eye-things:
+      intent: ask_watch_belongings
       target: Eşyalarıma göz kulak olur musunuz?
       english: Would you keep an eye on my things?
       responses:

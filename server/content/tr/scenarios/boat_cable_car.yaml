@@ -215,3 +215,13 @@ sections:
           meaning: At six; don’t be late.
         - target: Rüzgâr artarsa erken kapatırız.
           meaning: We’ll close early if the wind picks up.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: '{duration} için skipass lütfen.'
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration=three_days}
+      responses:
+        - target: Buyurun, kart depozitosu ayrı.
+          meaning: Here you are; the card deposit is extra.
+        - target: Sadece günlük satıyoruz.
+          meaning: We only sell day passes.

@@ -419,6 +419,22 @@ sections:
           meaning: Here, have a plate too.
         - target: Masadaki kutuda.
           meaning: In the box on the table.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Külahta iki top dondurma lütfen.
+      english: Two scoops of ice cream in a cone, please.
+      responses:
+        - target: Neli olsun?
+          meaning: Which flavours?
+          answers:
+            - target: Sade ve çikolatalı.
+              english: Plain and chocolate.
+            - target: Çilekli ve limonlu.
+              english: Strawberry and lemon.
+            - target: Göstereyim.
+              english: Let me show you.
+        - target: Külah kalmadı, kapta vereyim.
+          meaning: We’re out of cones; I’ll put it in a cup.
   At the table:
     shall-bring-fresh-tea:
       speakerRole: staff

@@ -582,3 +582,46 @@ sections:
               english: Yes, please.
             - target: Gerek yok, sağ olun.
               english: No need, thanks.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Hastayla birlikte gelebilir miyim?
+      english: Can I come with the patient?
+      responses:
+        - target: Evet, bir refakatçi gelebilir.
+          meaning: Yes, one companion can come.
+        - target: Maalesef gelemezsiniz.
+          meaning: I’m afraid you can’t come.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Buraya getirilen bir yakınımı arıyorum.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Hastanın adı soyadı ne?
+          meaning: What’s the patient’s full name?
+          answers:
+            - target: Yazayım.
+              english: I’ll write it down.
+            - target: Kimliği burada.
+              english: Here’s their ID.
+        - target: Acil servisin danışmasına sorun.
+          meaning: Ask at the emergency department’s desk.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Ne zaman taburcu olabilirim?
+      english: When can I leave the hospital?
+      responses:
+        - target: Bugün çıkabilirsiniz.
+          meaning: You can leave today.
+        - target: Sonuçlara göre doktor karar verecek.
+          meaning: The doctor will decide based on the results.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Evcil hayvanım hasta. Nerede veteriner bulabilirim?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Yakında bir veteriner kliniği var.
+          meaning: There’s a vet’s surgery nearby.
+        - target: Bilmiyorum, bir sorayım.
+          meaning: I don’t know; let me ask.

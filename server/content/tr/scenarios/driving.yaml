@@ -126,6 +126,7 @@ sections:
         - target: Hayır, trafiğe kapalı.
           meaning: No, it’s closed to traffic.
     need-snow-chains:
+      intent: ask_snow_chains
       target: Bu yolda zincir gerekiyor mu?
       english: Do I need snow chains on this road?
       responses:
@@ -133,6 +134,15 @@ sections:
           meaning: Yes, you can’t get through without them.
         - target: Yol açık, kış lastiği yeter.
           meaning: The road is clear; winter tyres are enough.
+    ask-road-open:
+      intent: ask_road_open
+      target: Yol açık mı?
+      english: Is the road open?
+      responses:
+        - target: Açık, geçebilirsiniz.
+          meaning: It’s open; you can get through.
+        - target: Kapalı, başka yoldan gidin.
+          meaning: It’s closed; go another way.
   Parking:
     leave-the-key:
       speakerRole: staff
@@ -190,6 +200,15 @@ sections:
               english: I’ll show you on the map.
         - target: Trafik polisi hangi otoparkta olduğunu söyler.
           meaning: The traffic police will tell you which pound it’s in.
+    ask-move-car:
+      intent: ask_move_car
+      target: Arabanızı çeker misiniz? Çıkamıyorum.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Pardon, hemen çekiyorum.
+          meaning: Sorry, I’ll move it right away.
+        - target: O araba benim değil.
+          meaning: That isn’t my car.
   Breakdowns and accidents:
     report-breakdown:
       intent: report_breakdown
@@ -266,3 +285,17 @@ sections:
           meaning: Here, take a photo of them.
         - target: Polisi bekleyelim.
           meaning: Let’s wait for the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Araba kilitlendi, anahtar içinde kaldı.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Çilingir çağıralım.
+          meaning: Let’s call a locksmith.
+        - target: Yedek anahtarınız var mı?
+          meaning: Do you have a spare key?
+          answers:
+            - target: Hayır.
+              english: No.
+            - target: Yanımda değil.
+              english: I don’t have it with me.

@@ -547,6 +547,53 @@ sections:
             - target: '{place} yakınında.'
               english: Near {place}.
               slots: {place: landmark}
+    shout-warning:
+      intent: shout_warning
+      target: Dikkat!
+      english: Look out!
+      responses:
+        - target: Sağ olun, görmemiştim!
+          meaning: Thanks, I hadn’t seen it!
+        - target: Ne oldu?
+          meaning: What’s happened?
+          answers:
+            - target: Orası tehlikeli!
+              english: It’s dangerous there!
+            - target: Araba geliyor!
+              english: There’s a car coming!
+    ask-person-ok:
+      intent: ask_person_ok
+      target: İyi misiniz? Yardım lazım mı?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: İyiyim, sağ olun.
+          meaning: I’m fine, thanks.
+        - target: İyi değilim, ambulans çağırın.
+          meaning: I’m not all right. Call an ambulance.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      isWidgetEligible: false
+      target: Kendimi güvende hissetmiyorum. Burada, yanınızda kalabilir miyim?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Tabii, burada kalın.
+          meaning: Of course, stay here.
+        - target: Polisi arayayım mı?
+          meaning: Shall I call the police?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Burayı boşaltmamız gerekiyor mu? Nereye gidelim?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Evet, hemen çıkın. Beni takip edin.
+          meaning: Yes, leave now. Follow me.
+        - target: Şimdilik burada kalın.
+          meaning: Stay here for now.
   Police:
     child-missing:
       target: Çocuğum kayboldu.

@@ -32,6 +32,7 @@ sections:
         - target: Kendim yıkanacağım.
           meaning: I’ll wash myself.
     what-price-include:
+      intent: ask_price_includes
       isKeyPhrase: true
       isWidgetEligible: true
       target: Fiyata neler dahil?
@@ -72,6 +73,7 @@ sections:
           meaning: No, none.
   Changing:
     go-wearing-swimwear:
+      intent: ask_bath_rules
       target: Mayoyla girebilir miyim?
       english: Can I go in wearing swimwear?
       responses:

@@ -114,6 +114,24 @@ sections:
           meaning: Leave them on the table and pull the door shut.
         - target: Ben gelip alırım.
           meaning: I’ll come and collect them.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Burada mangal yapabilir miyiz?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Evet, ama sadece mangal alanında.
+          meaning: Yes, but only in the barbecue area.
+        - target: Hayır, ateş yakmak yasak.
+          meaning: No, lighting fires is forbidden.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Depozitoyu ne zaman geri alırım?
+      english: When do I get the deposit back?
+      responses:
+        - target: Çıkışta, kontrolden sonra.
+          meaning: When you leave, after the inspection.
+        - target: Birkaç gün içinde kartınıza yatar.
+          meaning: It’ll be back on your card within a few days.
   Problems:
     everything-all-right:
       speakerRole: staff
@@ -242,3 +260,30 @@ sections:
           meaning: There’s a machine downstairs.
         - target: Köşedeki çamaşırhane kiloyla yıkıyor.
           meaning: The laundry on the corner washes by the kilo.
+    ask-showers:
+      intent: ask_showers
+      target: Duşlar nerede?
+      english: Where are the showers?
+      responses:
+        - target: Tuvaletlerin yanında.
+          meaning: Next to the toilets.
+        - target: Maalesef duş yok.
+          meaning: I’m afraid there are no showers.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Karavanın tuvaletini nerede boşaltıp su doldurabilirim?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Girişin yanında yeri var.
+          meaning: There’s a place for it by the entrance.
+        - target: Su var ama boşaltma yeri yok.
+          meaning: There’s water, but nowhere to empty it.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Gece burada karavanda kalabilir miyiz?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Evet, kalabilirsiniz.
+          meaning: Yes, you can stay.
+        - target: Burada yasak, kamp alanına gidin.
+          meaning: It’s not allowed here; go to a campsite.

@@ -91,6 +91,45 @@ sections:
           meaning: It is; here’s your key.
         - target: Saat ikide hazır olur.
           meaning: It’ll be ready at two.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: Ödemeyi zaten yaptım.
+      english: I’ve already paid.
+      responses:
+        - target: Haklısınız, ödenmiş görünüyor.
+          meaning: You’re right, it shows as paid.
+        - target: Dekontu görebilir miyim?
+          meaning: May I see the proof of payment?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+    change-booking:
+      intent: change_booking
+      target: Rezervasyonumu değiştirebilir miyim?
+      english: Can I change my booking?
+      responses:
+        - target: Tabii, hangi güne alalım?
+          meaning: Of course, which day shall we move it to?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: day}
+            - target: Yazayım.
+              english: I’ll write it down.
+        - target: Bu rezervasyonda değişiklik yapılamıyor.
+          meaning: This booking can’t be changed.
+    cancel-booking:
+      intent: cancel_booking
+      target: Rezervasyonumu iptal etmek istiyorum.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Tamam, ücretsiz iptal ettim.
+          meaning: All right, I’ve cancelled it free of charge.
+        - target: İptal ücreti var.
+          meaning: There’s a cancellation fee.
   Choosing a room:
     ask-room-for-nights:
       intent: ask_room_for_nights
@@ -178,6 +217,33 @@ sections:
           meaning: We have an accessible room with a roll-in shower.
         - target: Oda uygun ama duşta eşik var.
           meaning: The room is accessible, but the shower has a step.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Odalarımız yan yana olabilir mi?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Tabii, ayarlarız.
+          meaning: Of course, we’ll arrange it.
+        - target: Yan yana yok ama aynı katta var.
+          meaning: Not side by side, but we have some on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Zemin katta bir oda verebilir misiniz?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Evet, zemin katta boş odamız var.
+          meaning: Yes, we have a room free on the ground floor.
+        - target: Maalesef zemin katta oda yok.
+          meaning: I’m afraid there’s no room on the ground floor.
+    ask-door-width:
+      intent: ask_door_width
+      target: Kapının genişliği kaç santim?
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: Seksen santim.
+          meaning: Eighty centimetres.
+        - target: Ölçüp size söyleyeyim.
+          meaning: Let me measure it and tell you.
   Your stay:
     breakfast-included:
       intent: ask_breakfast_included
@@ -238,6 +304,33 @@ sections:
           meaning: I’ll show you on the map.
         - target: Köşedeki çok iyi.
           meaning: The one on the corner’s very good.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: Havuz kaça kadar açık?
+      english: Until what time is the pool open?
+      responses:
+        - target: Akşam yediye kadar.
+          meaning: Until seven in the evening.
+        - target: Havuz bugün kapalı.
+          meaning: The pool is closed today.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Bisikletimi güvenle nereye bırakabilirim?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: Depoya koyabilirsiniz, kilitli.
+          meaning: You can put it in the storeroom; it’s locked.
+        - target: Maalesef kapalı yerimiz yok.
+          meaning: I’m afraid we have nowhere indoors.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Islak kıyafetleri ve botları nerede kurutabilirim?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Bize verin, biz kuruturuz.
+          meaning: Give them to us and we’ll dry them.
+        - target: Balkona asabilirsiniz.
+          meaning: You can hang them on the balcony.
   Requests:
     clean-towels:
       intent: ask_more_towels
@@ -417,6 +510,39 @@ sections:
               english: Here’s a photo.
             - target: Odaya gelin lütfen.
               english: Please come to the room.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Bakması için birini gönderebilir misiniz?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Hemen birini gönderiyorum.
+          meaning: I’ll send someone right away.
+        - target: Usta ancak yarın gelebilir.
+          meaning: The repairman can’t come until tomorrow.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Biraz daha sessiz olur musunuz lütfen?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Kusura bakmayın, dikkat ederiz.
+          meaning: Sorry, we’ll be more careful.
+        - target: Birazdan bitiyor.
+          meaning: It’ll be over soon.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Oda anahtarımı kaybettim.
+      english: I’ve lost my room key.
+      responses:
+        - target: Oda numaranız kaç?
+          meaning: What’s your room number?
+          answers:
+            - target: Oda numaram {room}.
+              english: My room number is {room}.
+              slots: {room: room_number}
+            - target: Hatırlamıyorum.
+              english: I don’t remember.
+        - target: Sorun değil, yenisini vereyim.
+          meaning: No problem, I’ll give you a new one.
   Leaving:
     when-must-vacate-room:
       intent: ask_checkout_time

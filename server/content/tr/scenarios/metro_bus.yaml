@@ -395,6 +395,7 @@ sections:
           meaning: It’s no break; we’re picking up.
   Problems:
     gate-didnt-open:
+      intent: report_ticket_gate_fault
       target: Turnike açılmadı.
       english: The gate didn’t open.
       responses:
@@ -473,3 +474,21 @@ sections:
           meaning: In the centre; I’ll write the address.
         - target: Önce güvenliğe sorun.
           meaning: Ask security first.
+    missed-stop-way-back:
+      intent: report_missed_stop
+      target: Durağımı kaçırdım. Nasıl geri dönebilirim?
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: İlk durakta inip karşıdan binin.
+          meaning: Get off at the next stop and get on from the other side.
+        - target: Yakın, geri yürüyebilirsiniz.
+          meaning: It’s close; you can walk back.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Cezayı nereye, nasıl ödeyeceğim?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Gişede ödeyebilirsiniz.
+          meaning: You can pay at the ticket office.
+        - target: Nasıl ödeneceği bu kâğıtta yazıyor.
+          meaning: This paper says how to pay.

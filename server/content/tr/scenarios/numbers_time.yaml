@@ -256,6 +256,7 @@ sections:
         - target: Daha fazla gecikmeyin.
           meaning: Don’t be any later.
     could-it-be-earlier:
+      intent: ask_earlier_time
       answerInput: time
       target: Daha erken olur mu?
       english: Could it be earlier?
@@ -273,6 +274,24 @@ sections:
           meaning: Ten minutes at most.
         - target: Yarım saati bulur.
           meaning: It could be half an hour.
+    ask-later-time:
+      intent: ask_later_time
+      target: Daha geç bir saat var mı?
+      english: Is there anything later?
+      responses:
+        - target: Akşam altıda var.
+          meaning: There’s one at six in the evening.
+        - target: Hayır, en geç bu.
+          meaning: No, this is the latest.
+    ask-return-time:
+      intent: ask_return_time
+      target: Saat kaçta dönmüş olmamız gerekiyor?
+      english: What time do we need to be back?
+      responses:
+        - target: En geç beşte burada olun.
+          meaning: Be here by five at the latest.
+        - target: İstediğiniz saatte dönebilirsiniz.
+          meaning: You can come back whenever you like.
   Days:
     what-day-today:
       target: Bugün günlerden ne?

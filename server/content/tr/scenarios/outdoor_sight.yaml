@@ -159,6 +159,24 @@ sections:
               english: Yes, someone is hurt.
             - target: Hayır, yaralı yok.
               english: No, nobody is hurt.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Hangi parkurlar kolay?
+      english: Which routes are easy?
+      responses:
+        - target: Haritada göstereyim.
+          meaning: I’ll show you on the map.
+        - target: Buradakilerin hepsi zor.
+          meaning: All the ones here are difficult.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Köpeğinizi tutar mısınız lütfen?
+      english: Please hold on to your dog.
+      responses:
+        - target: Tabii, tutuyorum.
+          meaning: Of course, I’ve got it.
+        - target: Benim değil, sokak köpeği.
+          meaning: It isn’t mine; it’s a street dog.
   Resting:
     no-fires:
       speakerRole: staff
@@ -224,3 +242,55 @@ sections:
           meaning: Take any spot you like.
         - target: Hepsi dolu, birazdan boşalır.
           meaning: They’re all taken; some will be free soon.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: Burada ekipman kiralayabilir miyim?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Evet, fiyatlar burada yazıyor.
+          meaning: Yes, the prices are shown here.
+        - target: Maalesef kiralama yapmıyoruz.
+          meaning: I’m afraid we don’t hire things out.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Yeni başlayanlar için uygun mu?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Evet, gayet kolay.
+          meaning: Yes, it’s quite easy.
+        - target: Hayır, tecrübe gerekiyor.
+          meaning: No, you need experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: İngilizce ders ayarlayabilir miyim?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Tabii, hangi gün?
+          meaning: Of course, which day?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: day}
+            - target: Fark etmez.
+              english: Either is fine.
+        - target: İngilizce bilen hocamız yok.
+          meaning: We don’t have an instructor who speaks English.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Bu botlar çok sıkıyor.
+      english: These boots are too tight.
+      responses:
+        - target: Bir numara büyüğünü vereyim.
+          meaning: I’ll give you the next size up.
+        - target: Biraz gevşetelim.
+          meaning: Let’s loosen them a little.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Bisikletimin lastiği indi. Pompanız var mı?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Var, buyurun.
+          meaning: Yes, here you are.
+        - target: Yok, benzinliğe sorun.
+          meaning: No; ask at the petrol station.

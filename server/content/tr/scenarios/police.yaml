@@ -116,6 +116,20 @@ sections:
           meaning: Give me a description and we’ll check.
         - target: Henüz yok, numaranızı bırakın.
           meaning: Not yet; leave your number.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Köpeğim kaçtı. Gördünüz mü?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Fotoğrafı var mı?
+          meaning: Do you have a photo of it?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+        - target: Görmedim. Belediyenin barınağına sorun.
+          meaning: I haven’t. Ask at the council’s animal shelter.
   Details:
     any-witnesses:
       speakerRole: staff
@@ -233,6 +247,15 @@ sections:
             - target: '{day}.'
               english: '{day}.'
               slots: {day: past_day}
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Burada güvenlik kamerası var mı?
+      english: Are there security cameras here?
+      responses:
+        - target: Var, kayıtlara bakacağız.
+          meaning: Yes, we’ll look at the recordings.
+        - target: Maalesef burada kamera yok.
+          meaning: I’m afraid there are no cameras here.
   The report:
     read-and-sign:
       speakerRole: staff
@@ -261,6 +284,33 @@ sections:
           meaning: It’s written on the report.
         - target: Henüz numara verilmedi.
           meaning: It hasn’t been given a number yet.
+    ask-form-help:
+      intent: ask_form_help
+      target: Bu formu doldurmama yardım eder misiniz?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Tabii, birlikte dolduralım.
+          meaning: Of course, let’s fill it in together.
+        - target: Biraz bekleyin, arkadaşım yardımcı olacak.
+          meaning: Wait a moment; my colleague will help.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Bulunursa lütfen bana haber verin.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Telefon numaranızı buraya yazın.
+          meaning: Write your phone number here.
+        - target: Tamam, bulunursa sizi ararız.
+          meaning: All right, we’ll call you if it’s found.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Pasaport için nerede fotoğraf çektirebilirim?
+      english: Where can I get passport photos?
+      responses:
+        - target: Karşıda bir fotoğrafçı var.
+          meaning: There’s a photographer’s across the road.
+        - target: Çarşıda bulursunuz.
+          meaning: You’ll find somewhere in the town centre.
   Being stopped:
     identity-check:
       speakerRole: staff

@@ -224,6 +224,20 @@ sections:
           meaning: 'Yes: soup, a main course and dessert.'
         - target: Yok, sadece alakart.
           meaning: No, only à la carte.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Birkaç dakikaya daha ihtiyacımız var.
+      english: We need a few more minutes.
+      responses:
+        - target: Tabii, acele etmeyin.
+          meaning: Of course, take your time.
+        - target: Bu arada içecek alır mısınız?
+          meaning: Would you like a drink in the meantime?
+          answers:
+            - target: Su lütfen.
+              english: Water, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
   Ordering:
     have-you-decided:
       speakerRole: staff
@@ -356,6 +370,43 @@ sections:
           meaning: I’ll bring extra plates.
         - target: Porsiyon küçük, yetmeyebilir.
           meaning: The portion is small; it may not be enough.
+  Special requests:
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: Sosu ayrı getirir misiniz?
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Tabii, ayrı getiririm.
+          meaning: Of course, I’ll bring it separately.
+        - target: Maalesef sosuyla birlikte pişiyor.
+          meaning: I’m afraid it’s cooked in its sauce.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Çok az tuzlu olsun lütfen.
+      english: With very little salt, please.
+      responses:
+        - target: Tamam, ustaya söylerim.
+          meaning: All right, I’ll tell the chef.
+        - target: Bu yemek hazır, tuzu içinde.
+          meaning: This dish is already made, with the salt in it.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Bu sandalyeyi kaldırır mısınız lütfen?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Hemen alıyorum.
+          meaning: I’ll take it right away.
+        - target: Şu masada daha rahat edersiniz.
+          meaning: You’ll be more comfortable at that table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Köpeğime biraz su verebilir misiniz?
+      english: Could my dog have some water?
+      responses:
+        - target: Tabii, hemen getiriyorum.
+          meaning: Of course, I’ll bring some right away.
+        - target: Kapının önünde su kabı var.
+          meaning: There’s a water bowl outside the door.
   During the meal:
     these-house:
       target: Bunlar ikram mı?

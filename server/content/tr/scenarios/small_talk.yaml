@@ -75,6 +75,24 @@ sections:
           meaning: I was born and bred here.
         - target: Aslen Sivaslıyım.
           meaning: I’m originally from Sivas.
+    ask-join:
+      intent: ask_join
+      target: Size katılabilir miyim?
+      english: May I join you?
+      responses:
+        - target: Tabii, buyurun.
+          meaning: Of course, please do.
+        - target: Kusura bakmayın, birini bekliyoruz.
+          meaning: Sorry, we’re waiting for someone.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Bu kişiyle randevum var.
+      english: I have an appointment with this person.
+      responses:
+        - target: Buyurun oturun, haber vereyim.
+          meaning: Have a seat; I’ll let them know.
+        - target: Şu an burada değil.
+          meaning: They aren’t here at the moment.
   About you:
     are-you-married:
       speakerRole: staff
@@ -271,3 +289,28 @@ sections:
           meaning: You too.
         - target: Güle güle, iyi gezmeler.
           meaning: Goodbye; enjoy your sightseeing.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Ben ısmarlıyorum.
+      english: It’s on me.
+      responses:
+        - target: Olmaz, siz misafirsiniz!
+          meaning: No way, you’re the guest!
+        - target: Sağ olun, bir dahaki benden.
+          meaning: Thanks, the next one’s on me.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Başka bir zaman buluşabilir miyiz?
+      english: Could we meet at another time?
+      responses:
+        - target: Olur, ne zaman uygunsunuz?
+          meaning: Fine, when are you free?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: day}
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+        - target: Maalesef başka vaktim yok.
+          meaning: I’m afraid I have no other time free.

@@ -114,6 +114,15 @@ sections:
               english: Yes.
             - target: Hayır, öbürü.
               english: No, the other one.
+    ask-batteries:
+      intent: ask_batteries
+      target: Bu pilin aynısından var mı?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Var, kasanın yanında.
+          meaning: Yes, next to the till.
+        - target: Bu boy bizde yok, saatçiye sorun.
+          meaning: We don’t have this size; ask at a watch shop.
   Food and drink:
     ask-find-food:
       intent: ask_find_food
@@ -425,6 +434,7 @@ sections:
             - target: Yok, başka kart deneyeyim.
               english: No, let me try another card.
     change-short:
+      intent: report_wrong_change
       target: Para üstü eksik.
       english: The change is short.
       responses:

@@ -420,6 +420,15 @@ sections:
           meaning: Thanks, have a good day.
         - target: Allah bereket versin.
           meaning: Bless you, thank you.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Ben içeri girene kadar bekleyin lütfen.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Merak etmeyin, beklerim.
+          meaning: Don’t worry, I’ll wait.
+        - target: Burada duramam, biraz ileride beklerim.
+          meaning: I can’t stop here; I’ll wait a little further on.
   Problems:
     ask-pull-over:
       intent: ask_pull_over

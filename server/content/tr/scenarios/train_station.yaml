@@ -138,6 +138,15 @@ sections:
               english: The same day.
         - target: Dönüşte yer yok.
           meaning: There are no seats coming back.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Bu bilet burada geçerli mi?
+      english: Is this ticket valid here?
+      responses:
+        - target: Evet, geçerli.
+          meaning: Yes, it’s valid.
+        - target: Hayır, yeni bilet almanız gerekiyor.
+          meaning: No, you need to buy a new ticket.
   Times and seats:
     ask-next-train:
       intent: ask_next_train
@@ -449,6 +458,15 @@ sections:
           meaning: Yes, it does.
         - target: Hayır, aktarma yapmanız lazım.
           meaning: No, you need to change.
+    ask-bike-on-board:
+      intent: ask_bike_on_board
+      target: Bisikletle binebilir miyim?
+      english: Can I take a bike on board?
+      responses:
+        - target: Evet, binebilirsiniz.
+          meaning: Yes, you can.
+        - target: Sadece katlanır bisiklet alıyoruz.
+          meaning: We only take folding bikes.
   Problems:
     ive-missed-train:
       target: Treni kaçırdım.

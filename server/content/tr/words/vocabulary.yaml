@@ -474,3 +474,53 @@ hairdresser: kuaför
 playground: çocuk parkı
 beach: plaj
 town_centre: şehir merkezi
+fruit: meyve
+vegetables: sebze
+ice_cream: dondurma
+pasta: makarna
+biscuit: bisküvi
+crisps: cips
+olive_oil: zeytinyağı
+jam: reçel
+tofu: tofu
+fish_stock: balık suyu
+meat_stock: et suyu
+ice_cubes: buz
+thumb: başparmak
+shortness_of_breath: nefes darlığı
+palpitations: çarpıntı
+nosebleed: burun kanaması
+conjunctivitis: konjonktivit
+cough_syrup: öksürük şurubu
+shower_gel: duş jeli
+after_sun: güneş sonrası losyonu
+lip_balm: dudak nemlendiricisi
+tweezers: cımbız
+comb: tarak
+baby_bottle: biberon
+laundry_detergent: çamaşır deterjanı
+incontinence_pads: mesane pedi
+contact_lenses: kontakt lens
+helmet: kask
+ski_boots: kayak botu
+car_key: araba anahtarı
+water_bottle: matara
+pen: tükenmez kalem
+crutches: koltuk değneği
+skis: kayak takımı
+tent: çadır
+gas_canister: gaz kartuşu
+padlock: asma kilit
+soft_toy: peluş oyuncak
+warning_light: ikaz lambası
+jump_leads: akü takviye kablosu
+lift: asansör
+remote_control: kumanda
+corkscrew: tirbuşon
+coffee_machine: kahve makinesi
+restaurant: restoran
+convenience_store: bakkal
+swimming_pool: yüzme havuzu
+repair_garage: oto tamircisi
+bike_shop: bisikletçi
+optician: gözlükçü
