@@ -168,3 +168,8 @@ items:
     pronunciation: kanjidashō
     audioText: カンジダしょう
     english: thrush
+  conjunctivitis:
+    label: Conjunctivitis
+    target: 結膜炎
+    pronunciation: ketsumakuen
+    english: conjunctivitis

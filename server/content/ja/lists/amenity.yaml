@@ -133,3 +133,30 @@ items:
     target: ビーチ
     pronunciation: bīchi
     english: beach
+  restaurant:
+    label: Restaurant
+    target: レストラン
+    pronunciation: resutoran
+    english: restaurant
+  swimming_pool:
+    label: Swimming pool
+    target: プール
+    pronunciation: pūru
+    english: swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: 自動車修理工場
+    pronunciation: jidōsha shūri kōjō
+    audioText: じどうしゃしゅうりこうじょう
+    english: car repair garage
+  bike_shop:
+    label: Bike shop
+    target: 自転車屋
+    pronunciation: jitenshaya
+    english: bike shop
+  optician:
+    label: Optician
+    target: 眼鏡屋
+    pronunciation: meganeya
+    audioText: めがねや
+    english: optician

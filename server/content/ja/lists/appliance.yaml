@@ -77,3 +77,13 @@ items:
     target: 給湯器
     pronunciation: kyūtōki
     english: water heater
+  remote_control:
+    label: Remote control
+    target: リモコン
+    pronunciation: rimokon
+    english: remote control
+  coffee_machine:
+    label: Coffee machine
+    target: コーヒーメーカー
+    pronunciation: kōhī mēkā
+    english: coffee machine

@@ -157,3 +157,35 @@ items:
     pronunciation: jitensha
     audioText: じてんしゃ
     english: bicycle
+  car_key:
+    label: Car key
+    target: 車の鍵
+    pronunciation: kuruma no kagi
+    english: car key
+  water_bottle:
+    label: Water bottle
+    target: 水筒
+    pronunciation: suitō
+    english: water bottle
+  crutches:
+    label: Crutches
+    target: 松葉杖
+    pronunciation: matsubazue
+    audioText: まつばづえ
+    english: crutches
+  skis:
+    label: Skis
+    target: スキー板
+    pronunciation: sukī ita
+    audioText: スキーいた
+    english: skis
+  tent:
+    label: Tent
+    target: テント
+    pronunciation: tento
+    english: tent
+  soft_toy:
+    label: Soft toy
+    target: ぬいぐるみ
+    pronunciation: nuigurumi
+    english: soft toy

@@ -190,3 +190,8 @@ items:
     pronunciation: inbu
     audioText: いんぶ
     english: genital area
+  thumb:
+    label: Thumb
+    target: 親指
+    pronunciation: oyayubi
+    english: thumb

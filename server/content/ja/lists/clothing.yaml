@@ -130,3 +130,13 @@ items:
     pronunciation: yukata
     audioText: ゆかた
     english: a yukata
+  helmet:
+    label: Helmet
+    target: ヘルメット
+    pronunciation: herumetto
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: スキーブーツ
+    pronunciation: sukī būtsu
+    english: ski boots

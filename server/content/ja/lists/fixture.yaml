@@ -115,3 +115,18 @@ items:
     pronunciation: kinko
     audioText: きんこ
     english: safe
+  lift:
+    label: Lift
+    target: エレベーター
+    pronunciation: erebētā
+    english: lift
+  remote_control:
+    label: Remote control
+    target: リモコン
+    pronunciation: rimokon
+    english: remote control
+  coffee_machine:
+    label: Coffee machine
+    target: コーヒーメーカー
+    pronunciation: kōhī mēkā
+    english: coffee machine

@@ -179,3 +179,55 @@ items:
     pronunciation: shiro wain
     audioText: しろワイン
     english: white wine
+  fruit:
+    label: Fruit
+    target: 果物
+    pronunciation: kudamono
+    audioText: くだもの
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: 野菜
+    pronunciation: yasai
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: アイスクリーム
+    pronunciation: aisukurīmu
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: パスタ
+    pronunciation: pasuta
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: クッキー
+    pronunciation: kukkī
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: ポテトチップス
+    pronunciation: poteto chippusu
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: オリーブオイル
+    pronunciation: orību oiru
+    english: olive oil
+  jam:
+    label: Jam
+    target: ジャム
+    pronunciation: jamu
+    english: jam
+  tofu:
+    label: Tofu
+    target: 豆腐
+    pronunciation: tōfu
+    english: tofu
+  ice_cubes:
+    label: Ice cubes
+    target: 氷
+    pronunciation: kōri
+    audioText: こおり
+    english: ice cubes

@@ -181,3 +181,24 @@ items:
     pronunciation: satō
     audioText: さとう
     english: sugar
+  vegetables:
+    label: Vegetables
+    target: 野菜
+    pronunciation: yasai
+    english: vegetables
+  tofu:
+    label: Tofu
+    target: 豆腐
+    pronunciation: tōfu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: 魚のだし
+    pronunciation: sakana no dashi
+    audioText: さかなのだし
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: 肉のだし
+    pronunciation: niku no dashi
+    english: meat stock

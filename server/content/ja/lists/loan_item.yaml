@@ -72,3 +72,45 @@ items:
     pronunciation: kurumaisu
     audioText: くるまいす
     english: a wheelchair
+  tweezers:
+    label: Tweezers
+    target: ピンセット
+    pronunciation: pinsetto
+    english: tweezers
+  helmet:
+    label: Helmet
+    target: ヘルメット
+    pronunciation: herumetto
+    english: a helmet
+  pen:
+    label: Pen
+    target: ペン
+    pronunciation: pen
+    english: a pen
+  crutches:
+    label: Crutches
+    target: 松葉杖
+    pronunciation: matsubazue
+    audioText: まつばづえ
+    english: crutches
+  tent:
+    label: Tent
+    target: テント
+    pronunciation: tento
+    english: a tent
+  padlock:
+    label: Padlock
+    target: 南京錠
+    pronunciation: nankinjō
+    audioText: なんきんじょう
+    english: a padlock
+  jump_leads:
+    label: Jump leads
+    target: ブースターケーブル
+    pronunciation: būsutā kēburu
+    english: jump leads
+  corkscrew:
+    label: Corkscrew
+    target: ワインオープナー
+    pronunciation: wain ōpunā
+    english: a corkscrew

@@ -303,3 +303,9 @@ items:
     pronunciation: yōdo zōeizai
     audioText: ヨードぞうえいざい
     english: iodinated contrast
+  cough_syrup:
+    label: Cough syrup
+    target: 咳止めシロップ
+    pronunciation: sekidome shiroppu
+    audioText: せきどめシロップ
+    english: cough syrup

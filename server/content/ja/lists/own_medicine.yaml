@@ -242,6 +242,12 @@ items:
     pronunciation: keikō hinin’yaku
     audioText: けいこうひにんやく
     english: the contraceptive pill
+  cough_syrup:
+    label: Cough syrup
+    target: 咳止めシロップ
+    pronunciation: sekidome shiroppu
+    audioText: せきどめシロップ
+    english: cough syrup
 typed:
   target: '{text}'
   pronunciation: '{text}'

@@ -151,3 +151,30 @@ items:
     pronunciation: hochōki
     audioText: ほちょうき
     english: hearing aid
+  car_key:
+    label: Car key
+    target: 車の鍵
+    pronunciation: kuruma no kagi
+    english: car key
+  water_bottle:
+    label: Water bottle
+    target: 水筒
+    pronunciation: suitō
+    english: water bottle
+  crutches:
+    label: Crutches
+    target: 松葉杖
+    pronunciation: matsubazue
+    audioText: まつばづえ
+    english: crutches
+  skis:
+    label: Skis
+    target: スキー板
+    pronunciation: sukī ita
+    audioText: スキーいた
+    english: skis
+  soft_toy:
+    label: Soft toy
+    target: ぬいぐるみ
+    pronunciation: nuigurumi
+    english: soft toy

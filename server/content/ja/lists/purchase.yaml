@@ -100,3 +100,45 @@ items:
     target: 電池
     pronunciation: denchi
     english: batteries
+  baby_bottle:
+    label: Baby’s bottle
+    target: 哺乳瓶
+    pronunciation: honyūbin
+    audioText: ほにゅうびん
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: 洗濯用洗剤
+    pronunciation: sentakuyō senzai
+    english: laundry detergent
+  contact_lenses:
+    label: Contact lenses
+    target: コンタクトレンズ
+    pronunciation: kontakuto renzu
+    english: contact lenses
+  water_bottle:
+    label: Water bottle
+    target: 水筒
+    pronunciation: suitō
+    english: a water bottle
+  pen:
+    label: Pen
+    target: ペン
+    pronunciation: pen
+    english: a pen
+  tent:
+    label: Tent
+    target: テント
+    pronunciation: tento
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: ガス缶
+    pronunciation: gasukan
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: 南京錠
+    pronunciation: nankinjō
+    audioText: なんきんじょう
+    english: a padlock

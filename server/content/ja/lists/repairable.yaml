@@ -80,3 +80,9 @@ items:
     pronunciation: jitensha
     audioText: じてんしゃ
     english: bicycle
+  skis:
+    label: Skis
+    target: スキー板
+    pronunciation: sukī ita
+    audioText: スキーいた
+    english: skis

@@ -109,3 +109,13 @@ items:
     target: 薬
     pronunciation: kusuri
     english: medicine
+  car_key:
+    label: Car key
+    target: 車の鍵
+    pronunciation: kuruma no kagi
+    english: car key
+  soft_toy:
+    label: Soft toy
+    target: ぬいぐるみ
+    pronunciation: nuigurumi
+    english: soft toy

@@ -127,3 +127,14 @@ items:
     pronunciation: fumin
     audioText: ふみん
     english: insomnia
+  shortness_of_breath:
+    label: Shortness of breath
+    target: 息切れ
+    pronunciation: ikigire
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: 動悸
+    pronunciation: dōki
+    audioText: どうき
+    english: palpitations

@@ -154,3 +154,51 @@ items:
     target: マスク
     pronunciation: masuku
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: ボディソープ
+    pronunciation: bodi sōpu
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: 日焼け後のローション
+    pronunciation: hiyakego no rōshon
+    audioText: ひやけごのローション
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: リップクリーム
+    pronunciation: rippu kurīmu
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: ピンセット
+    pronunciation: pinsetto
+    english: tweezers
+  comb:
+    label: Comb
+    target: くし
+    pronunciation: kushi
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: 哺乳瓶
+    pronunciation: honyūbin
+    audioText: ほにゅうびん
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: 洗濯用洗剤
+    pronunciation: sentakuyō senzai
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: 尿とりパッド
+    pronunciation: nyōtori paddo
+    audioText: にょうとりパッド
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: コンタクトレンズ
+    pronunciation: kontakuto renzu
+    english: contact lenses

@@ -540,6 +540,18 @@ sections:
         - target: ここでお預かりして、空港のものをお貸しします。
           pronunciation: koko de oazukari shite, kūkō no mono o okashi shimasu
           meaning: We’ll check it in here and lend you an airport one.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: 預けた車椅子が壊れています。
+      pronunciation: azuketa kurumaisu ga kowarete imasu
+      english: The wheelchair I checked in has been damaged.
+      responses:
+        - target: 申し訳ありません。破損の報告書を作成します。
+          pronunciation: mōshiwake arimasen. hason no hōkokusho o sakusei shimasu
+          meaning: I’m very sorry. I’ll make out a damage report.
+        - target: 代わりの車椅子をご用意します。
+          pronunciation: kawari no kurumaisu o goyōi shimasu
+          meaning: We’ll provide a replacement wheelchair.
   Security and boarding:
     laptop:
       target: パソコンは出しますか？
@@ -808,3 +820,16 @@ sections:
         - target: 天候が理由の場合は、お客様のご負担です。
           pronunciation: tenkō ga riyū no baai wa, okyakusama no gofutan desu
           meaning: When the weather is the cause, you pay for them yourself.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: 次の便に振り替えてもらえますか？
+      pronunciation: tsugi no bin ni furikaete moraemasu ka
+      audioText: 次のびんに振り替えてもらえますか？
+      english: Can you put me on the next flight?
+      responses:
+        - target: はい、お席をお取りします。
+          pronunciation: hai, oseki o otori shimasu
+          meaning: Yes, I’ll book you a seat.
+        - target: 本日はすべて満席です。
+          pronunciation: honjitsu wa subete manseki desu
+          meaning: Everything is full today.

@@ -327,3 +327,15 @@ sections:
             - target: 歩けません。
               pronunciation: arukemasen
               english: I can’t walk.
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: 更衣室はどこですか？
+      pronunciation: kōishitsu wa doko desu ka
+      english: Where are the changing rooms?
+      responses:
+        - target: この奥の右側です。
+          pronunciation: kono oku no migigawa desu
+          meaning: At the back, on the right.
+        - target: 二階にあります。
+          pronunciation: nikai ni arimasu
+          meaning: On the first floor, one up from the ground.

@@ -349,3 +349,64 @@ sections:
         - target: ホテルのフロントに聞いてみてください。
           pronunciation: hoteru no furonto ni kiite mite kudasai
           meaning: Try asking at your hotel’s front desk.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: 日本円で決済してください。
+      pronunciation: nihon’en de kessai shite kudasai
+      english: Please charge me in yen.
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: 画面で円を選んでください。
+          pronunciation: gamen de en o erande kudasai
+          meaning: Please choose yen on the screen.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: お釣りが違うようです。
+      pronunciation: otsuri ga chigau yō desu
+      english: I think the change is wrong.
+      responses:
+        - target: 失礼しました。数え直します。
+          pronunciation: shitsurei shimashita. kazoenaoshimasu
+          meaning: I’m sorry. I’ll count it again.
+        - target: レシートを見せてください。
+          pronunciation: reshīto o misete kudasai
+          meaning: Please show me the receipt.
+    report-double-charge:
+      intent: report_double_charge
+      target: カードに二重に請求されています。
+      pronunciation: kādo ni nijū ni seikyū sarete imasu
+      english: My card has been charged twice.
+      responses:
+        - target: 申し訳ありません。片方を取り消します。
+          pronunciation: mōshiwake arimasen. katahō o torikeshimasu
+          meaning: I’m very sorry. I’ll cancel one of them.
+        - target: カード会社にお問い合わせください。
+          pronunciation: kādo gaisha ni otoiawase kudasai
+          meaning: Please contact your card company.
+    ask-money-back:
+      intent: ask_money_back
+      target: 返金をお願いします。
+      pronunciation: henkin o onegai shimasu
+      english: I’d like my money back.
+      responses:
+        - target: レシートを見せてください。
+          pronunciation: reshīto o misete kudasai
+          meaning: Please show me the receipt.
+        - target: 申し訳ありませんが、できかねます。
+          pronunciation: mōshiwake arimasen ga, dekikanemasu
+          meaning: I’m afraid we can’t do that.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: 会社名で領収書をいただけますか？
+      pronunciation: kaishamei de ryōshūsho o itadakemasu ka
+      english: Could I have a formal receipt in my company’s name?
+      responses:
+        - target: こちらに会社名をお書きください。
+          pronunciation: kochira ni kaishamei o okaki kudasai
+          meaning: Please write the company’s name here.
+        - target: すみません、レシートしか出せません。
+          pronunciation: sumimasen, reshīto shika dasemasen
+          meaning: Sorry, we can only give till receipts.

@@ -113,6 +113,63 @@ sections:
         - target: オーストラリアから来ました。
           pronunciation: ōsutoraria kara kimashita
           meaning: I’m from Australia.
+    sayonara:
+      target: さようなら。
+      pronunciation: sayōnara
+      english: Goodbye, for a longer parting.
+      responses:
+        - target: さようなら。お元気で。
+          pronunciation: sayōnara. ogenki de
+          meaning: Goodbye. Take care.
+        - target: また来てくださいね。
+          pronunciation: mata kite kudasai ne
+          meaning: Do come again.
+    see-you:
+      target: じゃあ、またね。
+      pronunciation: jā, mata ne
+      english: See you, said to a friend.
+      responses:
+        - target: またね。
+          pronunciation: mata ne
+          meaning: See you.
+        - target: 気をつけてね。
+          pronunciation: ki o tsukete ne
+          meaning: Take care.
+    going-out:
+      target: 行ってきます。
+      pronunciation: itte kimasu
+      audioText: いってきます。
+      english: I’m off, said to your host when going out.
+      responses:
+        - target: 行ってらっしゃい。
+          pronunciation: itterasshai
+          audioText: いってらっしゃい。
+          meaning: See you when you’re back.
+        - target: お気をつけて。
+          pronunciation: oki o tsukete
+          meaning: Take care.
+    back-home:
+      target: ただいま。
+      pronunciation: tadaima
+      english: I’m back, said to your host on returning.
+      responses:
+        - target: お帰りなさい。
+          pronunciation: okaerinasai
+          meaning: Welcome back.
+        - target: お疲れさまでした。
+          pronunciation: otsukaresama deshita
+          meaning: You’ve had a long day.
+    entering-home:
+      target: お邪魔します。
+      pronunciation: ojama shimasu
+      english: Thank you for having me, said on entering a home.
+      responses:
+        - target: どうぞ、お上がりください。
+          pronunciation: dōzo, oagari kudasai
+          meaning: Please come in.
+        - target: 靴はここで脱いでください。
+          pronunciation: kutsu wa koko de nuide kudasai
+          meaning: Please take your shoes off here.
   Courtesy:
     thanks:
       intent: say_thank_you
@@ -558,6 +615,42 @@ sections:
         - target: ここの水は飲めません。
           pronunciation: koko no mizu wa nomemasen
           meaning: The water here isn’t for drinking.
+    ask-item-available:
+      intent: ask_item_available
+      target: これはありますか？
+      pronunciation: kore wa arimasu ka
+      english: Do you have this?
+      responses:
+        - target: はい、こちらです。
+          pronunciation: hai, kochira desu
+          meaning: Yes, this way.
+        - target: すみません、ここにはありません。
+          pronunciation: sumimasen, koko ni wa arimasen
+          meaning: Sorry, we don’t have that here.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: 予約は必要ですか？
+      pronunciation: yoyaku wa hitsuyō desu ka
+      english: Do I need to book?
+      responses:
+        - target: はい、予約制です。
+          pronunciation: hai, yoyakusei desu
+          meaning: Yes, it’s by booking only.
+        - target: 予約なしで大丈夫です。
+          pronunciation: yoyaku nashi de daijōbu desu
+          meaning: You don’t need to book.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: トイレに鍵や暗証番号は必要ですか？
+      pronunciation: toire ni kagi ya anshō bangō wa hitsuyō desu ka
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: いいえ、そのままどうぞ。
+          pronunciation: iie, sono mama dōzo
+          meaning: No, just go in.
+        - target: この鍵をお使いください。
+          pronunciation: kono kagi o otsukai kudasai
+          meaning: Please use this key.
   Paying:
     ask-price:
       intent: ask_price
@@ -616,6 +709,32 @@ sections:
             - target: いいえ、結構です。
               pronunciation: iie, kekkō desu
               english: No, thank you.
+    ask-pay-later:
+      intent: ask_pay_later
+      isWidgetEligible: false
+      target: 今、手持ちがありません。あとで払ってもいいですか？
+      pronunciation: ima, temochi ga arimasen. ato de haratte mo ii desu ka
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: お名前と連絡先を書いてください。
+          pronunciation: onamae to renrakusaki o kaite kudasai
+          meaning: Please write down your name and contact details.
+        - target: 申し訳ありませんが、できかねます。
+          pronunciation: mōshiwake arimasen ga, dekikanemasu
+          meaning: I’m afraid we can’t do that.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      isWidgetEligible: false
+      target: 障害者割引はありますか？
+      pronunciation: shōgaisha waribiki wa arimasu ka
+      english: Is there a discount for disabled people?
+      responses:
+        - target: はい、証明書を見せてください。
+          pronunciation: hai, shōmeisho o misete kudasai
+          meaning: Yes, please show me your proof.
+        - target: 日本の障害者手帳が必要です。
+          pronunciation: nihon no shōgaisha techō ga hitsuyō desu
+          meaning: You need a Japanese disability certificate.
   Access and babies:
     hearing:
       target: 耳が聞こえにくいです。
@@ -744,3 +863,251 @@ sections:
         - target: 専用の部屋はありませんが、奥の席をどうぞ。
           pronunciation: sen’yō no heya wa arimasen ga, oku no seki o dōzo
           meaning: There’s no special room, but take a seat at the back.
+    decline-assistance:
+      intent: decline_assistance
+      target: 自分でできます。ありがとうございます。
+      pronunciation: jibun de dekimasu. arigatō gozaimasu
+      english: I can manage, thank you.
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: 何かあれば声をかけてください。
+          pronunciation: nanika areba koe o kakete kudasai
+          audioText: なにかあれば声をかけてください。
+          meaning: Just ask if you need anything.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: 階段の上り下りができません。
+      pronunciation: kaidan no noboriori ga dekimasen
+      audioText: 階段ののぼりおりができません。
+      english: I can’t manage stairs.
+      responses:
+        - target: エレベーターにご案内します。
+          pronunciation: erebētā ni goannai shimasu
+          meaning: I’ll show you to the lift.
+        - target: すみません、階段しかありません。
+          pronunciation: sumimasen, kaidan shika arimasen
+          meaning: Sorry, there are only stairs.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: 私に直接話してください。
+      pronunciation: watashi ni chokusetsu hanashite kudasai
+      english: Please speak to me directly.
+      responses:
+        - target: 失礼しました。
+          pronunciation: shitsurei shimashita
+          meaning: I’m sorry.
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+  Favours:
+    ask-permission:
+      intent: ask_permission
+      target: よろしいですか？
+      pronunciation: yoroshii desu ka
+      english: May I?
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Yes, go ahead.
+        - target: すみません、ご遠慮ください。
+          pronunciation: sumimasen, goenryo kudasai
+          meaning: Sorry, please don’t.
+    ask-show-how:
+      intent: ask_show_how
+      target: やり方を見せていただけますか？
+      pronunciation: yarikata o misete itadakemasu ka
+      audioText: やりかたを見せていただけますか？
+      english: Could you show me how to do it?
+      responses:
+        - target: こうやります。
+          pronunciation: kō yarimasu
+          meaning: You do it like this.
+        - target: すみません、分かりません。
+          pronunciation: sumimasen, wakarimasen
+          meaning: Sorry, I don’t know.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: 代わりに電話していただけますか？
+      pronunciation: kawari ni denwa shite itadakemasu ka
+      english: Could you phone them for me?
+      responses:
+        - target: いいですよ。番号を見せてください。
+          pronunciation: ii desu yo. bangō o misete kudasai
+          meaning: Of course. Show me the number.
+        - target: すみません、今は手が離せません。
+          pronunciation: sumimasen, ima wa te ga hanasemasen
+          meaning: Sorry, I’m tied up right now.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: 私のスマホに入力していただけますか？
+      pronunciation: watashi no sumaho ni nyūryoku shite itadakemasu ka
+      english: Could you type it into my phone?
+      responses:
+        - target: いいですよ。
+          pronunciation: ii desu yo
+          meaning: Of course.
+        - target: 日本語のキーボードにしてください。
+          pronunciation: nihongo no kībōdo ni shite kudasai
+          meaning: Please switch to a Japanese keyboard.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: 少しの間、荷物を見ていてもらえますか？
+      pronunciation: sukoshi no aida, nimotsu o mite ite moraemasu ka
+      audioText: 少しのあいだ、荷物を見ていてもらえますか？
+      english: Could you watch my things for a moment?
+      responses:
+        - target: いいですよ。
+          pronunciation: ii desu yo
+          meaning: Of course.
+        - target: すみません、もう出るところです。
+          pronunciation: sumimasen, mō deru tokoro desu
+          meaning: Sorry, I’m just leaving.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: これを運ぶのを手伝っていただけますか？
+      pronunciation: kore o hakobu no o tetsudatte itadakemasu ka
+      english: Could you help me carry this?
+      responses:
+        - target: いいですよ。
+          pronunciation: ii desu yo
+          meaning: Of course.
+        - target: 係の人を呼んできます。
+          pronunciation: kakari no hito o yonde kimasu
+          meaning: I’ll fetch a member of staff.
+  Waiting:
+    ask-wait-here:
+      intent: ask_wait_here
+      target: ここで待っていてもいいですか？
+      pronunciation: koko de matte ite mo ii desu ka
+      english: Can I wait here?
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Yes, go ahead.
+        - target: あちらでお待ちください。
+          pronunciation: achira de omachi kudasai
+          meaning: Please wait over there.
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: 人を待っています。
+      pronunciation: hito o matte imasu
+      english: I’m waiting for someone.
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: お揃いになったら、お知らせください。
+          pronunciation: osoroi ni nattara, oshirase kudasai
+          meaning: Let us know when you’re all here.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: すぐ戻ります。
+      pronunciation: sugu modorimasu
+      english: I’ll be right back.
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: 荷物はお持ちください。
+          pronunciation: nimotsu wa omochi kudasai
+          meaning: Please take your things with you.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: すみません、急いでいます。
+      pronunciation: sumimasen, isoide imasu
+      english: Sorry, I’m in a hurry.
+      responses:
+        - target: お先にどうぞ。
+          pronunciation: osaki ni dōzo
+          meaning: Go ahead of me.
+        - target: あと少しだけお待ちください。
+          pronunciation: ato sukoshi dake omachi kudasai
+          meaning: Just a little longer, please.
+    ask-more-time:
+      intent: ask_more_time
+      target: もう少し時間をください。
+      pronunciation: mō sukoshi jikan o kudasai
+      english: I need a little more time.
+      responses:
+        - target: ごゆっくりどうぞ。
+          pronunciation: goyukkuri dōzo
+          meaning: Take your time.
+        - target: すみません、あまり時間がありません。
+          pronunciation: sumimasen, amari jikan ga arimasen
+          meaning: Sorry, there isn’t much time.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: これが動きません。
+      pronunciation: kore ga ugokimasen
+      english: This isn’t working.
+      responses:
+        - target: ちょっと見てみます。
+          pronunciation: chotto mite mimasu
+          meaning: I’ll take a look.
+        - target: すみません、故障中です。
+          pronunciation: sumimasen, koshōchū desu
+          meaning: Sorry, it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: すみません、それは私のです。
+      pronunciation: sumimasen, sore wa watashi no desu
+      english: Excuse me, that’s mine.
+      responses:
+        - target: すみません、間違えました。
+          pronunciation: sumimasen, machigaemashita
+          meaning: Sorry, my mistake.
+        - target: いえ、私のだと思います。
+          pronunciation: ie, watashi no da to omoimasu
+          meaning: No, I think it’s mine.
+    ask-manager:
+      intent: ask_manager
+      target: 責任者の方とお話しできますか？
+      pronunciation: sekininsha no kata to ohanashi dekimasu ka
+      audioText: 責任者のかたとお話しできますか？
+      english: Could I speak to the manager?
+      responses:
+        - target: ただいま呼んでまいります。
+          pronunciation: tadaima yonde mairimasu
+          meaning: I’ll fetch them now.
+        - target: あいにく、不在にしております。
+          pronunciation: ainiku, fuzai ni shite orimasu
+          meaning: I’m afraid they’re out.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: すみません、知りませんでした。
+      pronunciation: sumimasen, shirimasen deshita
+      english: Sorry, I didn’t know.
+      responses:
+        - target: 大丈夫ですよ。
+          pronunciation: daijōbu desu yo
+          meaning: That’s all right.
+        - target: 次から気をつけてください。
+          pronunciation: tsugi kara ki o tsukete kudasai
+          meaning: Please be careful next time.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: すみません、うっかり壊してしまいました。
+      pronunciation: sumimasen, ukkari kowashite shimaimashita
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: お気になさらないでください。
+          pronunciation: oki ni nasaranaide kudasai
+          meaning: Please don’t worry about it.
+        - target: 恐れ入りますが、弁償をお願いします。
+          pronunciation: osoreirimasu ga, benshō o onegai shimasu
+          meaning: I’m afraid you’ll have to pay for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: 私の写真は撮らないでください。
+      pronunciation: watashi no shashin wa toranaide kudasai
+      english: Please don’t photograph me.
+      responses:
+        - target: 失礼しました。
+          pronunciation: shitsurei shimashita
+          meaning: I’m sorry.
+        - target: すみません、今消します。
+          pronunciation: sumimasen, ima keshimasu
+          meaning: Sorry, I’ll delete it now.

@@ -321,3 +321,16 @@ sections:
           pronunciation: kyō wa yoru kuji made arimasu
           audioText: きょうは夜くじまであります。
           meaning: Today it runs until nine at night.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: リフトの{pass}をください。
+      pronunciation: rifuto no {pass} o kudasai
+      english: A ski pass for {pass}, please.
+      slots: {pass: ski_pass}
+      responses:
+        - target: カードの保証金が別にかかります。
+          pronunciation: kādo no hoshōkin ga betsu ni kakarimasu
+          meaning: There’s also a deposit for the card.
+        - target: すみません、その券は扱っていません。
+          pronunciation: sumimasen, sono ken wa atsukatte imasen
+          meaning: Sorry, we don’t sell that pass.

@@ -456,6 +456,18 @@ sections:
         - target: あちらからお取りください。
           pronunciation: achira kara otori kudasai
           meaning: Please take them from over there.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: アイスをダブルで、コーンでお願いします。
+      pronunciation: aisu o daburu de, kōn de onegai shimasu
+      english: Two scoops in a cone, please.
+      responses:
+        - target: 味を二つお選びください。
+          pronunciation: aji o futatsu oerabi kudasai
+          meaning: Please choose two flavours.
+        - target: すみません、カップのみです。
+          pronunciation: sumimasen, kappu nomi desu
+          meaning: Sorry, we only have cups.
   At the table:
     wifi:
       intent: ask_wifi_password

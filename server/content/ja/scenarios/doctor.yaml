@@ -793,3 +793,55 @@ sections:
               pronunciation: ichido mo arimasen
               audioText: いちどもありません。
               english: No, never.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: 付き添ってもいいですか？
+      pronunciation: tsukisotte mo ii desu ka
+      english: Can I come with the patient?
+      responses:
+        - target: はい、一緒に来てください。
+          pronunciation: hai, issho ni kite kudasai
+          meaning: Yes, come with us.
+        - target: ここでお待ちください。
+          pronunciation: koko de omachi kudasai
+          meaning: Please wait here.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: こちらに運ばれた家族を探しています。
+      pronunciation: kochira ni hakobareta kazoku o sagashite imasu
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: お名前と生年月日を書いてください。
+          pronunciation: onamae to seinengappi o kaite kudasai
+          audioText: お名前とせいねんがっぴを書いてください。
+          meaning: Please write down their name and date of birth.
+        - target: 確認しますので、少々お待ちください。
+          pronunciation: kakunin shimasu node, shōshō omachi kudasai
+          meaning: One moment, I’ll check.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: いつ退院できますか？
+      pronunciation: itsu taiin dekimasu ka
+      english: When can I leave the hospital?
+      responses:
+        - target: 明日には退院できます。
+          pronunciation: ashita ni wa taiin dekimasu
+          audioText: あしたには退院できます。
+          meaning: You can leave tomorrow.
+        - target: 検査の結果次第です。
+          pronunciation: kensa no kekka shidai desu
+          meaning: It depends on the test results.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: ペットの具合が悪いです。動物病院はどこですか？
+      pronunciation: petto no guai ga warui desu. dōbutsu byōin wa doko desu ka
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: この近くに一軒あります。
+          pronunciation: kono chikaku ni ikken arimasu
+          meaning: There’s one near here.
+        - target: 調べてみますね。
+          pronunciation: shirabete mimasu ne
+          meaning: I’ll look one up.

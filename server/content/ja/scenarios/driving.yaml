@@ -160,6 +160,7 @@ sections:
           audioText: きょうは交通規制でハイレません。
           meaning: It’s closed to traffic today.
     ask-chains:
+      intent: ask_snow_chains
       target: この先はチェーンが必要ですか？
       pronunciation: kono saki wa chēn ga hitsuyō desu ka
       english: Do I need snow chains further on?
@@ -211,6 +212,30 @@ sections:
         - target: ありませんが、広い場所へご案内します。
           pronunciation: arimasen ga, hiroi basho e goannai shimasu
           meaning: No, but I’ll show you to a wide space.
+    ask-road-open:
+      intent: ask_road_open
+      target: この道は通れますか？
+      pronunciation: kono michi wa tōremasu ka
+      english: Is the road open?
+      responses:
+        - target: はい、通れます。
+          pronunciation: hai, tōremasu
+          meaning: Yes, it’s open.
+        - target: この先は通行止めです。
+          pronunciation: kono saki wa tsūkōdome desu
+          meaning: It’s closed further on.
+    ask-move-car:
+      intent: ask_move_car
+      target: 出られないので、車を動かしていただけますか？
+      pronunciation: derarenai node, kuruma o ugokashite itadakemasu ka
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: すみません、すぐ動かします。
+          pronunciation: sumimasen, sugu ugokashimasu
+          meaning: Sorry, I’ll move it right away.
+        - target: 私の車ではありません。
+          pronunciation: watashi no kuruma de wa arimasen
+          meaning: It isn’t my car.
   Breakdowns and accidents:
     where-are-you:
       speakerRole: staff
@@ -363,3 +388,15 @@ sections:
         - target: 警察署で手続きをしてください。
           pronunciation: keisatsusho de tetsuzuki o shite kudasai
           meaning: You need to deal with it at the police station.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: 車の中に鍵を閉じ込めてしまいました。
+      pronunciation: kuruma no naka ni kagi o tojikomete shimaimashita
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: ロードサービスを呼びます。
+          pronunciation: rōdo sābisu o yobimasu
+          meaning: I’ll call the breakdown service.
+        - target: レンタカー会社に連絡してください。
+          pronunciation: rentakā gaisha ni renraku shite kudasai
+          meaning: Please contact the hire company.

@@ -595,6 +595,18 @@ sections:
         - target: すぐ救助を呼びます。
           pronunciation: sugu kyūjo o yobimasu
           meaning: I’m calling for rescue now.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: 大丈夫ですか？助けが必要ですか？
+      pronunciation: daijōbu desu ka? tasuke ga hitsuyō desu ka
+      english: Are you all right? Do you need help?
+      responses:
+        - target: 大丈夫です。
+          pronunciation: daijōbu desu
+          meaning: I’m all right.
+        - target: 救急車を呼んでください。
+          pronunciation: kyūkyūsha o yonde kudasai
+          meaning: Please call an ambulance.
   Danger:
     say-leave-me-alone:
       intent: say_leave_me_alone
@@ -677,6 +689,30 @@ sections:
         - target: 今、警察を呼びます。
           pronunciation: ima, keisatsu o yobimasu
           meaning: I’m calling the police now.
+    shout-warning:
+      intent: shout_warning
+      target: 危ない！
+      pronunciation: abunai
+      english: Look out!
+      responses:
+        - target: ありがとう、助かりました。
+          pronunciation: arigatō, tasukarimashita
+          meaning: Thanks, you saved me.
+        - target: みんな、下がって！
+          pronunciation: minna, sagatte
+          meaning: Everyone, get back!
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: 身の危険を感じます。ここに一緒にいてもいいですか？
+      pronunciation: mi no kiken o kanjimasu. koko ni issho ni ite mo ii desu ka
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: もちろんです。ここにいてください。
+          pronunciation: mochiron desu. koko ni ite kudasai
+          meaning: Of course. Stay here.
+        - target: 警察を呼びますね。
+          pronunciation: keisatsu o yobimasu ne
+          meaning: I’ll call the police.
   Police:
     koban:
       target: 一番近い交番はどこですか？
@@ -897,3 +933,19 @@ sections:
             - target: 自分でかけます。
               pronunciation: jibun de kakemasu
               english: I’ll call myself.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: 避難が必要ですか？どこへ行けばいいですか？
+      pronunciation: hinan ga hitsuyō desu ka? doko e ikeba ii desu ka
+      audioText: 避難が必要ですか？どこへいけばいいですか？
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: はい、ついて来てください。
+          pronunciation: hai, tsuite kite kudasai
+          meaning: Yes, follow me.
+        - target: すぐ高台へ逃げてください。
+          pronunciation: sugu takadai e nigete kudasai
+          meaning: Get to high ground now.
+        - target: 今はここにいてください。
+          pronunciation: ima wa koko ni ite kudasai
+          meaning: Stay here for now.

@@ -183,6 +183,18 @@ sections:
         - target: 郵便受けに入れてください。
           pronunciation: yūbin’uke ni irete kudasai
           meaning: Put them in the letterbox.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: 保証金はいつ返してもらえますか？
+      pronunciation: hoshōkin wa itsu kaeshite moraemasu ka
+      english: When do I get the deposit back?
+      responses:
+        - target: チェックアウトのときにお返しします。
+          pronunciation: chekkuauto no toki ni okaeshi shimasu
+          meaning: When you check out.
+        - target: 後日、カードに返金します。
+          pronunciation: gojitsu, kādo ni henkin shimasu
+          meaning: It will be refunded to your card at a later date.
   Problems:
     report-power-cut:
       intent: report_power_cut
@@ -320,3 +332,52 @@ sections:
           pronunciation: dengen nashi no kukaku dake aite imasu
           audioText: 電源なしの区画だけあいています。
           meaning: Only pitches without electricity are free.
+    ask-showers:
+      intent: ask_showers
+      target: シャワーはどこですか？
+      pronunciation: shawā wa doko desu ka
+      english: Where are the showers?
+      responses:
+        - target: トイレの隣です。
+          pronunciation: toire no tonari desu
+          meaning: Next to the toilets.
+        - target: ありませんが、近くに温泉があります。
+          pronunciation: arimasen ga, chikaku ni onsen ga arimasu
+          meaning: There are none, but there’s a hot spring nearby.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: ここでバーベキューをしてもいいですか？
+      pronunciation: koko de bābekyū o shite mo ii desu ka
+      english: Can we have a barbecue here?
+      responses:
+        - target: コンロを使えば大丈夫です。
+          pronunciation: konro o tsukaeba daijōbu desu
+          meaning: Yes, if you use a grill.
+        - target: ここでは火を使えません。
+          pronunciation: koko de wa hi o tsukaemasen
+          meaning: No fires are allowed here.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: キャンピングカーのトイレの処理と給水は、どこでできますか？
+      pronunciation: kyanpingukā no toire no shori to kyūsui wa, doko de dekimasu ka
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: 管理棟の裏でできます。
+          pronunciation: kanritō no ura de dekimasu
+          meaning: Behind the site office.
+        - target: ここでは給水しかできません。
+          pronunciation: koko de wa kyūsui shika dekimasen
+          meaning: You can only fill up with water here.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: ここでキャンピングカーで車中泊できますか？
+      pronunciation: koko de kyanpingukā de shachūhaku dekimasu ka
+      audioText: ここでキャンピングカーでしゃちゅうはくできますか？
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: はい、受付をお願いします。
+          pronunciation: hai, uketsuke o onegai shimasu
+          meaning: Yes, please register first.
+        - target: ここでは泊まれません。
+          pronunciation: koko de wa tomaremasen
+          meaning: You can’t stay overnight here.

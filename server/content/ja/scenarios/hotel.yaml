@@ -149,6 +149,55 @@ sections:
         - target: 近くのコインパーキングをご利用ください。
           pronunciation: chikaku no koin pākingu o goriyō kudasai
           meaning: Please use the paid car park nearby.
+  Changing a booking:
+    change-booking:
+      intent: change_booking
+      target: 予約を変更できますか？
+      pronunciation: yoyaku o henkō dekimasu ka
+      english: Can I change my booking?
+      responses:
+        - target: 確認しますので、少々お待ちください。
+          pronunciation: kakunin shimasu node, shōshō omachi kudasai
+          meaning: One moment, I’ll check.
+        - target: 予約サイトから変更してください。
+          pronunciation: yoyaku saito kara henkō shite kudasai
+          meaning: Please change it on the booking site.
+    cancel-booking:
+      intent: cancel_booking
+      target: 予約をキャンセルしたいのですが。
+      pronunciation: yoyaku o kyanseru shitai no desu ga
+      english: I’d like to cancel my booking.
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: キャンセル料がかかります。
+          pronunciation: kyanseruryō ga kakarimasu
+          meaning: There’s a cancellation fee.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: 隣同士の部屋にできますか？
+      pronunciation: tonari dōshi no heya ni dekimasu ka
+      english: Could we have rooms next to each other?
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: 同じ階ならご用意できます。
+          pronunciation: onaji kai nara goyōi dekimasu
+          meaning: We can put you on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: 一階の部屋にできますか？
+      pronunciation: ikkai no heya ni dekimasu ka
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: 一階には客室がありません。
+          pronunciation: ikkai ni wa kyakushitsu ga arimasen
+          meaning: There are no guest rooms on the ground floor.
   Checking in:
     check-in:
       target: チェックインをお願いします。
@@ -293,6 +342,18 @@ sections:
           pronunciation: sanji kara goannai dekimasu
           audioText: さんじからご案内できます。
           meaning: It will be ready from three.
+    state-already-paid:
+      intent: state_already_paid
+      target: 支払いはもう済んでいます。
+      pronunciation: shiharai wa mō sunde imasu
+      english: I’ve already paid.
+      responses:
+        - target: 失礼しました。確認できました。
+          pronunciation: shitsurei shimashita. kakunin dekimashita
+          meaning: My apologies. I can see it now.
+        - target: 宿泊税だけ別にいただきます。
+          pronunciation: shukuhakuzei dake betsu ni itadakimasu
+          meaning: Only the accommodation tax is paid separately.
   Meals:
     ask-breakfast-time:
       intent: ask_breakfast_time
@@ -489,6 +550,57 @@ sections:
         - target: フロントでお渡しします。
           pronunciation: furonto de owatashi shimasu
           meaning: You can get them at the front desk.
+  Facilities:
+    ask-door-width:
+      intent: ask_door_width
+      target: ドアの幅は何センチですか？
+      pronunciation: doa no haba wa nansenchi desu ka
+      audioText: ドアの幅はなんセンチですか？
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: 八十センチです。
+          pronunciation: hachijussenchi desu
+          meaning: Eighty centimetres.
+        - target: 測ってまいります。
+          pronunciation: hakatte mairimasu
+          meaning: I’ll go and measure it.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: プールは何時までですか？
+      pronunciation: pūru wa nanji made desu ka
+      audioText: プールはなんじまでですか？
+      english: Until what time is the pool open?
+      responses:
+        - target: 夜九時までです。
+          pronunciation: yoru kuji made desu
+          meaning: Until nine at night.
+        - target: 本日はお休みです。
+          pronunciation: honjitsu wa oyasumi desu
+          meaning: It’s closed today.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: 自転車を安全に置ける場所はありますか？
+      pronunciation: jitensha o anzen ni okeru basho wa arimasu ka
+      english: Is there somewhere safe to leave my bike?
+      responses:
+        - target: 裏に駐輪場があります。
+          pronunciation: ura ni chūrinjō ga arimasu
+          meaning: There’s bike parking at the back.
+        - target: フロントでお預かりします。
+          pronunciation: furonto de oazukari shimasu
+          meaning: We’ll keep it at reception.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: 濡れた服と靴はどこで乾かせますか？
+      pronunciation: nureta fuku to kutsu wa doko de kawakasemasu ka
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: 乾燥室をお使いください。
+          pronunciation: kansōshitsu o otsukai kudasai
+          meaning: Please use the drying room.
+        - target: お部屋の浴室に干してください。
+          pronunciation: oheya no yokushitsu ni hoshite kudasai
+          meaning: Please hang them in your bathroom.
   During your stay:
     bath:
       answerInput: time
@@ -597,6 +709,44 @@ sections:
         - target: お部屋の電話で設定できます。
           pronunciation: oheya no denwa de settei dekimasu
           meaning: You can set it on your room phone.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: どなたか見に来ていただけますか？
+      pronunciation: donata ka mi ni kite itadakemasu ka
+      english: Could you send someone to look at it?
+      responses:
+        - target: すぐに係の者が伺います。
+          pronunciation: sugu ni kakari no mono ga ukagaimasu
+          audioText: すぐにかかりのものが伺います。
+          meaning: Someone will come right away.
+        - target: 明日の朝になります。
+          pronunciation: ashita no asa ni narimasu
+          audioText: あしたの朝になります。
+          meaning: It will be tomorrow morning.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: もう少し静かにしていただけますか？
+      pronunciation: mō sukoshi shizuka ni shite itadakemasu ka
+      english: Could you keep the noise down, please?
+      responses:
+        - target: すみません、気をつけます。
+          pronunciation: sumimasen, ki o tsukemasu
+          meaning: Sorry, we’ll be more careful.
+        - target: うちの部屋ではないと思います。
+          pronunciation: uchi no heya de wa nai to omoimasu
+          meaning: I don’t think it’s our room.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: 部屋の鍵をなくしました。
+      pronunciation: heya no kagi o nakushimashita
+      english: I’ve lost my room key.
+      responses:
+        - target: 新しい鍵をご用意します。
+          pronunciation: atarashii kagi o goyōi shimasu
+          meaning: I’ll get you a new key.
+        - target: 再発行には料金がかかります。
+          pronunciation: saihakkō ni wa ryōkin ga kakarimasu
+          meaning: There’s a charge for a replacement.
   Problems:
     locked-out:
       target: 鍵を部屋に置いたまま出てしまいました。

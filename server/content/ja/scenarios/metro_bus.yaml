@@ -538,6 +538,7 @@ sections:
           meaning: Sorry, I have a bad leg myself.
   Problems:
     gate-shut:
+      intent: report_ticket_gate_fault
       target: 改札が開きません。
       pronunciation: kaisatsu ga akimasen
       audioText: 改札があきません。
@@ -651,3 +652,27 @@ sections:
         - target: 機械の中を確認します。
           pronunciation: kikai no naka o kakunin shimasu
           meaning: I’ll check inside the machine.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: 乗り過ごしました。どう戻ればいいですか？
+      pronunciation: norisugoshimashita. dō modoreba ii desu ka
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: 次で降りて、反対方向に乗ってください。
+          pronunciation: tsugi de orite, hantai hōkō ni notte kudasai
+          meaning: Get off at the next stop and go the other way.
+        - target: 次で降りれば、歩いて戻れます。
+          pronunciation: tsugi de orireba, aruite modoremasu
+          meaning: Get off at the next stop and you can walk back.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: 罰金はどこで、どうやって払えばいいですか？
+      pronunciation: bakkin wa doko de, dō yatte haraeba ii desu ka
+      english: Where and how do I pay the fine?
+      responses:
+        - target: 窓口で、現金でお支払いください。
+          pronunciation: madoguchi de, genkin de oshiharai kudasai
+          meaning: At the counter, in cash, please.
+        - target: 不足分の運賃だけで結構です。
+          pronunciation: fusokubun no unchin dake de kekkō desu
+          meaning: You only need to pay the rest of the fare.

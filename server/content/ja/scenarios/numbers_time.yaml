@@ -277,6 +277,19 @@ sections:
         - target: いいえ、こちらの金額です。
           pronunciation: iie, kochira no kingaku desu
           meaning: No, it’s this amount.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: 料金には何が含まれていますか？
+      pronunciation: ryōkin ni wa nani ga fukumarete imasu ka
+      audioText: 料金にはなにが含まれていますか？
+      english: What’s included in the price?
+      responses:
+        - target: すべて込みです。
+          pronunciation: subete komi desu
+          meaning: Everything is included.
+        - target: ここに書いてあるもの以外は別料金です。
+          pronunciation: koko ni kaite aru mono igai wa betsuryōkin desu
+          meaning: Anything not listed here is extra.
   Time:
     time-now:
       intent: ask_time
@@ -417,6 +430,45 @@ sections:
         - target: すぐご案内できます。
           pronunciation: sugu goannai dekimasu
           meaning: There’s no wait.
+  Earlier and later:
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: もっと早い時間はありますか？
+      pronunciation: motto hayai jikan wa arimasu ka
+      english: Is there anything earlier?
+      responses:
+        - target: 午前十時があります。
+          pronunciation: gozen jūji ga arimasu
+          meaning: There’s one at ten in the morning.
+        - target: これが一番早いです。
+          pronunciation: kore ga ichiban hayai desu
+          meaning: This is the earliest.
+    ask-later-time:
+      intent: ask_later_time
+      target: もっと遅い時間はありますか？
+      pronunciation: motto osoi jikan wa arimasu ka
+      english: Is there anything later?
+      responses:
+        - target: 午後五時があります。
+          pronunciation: gogo goji ga arimasu
+          meaning: There’s one at five in the afternoon.
+        - target: これが最後です。
+          pronunciation: kore ga saigo desu
+          meaning: This is the last.
+    ask-return-time:
+      intent: ask_return_time
+      target: 何時までに戻ればいいですか？
+      pronunciation: nanji made ni modoreba ii desu ka
+      audioText: なんじまでに戻ればいいですか？
+      english: What time do we need to be back?
+      responses:
+        - target: 三時までに戻ってください。
+          pronunciation: sanji made ni modotte kudasai
+          meaning: Please be back by three.
+        - target: 何時でも大丈夫です。
+          pronunciation: nanji demo daijōbu desu
+          audioText: なんじでも大丈夫です。
+          meaning: Any time is fine.
   Days and dates:
     date:
       answerInput: number

@@ -152,6 +152,7 @@ sections:
           pronunciation: kono e no junban dōri ni dōzo
           meaning: Follow the order in these pictures.
     swimsuit:
+      intent: ask_bath_rules
       target: 水着を着てもいいですか？
       pronunciation: mizugi o kite mo ii desu ka
       english: May I wear a swimsuit?

@@ -290,6 +290,18 @@ sections:
             - target: けが人はいません。
               pronunciation: keganin wa imasen
               english: Nobody is hurt.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: 犬を押さえていてください。
+      pronunciation: inu o osaete ite kudasai
+      english: Please hold on to your dog.
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: すみません、リードをつけます。
+          pronunciation: sumimasen, rīdo o tsukemasu
+          meaning: Sorry, I’ll put its lead on.
   Beach:
     ask-safe-to-swim:
       intent: ask_safe_to_swim
@@ -322,3 +334,53 @@ sections:
           pronunciation: kyō wa zenbu kashidashichū desu
           audioText: きょうは全部貸し出し中です。
           meaning: They’re all taken today.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: ここにライフセーバーはいますか？
+      pronunciation: koko ni raifusēbā wa imasu ka
+      english: Is there a lifeguard here?
+      responses:
+        - target: はい、夕方までいます。
+          pronunciation: hai, yūgata made imasu
+          meaning: Yes, until the early evening.
+        - target: いいえ、今はいません。
+          pronunciation: iie, ima wa imasen
+          meaning: No, not at the moment.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: ここで道具を借りられますか？
+      pronunciation: koko de dōgu o kariraremasu ka
+      english: Can I hire the equipment here?
+      responses:
+        - target: はい、一日三千円です。
+          pronunciation: hai, ichinichi sanzen en desu
+          audioText: はい、いちにち三千円です。
+          meaning: Yes, it’s three thousand yen a day.
+        - target: レンタルはしていません。
+          pronunciation: rentaru wa shite imasen
+          meaning: We don’t hire it out.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: 初心者でも大丈夫ですか？
+      pronunciation: shoshinsha demo daijōbu desu ka
+      english: Is it suitable for beginners?
+      responses:
+        - target: はい、初めてでも大丈夫です。
+          pronunciation: hai, hajimete demo daijōbu desu
+          meaning: Yes, even if it’s your first time.
+        - target: いいえ、経験者向けです。
+          pronunciation: iie, keikensha muke desu
+          meaning: No, it’s for people with experience.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: 自転車がパンクしました。空気入れはありますか？
+      pronunciation: jitensha ga panku shimashita. kūkiire wa arimasu ka
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: はい、使ってください。
+          pronunciation: hai, tsukatte kudasai
+          meaning: Yes, help yourself.
+        - target: ありませんが、近くに自転車屋があります。
+          pronunciation: arimasen ga, chikaku ni jitenshaya ga arimasu
+          meaning: No, but there’s a bike shop nearby.

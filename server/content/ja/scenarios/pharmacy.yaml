@@ -503,6 +503,18 @@ sections:
             - target: 熱はありません。
               pronunciation: netsu wa arimasen
               english: I don’t have a fever.
+    report-jellyfish-sting:
+      intent: report_jellyfish_sting
+      target: クラゲに刺されました。
+      pronunciation: kurage ni sasaremashita
+      english: I’ve been stung by a jellyfish.
+      responses:
+        - target: 刺されたところを見せてください。
+          pronunciation: sasareta tokoro o misete kudasai
+          meaning: Show me where you were stung.
+        - target: すぐに病院で診てもらってください。
+          pronunciation: sugu ni byōin de mite moratte kudasai
+          meaning: Have it seen at a hospital right away.
   Medicines:
     paracetamol:
       intent: ask_medicine_by_name

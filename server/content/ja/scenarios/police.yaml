@@ -189,6 +189,18 @@ sections:
         - target: 証明書は警察署で申請してください。
           pronunciation: shōmeisho wa keisatsusho de shinsei shite kudasai
           meaning: Apply for a certificate at the police station.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: 犬が逃げてしまいました。見かけませんでしたか？
+      pronunciation: inu ga nigete shimaimashita. mikakemasen deshita ka
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: あっちへ走っていきました。
+          pronunciation: atchi e hashitte ikimashita
+          meaning: It ran that way.
+        - target: 見ていません。写真を見せてください。
+          pronunciation: mite imasen. shashin o misete kudasai
+          meaning: I haven’t. Show me a photo.
   The details:
     state-incident-time:
       intent: state_incident_time
@@ -347,6 +359,54 @@ sections:
         - target: 分かる範囲で結構です。
           pronunciation: wakaru han’i de kekkō desu
           meaning: Just tell me what you know.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: 見つかったら連絡してください。
+      pronunciation: mitsukattara renraku shite kudasai
+      english: Please contact me if it’s found.
+      responses:
+        - target: ここに連絡先を書いてください。
+          pronunciation: koko ni renrakusaki o kaite kudasai
+          meaning: Write your contact details here.
+        - target: 日本の電話番号が必要です。
+          pronunciation: nihon no denwa bangō ga hitsuyō desu
+          meaning: We need a Japanese phone number.
+    ask-form-help:
+      intent: ask_form_help
+      target: この書類の記入を手伝っていただけますか？
+      pronunciation: kono shorui no kinyū o tetsudatte itadakemasu ka
+      english: Could you help me fill in this form?
+      responses:
+        - target: はい、一緒に書きましょう。
+          pronunciation: hai, issho ni kakimashō
+          meaning: Yes, let’s do it together.
+        - target: ローマ字で大丈夫です。
+          pronunciation: rōmaji de daijōbu desu
+          meaning: Roman letters are fine.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: ここに防犯カメラはありますか？
+      pronunciation: koko ni bōhan kamera wa arimasu ka
+      english: Are there security cameras here?
+      responses:
+        - target: はい、映像を確認します。
+          pronunciation: hai, eizō o kakunin shimasu
+          meaning: Yes, we’ll check the footage.
+        - target: すみません、ここにはありません。
+          pronunciation: sumimasen, koko ni wa arimasen
+          meaning: Sorry, we don’t have that here.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: パスポート用の写真はどこで撮れますか？
+      pronunciation: pasupōtoyō no shashin wa doko de toremasu ka
+      english: Where can I get passport photos?
+      responses:
+        - target: 駅に証明写真機があります。
+          pronunciation: eki ni shōmei shashinki ga arimasu
+          meaning: There’s a photo booth at the station.
+        - target: 近くの写真屋さんで撮れます。
+          pronunciation: chikaku no shashin’ya san de toremasu
+          meaning: At the photo shop nearby.
   Being stopped:
     show-passport:
       speakerRole: staff

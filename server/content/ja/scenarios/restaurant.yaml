@@ -331,6 +331,18 @@ sections:
         - target: すみません、メニューにあるものだけです。
           pronunciation: sumimasen, menyū ni aru mono dake desu
           meaning: Sorry, only what’s on the menu.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: もう少し考えてもいいですか？
+      pronunciation: mō sukoshi kangaete mo ii desu ka
+      english: Could we have a few more minutes to decide?
+      responses:
+        - target: お決まりになりましたら、お呼びください。
+          pronunciation: okimari ni narimashitara, oyobi kudasai
+          meaning: Call me when you’re ready.
+        - target: まもなくラストオーダーです。
+          pronunciation: mamonaku rasuto ōdā desu
+          meaning: It’s nearly last orders.
   Ordering:
     ready:
       speakerRole: staff
@@ -498,6 +510,57 @@ sections:
           pronunciation: botoru wa arimasen ga, ohiya wa muryō desu
           audioText: ボトルはありませんが、おひやは無料です。
           meaning: We have no bottles, but iced water is free.
+  Special requests:
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: ソースは別添えにできますか？
+      pronunciation: sōsu wa betsuzoe ni dekimasu ka
+      audioText: ソースはべつぞえにできますか？
+      english: Could I have the sauce on the side?
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: すみません、最初からかかっています。
+          pronunciation: sumimasen, saisho kara kakatte imasu
+          meaning: Sorry, it’s already on the dish.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: 塩分をできるだけ控えめにしてください。
+      pronunciation: enbun o dekiru dake hikaeme ni shite kudasai
+      english: With as little salt as possible, please.
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: すみません、もう味が付いています。
+          pronunciation: sumimasen, mō aji ga tsuite imasu
+          meaning: Sorry, it’s already seasoned.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: この椅子をどけていただけますか？
+      pronunciation: kono isu o dokete itadakemasu ka
+      english: Could you take this chair away, please?
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: 固定式なので、別の席にご案内します。
+          pronunciation: koteishiki na node, betsu no seki ni goannai shimasu
+          meaning: It’s fixed, so I’ll show you to another table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: 犬にお水をいただけますか？
+      pronunciation: inu ni omizu o itadakemasu ka
+      english: Could my dog have some water?
+      responses:
+        - target: すぐお持ちします。
+          pronunciation: sugu omochi shimasu
+          meaning: I’ll bring some right away.
+        - target: すみません、犬用の器がありません。
+          pronunciation: sumimasen, inuyō no utsuwa ga arimasen
+          audioText: すみません、いぬようのうつわがありません。
+          meaning: Sorry, we have no bowl for dogs.
   During the meal:
     how-eat:
       target: どうやって食べればいいですか？

@@ -96,6 +96,7 @@ sections:
           pronunciation: hai. tebukuro to gōguru wa hanbai nomi desu
           meaning: Yes, but gloves and goggles are for sale only.
     tight:
+      intent: ask_bigger_boots
       target: ブーツがきついです。
       pronunciation: būtsu ga kitsui desu
       english: The boots are too tight.
@@ -129,6 +130,7 @@ sections:
           pronunciation: kyō wa zenbu dete imasu
           meaning: They’re all out today.
     lesson:
+      intent: ask_lesson_in_english
       target: 英語のレッスンを受けられますか？
       pronunciation: eigo no ressun o ukeraremasu ka
       english: Can I have a lesson in English?
@@ -154,6 +156,7 @@ sections:
           pronunciation: shita no hō wa kōtte imasu
           meaning: It’s icy lower down.
     easy:
+      intent: ask_easy_route
       isKeyPhrase: true
       isWidgetEligible: true
       target: 初心者向けのコースはどれですか？

@@ -375,3 +375,60 @@ sections:
         - target: お気をつけて。
           pronunciation: oki o tsukete
           meaning: Take care.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: この方とお約束があります。
+      pronunciation: kono kata to oyakusoku ga arimasu
+      audioText: このかたとお約束があります。
+      english: I have an appointment with this person.
+      responses:
+        - target: お待ちしておりました。
+          pronunciation: omachi shite orimashita
+          meaning: We’ve been expecting you.
+        - target: 確認しますので、少々お待ちください。
+          pronunciation: kakunin shimasu node, shōshō omachi kudasai
+          meaning: One moment, I’ll check.
+    ask-join:
+      intent: ask_join
+      target: ご一緒してもいいですか？
+      pronunciation: goissho shite mo ii desu ka
+      english: May I join you?
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Yes, go ahead.
+        - target: すみません、人を待っているんです。
+          pronunciation: sumimasen, hito o matte iru n desu
+          meaning: Sorry, I’m waiting for someone.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: ここは私に払わせてください。
+      pronunciation: koko wa watashi ni harawasete kudasai
+      english: It’s on me.
+      responses:
+        - target: ありがとうございます。ごちそうさまです。
+          pronunciation: arigatō gozaimasu. gochisōsama desu
+          meaning: Thank you for treating me.
+        - target: いえいえ、割り勘にしましょう。
+          pronunciation: ieie, warikan ni shimashō
+          meaning: No, no, let’s split it.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: お会いする時間を変えてもいいですか？
+      pronunciation: oai suru jikan o kaete mo ii desu ka
+      english: Could we meet at another time?
+      responses:
+        - target: いいですよ。いつがいいですか？
+          pronunciation: ii desu yo. itsu ga ii desu ka
+          meaning: Of course. When suits you?
+          answers:
+            - target: '{day}の{time}はどうですか？'
+              pronunciation: '{day} no {time} wa dō desu ka'
+              english: How about {day} at {time}?
+              slots: {day: day, time: time}
+            - target: あとで連絡します。
+              pronunciation: ato de renraku shimasu
+              english: I’ll let you know later.
+        - target: すみません、ほかの時間は難しいです。
+          pronunciation: sumimasen, hoka no jikan wa muzukashii desu
+          meaning: Sorry, I can’t really do another time.

@@ -138,6 +138,18 @@ sections:
         - target: ドラッグストアのほうがそろっています。
           pronunciation: doraggusutoa no hō ga sorotte imasu
           meaning: A drugstore has a better range.
+    ask-batteries:
+      intent: ask_batteries
+      target: これと同じ電池はありますか？
+      pronunciation: kore to onaji denchi wa arimasu ka
+      english: Do you have batteries like this one?
+      responses:
+        - target: レジの横にあります。
+          pronunciation: reji no yoko ni arimasu
+          meaning: They’re beside the till.
+        - target: すみません、ここにはありません。
+          pronunciation: sumimasen, koko ni wa arimasen
+          meaning: Sorry, we don’t have that here.
   Fresh food:
     raw-fish:
       target: この魚は生で食べられますか？

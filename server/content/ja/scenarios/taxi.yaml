@@ -621,6 +621,19 @@ sections:
         - target: いえいえ、お受け取りください。
           pronunciation: ieie, ouketori kudasai
           meaning: No, no, please take your change.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: 私が中に入るまで待っていてください。
+      pronunciation: watashi ga naka ni hairu made matte ite kudasai
+      audioText: わたしがなかにはいるまで待っていてください。
+      english: Please wait until I’m inside.
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: ここには長く止められません。
+          pronunciation: koko ni wa nagaku tomeraremasen
+          meaning: I can’t stop here for long.
   Problems:
     wrong-place:
       target: ここではないようです。

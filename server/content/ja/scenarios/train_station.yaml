@@ -280,6 +280,30 @@ sections:
         - target: 追加の切符が必要です。
           pronunciation: tsuika no kippu ga hitsuyō desu
           meaning: You need an additional ticket.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: この切符はここで使えますか？
+      pronunciation: kono kippu wa koko de tsukaemasu ka
+      english: Is this ticket valid here?
+      responses:
+        - target: はい、使えます。
+          pronunciation: hai, tsukaemasu
+          meaning: Yes, it is.
+        - target: いいえ、別の切符が必要です。
+          pronunciation: iie, betsu no kippu ga hitsuyō desu
+          meaning: No, you need another ticket.
+    ask-bike-on-board:
+      intent: ask_bike_on_board
+      target: 自転車を持ち込めますか？
+      pronunciation: jitensha o mochikomemasu ka
+      english: Can I take a bike on board?
+      responses:
+        - target: 分解するか畳んで、専用の袋に入れれば大丈夫です。
+          pronunciation: bunkai suru ka tatande, sen’yō no fukuro ni irereba daijōbu desu
+          meaning: Yes, if it’s dismantled or folded and in a bike bag.
+        - target: そのままでは持ち込めません。
+          pronunciation: sono mama de wa mochikomemasen
+          meaning: Not as it is.
   Times:
     ask-next-train:
       intent: ask_next_train

@@ -1664,3 +1664,168 @@ town_centre:
   target: 街の中心部
   pronunciation: machi no chūshinbu
   audioText: まちのちゅうしんぶ
+fruit:
+  target: 果物
+  pronunciation: kudamono
+  audioText: くだもの
+vegetables:
+  target: 野菜
+  pronunciation: yasai
+ice_cream:
+  target: アイスクリーム
+  pronunciation: aisukurīmu
+pasta:
+  target: パスタ
+  pronunciation: pasuta
+biscuit:
+  target: クッキー
+  pronunciation: kukkī
+crisps:
+  target: ポテトチップス
+  pronunciation: poteto chippusu
+olive_oil:
+  target: オリーブオイル
+  pronunciation: orību oiru
+jam:
+  target: ジャム
+  pronunciation: jamu
+tofu:
+  target: 豆腐
+  pronunciation: tōfu
+fish_stock:
+  target: 魚のだし
+  pronunciation: sakana no dashi
+  audioText: さかなのだし
+meat_stock:
+  target: 肉のだし
+  pronunciation: niku no dashi
+ice_cubes:
+  target: 氷
+  pronunciation: kōri
+  audioText: こおり
+thumb:
+  target: 親指
+  pronunciation: oyayubi
+shortness_of_breath:
+  target: 息切れ
+  pronunciation: ikigire
+palpitations:
+  target: 動悸
+  pronunciation: dōki
+  audioText: どうき
+nosebleed:
+  target: 鼻血
+  pronunciation: hanaji
+  audioText: はなぢ
+conjunctivitis:
+  target: 結膜炎
+  pronunciation: ketsumakuen
+cough_syrup:
+  target: 咳止めシロップ
+  pronunciation: sekidome shiroppu
+  audioText: せきどめシロップ
+shower_gel:
+  target: ボディソープ
+  pronunciation: bodi sōpu
+after_sun:
+  target: 日焼け後のローション
+  pronunciation: hiyakego no rōshon
+  audioText: ひやけごのローション
+lip_balm:
+  target: リップクリーム
+  pronunciation: rippu kurīmu
+tweezers:
+  target: ピンセット
+  pronunciation: pinsetto
+comb:
+  target: くし
+  pronunciation: kushi
+baby_bottle:
+  target: 哺乳瓶
+  pronunciation: honyūbin
+  audioText: ほにゅうびん
+laundry_detergent:
+  target: 洗濯用洗剤
+  pronunciation: sentakuyō senzai
+incontinence_pads:
+  target: 尿とりパッド
+  pronunciation: nyōtori paddo
+  audioText: にょうとりパッド
+contact_lenses:
+  target: コンタクトレンズ
+  pronunciation: kontakuto renzu
+helmet:
+  target: ヘルメット
+  pronunciation: herumetto
+ski_boots:
+  target: スキーブーツ
+  pronunciation: sukī būtsu
+car_key:
+  target: 車の鍵
+  pronunciation: kuruma no kagi
+water_bottle:
+  target: 水筒
+  pronunciation: suitō
+pen:
+  target: ペン
+  pronunciation: pen
+crutches:
+  target: 松葉杖
+  pronunciation: matsubazue
+  audioText: まつばづえ
+skis:
+  target: スキー板
+  pronunciation: sukī ita
+  audioText: スキーいた
+tent:
+  target: テント
+  pronunciation: tento
+gas_canister:
+  target: ガス缶
+  pronunciation: gasukan
+padlock:
+  target: 南京錠
+  pronunciation: nankinjō
+  audioText: なんきんじょう
+soft_toy:
+  target: ぬいぐるみ
+  pronunciation: nuigurumi
+warning_light:
+  target: 警告灯
+  pronunciation: keikokutō
+  audioText: けいこくとう
+jump_leads:
+  target: ブースターケーブル
+  pronunciation: būsutā kēburu
+lift:
+  target: エレベーター
+  pronunciation: erebētā
+remote_control:
+  target: リモコン
+  pronunciation: rimokon
+corkscrew:
+  target: ワインオープナー
+  pronunciation: wain ōpunā
+coffee_machine:
+  target: コーヒーメーカー
+  pronunciation: kōhī mēkā
+restaurant:
+  target: レストラン
+  pronunciation: resutoran
+convenience_store:
+  target: コンビニ
+  pronunciation: konbini
+swimming_pool:
+  target: プール
+  pronunciation: pūru
+repair_garage:
+  target: 自動車修理工場
+  pronunciation: jidōsha shūri kōjō
+  audioText: じどうしゃしゅうりこうじょう
+bike_shop:
+  target: 自転車屋
+  pronunciation: jitenshaya
+optician:
+  target: 眼鏡屋
+  pronunciation: meganeya
+  audioText: めがねや
