@@ -55,3 +55,7 @@ items:
     label: Coffee machine
     target: η καφετιέρα
     english: the coffee machine
+  remote_control:
+    label: Remote control
+    target: το τηλεκοντρόλ
+    english: the remote control

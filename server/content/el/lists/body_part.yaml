@@ -151,3 +151,7 @@ items:
     label: Belly
     target: στην κοιλιά
     english: my belly
+  thumb:
+    label: Thumb
+    target: στον αντίχειρα
+    english: my thumb

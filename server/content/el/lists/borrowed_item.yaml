@@ -47,3 +47,31 @@ items:
     label: Thermometer
     target: θερμόμετρο
     english: a thermometer
+  tweezers:
+    label: Tweezers
+    target: τσιμπιδάκι
+    english: tweezers
+  helmet:
+    label: Helmet
+    target: κράνος
+    english: a helmet
+  pen:
+    label: Pen
+    target: στυλό
+    english: a pen
+  crutches:
+    label: Crutches
+    target: πατερίτσες
+    english: crutches
+  padlock:
+    label: Padlock
+    target: λουκέτο
+    english: a padlock
+  jump_leads:
+    label: Jump leads
+    target: καλώδια μπαταρίας
+    english: jump leads
+  corkscrew:
+    label: Corkscrew
+    target: τιρμπουσόν
+    english: a corkscrew

@@ -87,3 +87,7 @@ items:
     label: Snow chains
     target: τις αλυσίδες χιονιού
     english: the snow chains
+  warning_light:
+    label: Warning light
+    target: την προειδοποιητική λυχνία
+    english: the warning light

@@ -95,3 +95,11 @@ items:
     label: Belt
     target: ζώνη
     english: a belt
+  helmet:
+    label: Helmet
+    target: κράνος
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: μπότες του σκι
+    english: ski boots

@@ -51,3 +51,7 @@ items:
     label: White wine
     target: λευκό κρασί
     english: white wine
+  ice_cubes:
+    label: Ice cubes
+    target: παγάκια
+    english: ice cubes

@@ -95,3 +95,11 @@ items:
     label: Lift
     target: το ασανσέρ
     english: the lift
+  remote_control:
+    label: Remote control
+    target: το τηλεκοντρόλ
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: η καφετιέρα
+    english: the coffee machine

@@ -519,3 +519,47 @@ items:
     label: MSG
     target: γλουταμινικό νάτριο
     english: MSG
+  fruit:
+    label: Fruit
+    target: φρούτα
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: λαχανικά
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: παγωτό
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: ζυμαρικά
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: μπισκότα
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: πατατάκια
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: ελαιόλαδο
+    english: olive oil
+  jam:
+    label: Jam
+    target: μαρμελάδα
+    english: jam
+  tofu:
+    label: Tofu
+    target: τόφου
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: ζωμό ψαριού
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: ζωμό κρέατος
+    english: meat stock

@@ -655,3 +655,79 @@ items:
     label: Face mask
     target: μάσκα προστασίας
     english: a face mask
+  fruit:
+    label: Fruit
+    target: φρούτα
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: λαχανικά
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: παγωτό
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: ζυμαρικά
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: μπισκότα
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: πατατάκια
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: ελαιόλαδο
+    english: olive oil
+  jam:
+    label: Jam
+    target: μαρμελάδα
+    english: jam
+  tofu:
+    label: Tofu
+    target: τόφου
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: ζωμό ψαριού
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: ζωμό κρέατος
+    english: meat stock
+  ice_cubes:
+    label: Ice cubes
+    target: παγάκια
+    english: ice cubes
+  shower_gel:
+    label: Shower gel
+    target: αφρόλουτρο
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: γαλάκτωμα για μετά τον ήλιο
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: βάλσαμο χειλιών
+    english: lip balm
+  comb:
+    label: Comb
+    target: χτένα
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: μπιμπερό
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: απορρυπαντικό ρούχων
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: σερβιέτες ακράτειας
+    english: incontinence pads

@@ -219,6 +219,10 @@ items:
     label: Contraceptive pill
     target: αντισυλληπτικά χάπια
     english: contraceptive pills
+  cough_syrup:
+    label: Cough syrup
+    target: σιρόπι για τον βήχα
+    english: cough syrup
 typed:
   target: το φάρμακο {text}
   english: the medicine {text}

@@ -127,3 +127,27 @@ items:
     label: Medicines
     target: τα φάρμακά μου
     english: my medicines
+  car_key:
+    label: Car key
+    target: το κλειδί του αυτοκινήτου μου
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: το παγούρι μου
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: τις πατερίτσες μου
+    english: my crutches
+  skis:
+    label: Skis
+    target: τα σκι μου
+    english: my skis
+  tent:
+    label: Tent
+    target: τη σκηνή μου
+    english: my tent
+  soft_toy:
+    label: Soft toy
+    target: το λούτρινο παιχνίδι μου
+    english: my soft toy

@@ -95,3 +95,15 @@ items:
     label: Medicines
     target: τα φάρμακά μου
     english: my medicines
+  car_key:
+    label: Car key
+    target: το κλειδί του αυτοκινήτου μου
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: το παγούρι μου
+    english: my water bottle
+  soft_toy:
+    label: Soft toy
+    target: το λούτρινο παιχνίδι μου
+    english: my soft toy

@@ -91,3 +91,27 @@ items:
     label: Kiosk
     target: το πιο κοντινό περίπτερο
     english: the nearest kiosk
+  restaurant:
+    label: Restaurant
+    target: το πιο κοντινό εστιατόριο
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: το πιο κοντινό μίνι μάρκετ
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: η πιο κοντινή πισίνα
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: το πιο κοντινό συνεργείο αυτοκινήτων
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: το πιο κοντινό ποδηλατάδικο
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: το πιο κοντινό κατάστημα οπτικών
+    english: the nearest optician

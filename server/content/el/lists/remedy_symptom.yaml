@@ -115,3 +115,11 @@ items:
     label: Thrush
     target: την καντιντίαση
     english: thrush
+  nosebleed:
+    label: Nosebleed
+    target: τη ρινορραγία
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: την επιπεφυκίτιδα
+    english: conjunctivitis

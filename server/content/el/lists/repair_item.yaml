@@ -55,3 +55,11 @@ items:
     label: Bicycle
     target: το ποδήλατό μου
     english: my bicycle
+  skis:
+    label: Skis
+    target: τα σκι μου
+    english: my skis
+  tent:
+    label: Tent
+    target: τη σκηνή μου
+    english: my tent

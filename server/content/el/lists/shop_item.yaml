@@ -163,3 +163,79 @@ items:
     label: Face mask
     target: μάσκα προστασίας
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: αφρόλουτρο
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: γαλάκτωμα για μετά τον ήλιο
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: βάλσαμο χειλιών
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: τσιμπιδάκι
+    english: tweezers
+  comb:
+    label: Comb
+    target: χτένα
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: μπιμπερό
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: απορρυπαντικό ρούχων
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: σερβιέτες ακράτειας
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: φακούς επαφής
+    english: contact lenses
+  helmet:
+    label: Helmet
+    target: κράνος
+    english: a helmet
+  water_bottle:
+    label: Water bottle
+    target: παγούρι
+    english: a water bottle
+  pen:
+    label: Pen
+    target: στυλό
+    english: a pen
+  crutches:
+    label: Crutches
+    target: πατερίτσες
+    english: crutches
+  tent:
+    label: Tent
+    target: σκηνή για κάμπινγκ
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: φιαλίδιο υγραερίου
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: λουκέτο
+    english: a padlock
+  soft_toy:
+    label: Soft toy
+    target: λούτρινο παιχνίδι
+    english: a soft toy
+  jump_leads:
+    label: Jump leads
+    target: καλώδια μπαταρίας
+    english: jump leads
+  corkscrew:
+    label: Corkscrew
+    target: τιρμπουσόν
+    english: a corkscrew

@@ -115,3 +115,19 @@ items:
     label: Thrush
     target: καντιντίαση
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: δύσπνοια
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: ταχυπαλμία
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: ρινορραγία
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: επιπεφυκίτιδα
+    english: conjunctivitis

@@ -515,3 +515,43 @@ items:
     label: MSG
     target: στο γλουταμινικό νάτριο
     english: MSG
+  fruit:
+    label: Fruit
+    target: στα φρούτα
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: στα λαχανικά
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: στο παγωτό
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: στα ζυμαρικά
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: στα μπισκότα
+    english: biscuits
+  olive_oil:
+    label: Olive oil
+    target: στο ελαιόλαδο
+    english: olive oil
+  jam:
+    label: Jam
+    target: στη μαρμελάδα
+    english: jam
+  tofu:
+    label: Tofu
+    target: στο τόφου
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: στον ζωμό ψαριού
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: στον ζωμό κρέατος
+    english: meat stock

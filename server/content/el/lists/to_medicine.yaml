@@ -231,6 +231,10 @@ items:
     label: Iodinated contrast
     target: στα ιωδιούχα σκιαγραφικά
     english: iodinated contrast
+  cough_syrup:
+    label: Cough syrup
+    target: στο σιρόπι για τον βήχα
+    english: cough syrup
 typed:
   target: στο φάρμακο {text}
   english: the medicine {text}

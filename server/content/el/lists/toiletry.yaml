@@ -111,3 +111,39 @@ items:
     label: Face mask
     target: μάσκα προστασίας
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: αφρόλουτρο
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: γαλάκτωμα για μετά τον ήλιο
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: βάλσαμο χειλιών
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: τσιμπιδάκι
+    english: tweezers
+  comb:
+    label: Comb
+    target: χτένα
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: μπιμπερό
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: απορρυπαντικό ρούχων
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: σερβιέτες ακράτειας
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: φακούς επαφής
+    english: contact lenses

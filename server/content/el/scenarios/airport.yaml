@@ -362,6 +362,15 @@ sections:
           meaning: In the electronics shop.
         - target: Καλύτερα στην πόλη, με διαβατήριο.
           meaning: Better in town, with your passport.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Το αναπηρικό μου αμαξίδιο έπαθε ζημιά.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Θα κάνουμε αμέσως δήλωση ζημιάς.
+          meaning: We’ll file a damage report right away.
+        - target: Θα σας δώσουμε ένα προσωρινά.
+          meaning: We’ll give you one for the time being.
   Problems:
     bag-missing:
       intent: report_lost_luggage
@@ -479,3 +488,12 @@ sections:
           meaning: I’ll see if there’s a seat on the next one.
         - target: Πρέπει να βγάλετε νέο εισιτήριο.
           meaning: You’ll have to buy a new ticket.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Μπορείτε να με βάλετε στην επόμενη πτήση;
+      english: Can you put me on the next flight?
+      responses:
+        - target: Ναι, υπάρχει θέση.
+          meaning: Yes, there’s a seat.
+        - target: Είναι γεμάτη, έχει θέση αύριο.
+          meaning: It’s full; there’s a seat tomorrow.

@@ -230,3 +230,21 @@ sections:
           meaning: At the entrance. Come with me.
         - target: Μείνετε εδώ, θα φωνάξω κάποιον.
           meaning: Stay here. I’ll call someone.
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Πού είναι τα αποδυτήρια;
+      english: Where are the changing rooms?
+      responses:
+        - target: Στο βάθος δεξιά.
+          meaning: At the back, on the right.
+        - target: Ελάτε να σας δείξω.
+          meaning: Come, I’ll show you.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Εδώ μέσα φοράμε μαγιό;
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Ναι, το μαγιό είναι υποχρεωτικό.
+          meaning: Yes, a swimsuit is compulsory.
+        - target: Αρκεί μια πετσέτα.
+          meaning: A towel is enough.

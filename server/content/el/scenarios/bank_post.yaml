@@ -141,6 +141,48 @@ sections:
           meaning: Only your own bank can do that.
         - target: Πάρτε τους από το τηλέφωνό μας.
           meaning: Call them from our phone.
+  Payments:
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Νομίζω ότι τα ρέστα είναι λάθος.
+      english: I think the change is wrong.
+      responses:
+        - target: Έχετε δίκιο, ορίστε.
+          meaning: You’re right, here you are.
+        - target: Ας τα μετρήσουμε μαζί.
+          meaning: Let’s count it together.
+    report-double-charge:
+      intent: report_double_charge
+      target: Η κάρτα μου χρεώθηκε δύο φορές.
+      english: My card has been charged twice.
+      responses:
+        - target: Ακυρώνω αμέσως τη μία χρέωση.
+          meaning: I’ll cancel one charge right away.
+        - target: Βλέπω μόνο μία, ρωτήστε την τράπεζά σας.
+          meaning: I can only see one; ask your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Θα ήθελα τα χρήματά μου πίσω.
+      english: I’d like my money back.
+      responses:
+        - target: Έχετε την απόδειξη;
+          meaning: Do you have the receipt?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+        - target: Δυστυχώς δεν κάνουμε επιστροφή χρημάτων.
+          meaning: I’m afraid we don’t give refunds.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Μου κόβετε τιμολόγιο στο όνομα της εταιρείας μου;
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Βεβαίως, γράψτε μου τα στοιχεία της.
+          meaning: Certainly, write down its details for me.
+        - target: Θα σας το στείλουμε αργότερα.
+          meaning: We’ll send it to you later.
   Post:
     ask-post-office:
       intent: ask_post_office

@@ -97,6 +97,35 @@ sections:
           meaning: From Scotland.
         - target: Από την Ουαλία.
           meaning: From Wales.
+    hi-informal:
+      target: Γεια σου!
+      english: Hi! or Bye! (informal)
+      responses:
+        - target: Γεια σου, τι κάνεις;
+          meaning: Hi, how are you?
+          answers:
+            - target: Καλά, εσύ;
+              english: Fine, and you?
+            - target: Έτσι κι έτσι.
+              english: So-so.
+        - target: Γεια χαρά!
+          meaning: Cheerio!
+    see-you:
+      target: Τα λέμε!
+      english: See you!
+      responses:
+        - target: Τα λέμε, γεια!
+          meaning: See you, bye!
+        - target: Στο καλό!
+          meaning: Take care!
+    reply-to-welcome:
+      target: Καλώς σας βρήκαμε!
+      english: Glad to be here! (the reply to “welcome”)
+      responses:
+        - target: Περάστε, καθίστε.
+          meaning: Come in, have a seat.
+        - target: Σαν στο σπίτι σας.
+          meaning: Make yourselves at home.
   Courtesy:
     thanks:
       intent: say_thank_you
@@ -378,6 +407,142 @@ sections:
           meaning: Help yourself. Fifty cents.
         - target: Τα κρύα είναι πίσω.
           meaning: The cold ones are at the back.
+  Asking:
+    ask-item-available:
+      intent: ask_item_available
+      target: Μήπως έχετε αυτό;
+      english: Do you have this?
+      responses:
+        - target: Ναι, σας το φέρνω.
+          meaning: Yes, I’ll fetch it for you.
+        - target: Δυστυχώς δεν έχουμε.
+          meaning: I’m afraid we don’t have any.
+    ask-permission:
+      intent: ask_permission
+      target: Επιτρέπεται;
+      english: May I?
+      responses:
+        - target: Ναι, ελεύθερα.
+          meaning: Yes, feel free.
+        - target: Δυστυχώς όχι.
+          meaning: Unfortunately not.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Χρειάζεται κράτηση;
+      english: Do I need to book?
+      responses:
+        - target: Όχι, ελάτε κατευθείαν.
+          meaning: No, just come along.
+        - target: Ναι, κλείστε από πριν.
+          meaning: Yes, book ahead.
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Μπορώ να περιμένω εδώ;
+      english: Can I wait here?
+      responses:
+        - target: Βεβαίως, καθίστε.
+          meaning: Certainly, have a seat.
+        - target: Περιμένετε έξω, παρακαλώ.
+          meaning: Please wait outside.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Χρειάζεται κλειδί ή κωδικός για την τουαλέτα;
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Όχι, είναι ανοιχτά.
+          meaning: No, it’s open.
+        - target: Ο κωδικός είναι στην απόδειξη.
+          meaning: The code is on the receipt.
+        - target: Ορίστε το κλειδί.
+          meaning: Here’s the key.
+  Favours:
+    ask-show-how:
+      intent: ask_show_how
+      target: Μου δείχνετε πώς γίνεται;
+      english: Could you show me how to do it?
+      responses:
+        - target: Ναι, κοιτάξτε, έτσι.
+          meaning: Yes, look, like this.
+        - target: Ούτε εγώ ξέρω.
+          meaning: I don’t know either.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Μπορείτε να τους πάρετε εσείς τηλέφωνο για μένα;
+      english: Could you phone them for me?
+      responses:
+        - target: Ναι, έχετε τον αριθμό;
+          meaning: Yes, do you have the number?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+        - target: Πήρα, αλλά δεν απαντούν.
+          meaning: I’ve called, but they aren’t answering.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Μπορείτε να το γράψετε στο κινητό μου;
+      english: Could you type it into my phone?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Καλύτερα να το γράψω σε χαρτί.
+          meaning: I’d better write it on paper.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Με βοηθάτε να το κουβαλήσω;
+      english: Could you help me carry this?
+      responses:
+        - target: Ναι, αφήστε το σε μένα.
+          meaning: Yes, leave it to me.
+        - target: Συγγνώμη, δεν μπορώ να σηκώσω βάρος.
+          meaning: Sorry, I can’t lift anything heavy.
+  Explaining:
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Περιμένω κάποιον.
+      english: I’m waiting for someone.
+      responses:
+        - target: Κανένα πρόβλημα.
+          meaning: No problem.
+        - target: Μπορείτε να περιμένετε εκεί.
+          meaning: You can wait over there.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Επιστρέφω αμέσως.
+      english: I’ll be right back.
+      responses:
+        - target: Εντάξει, σας περιμένω.
+          meaning: All right, I’ll wait for you.
+        - target: Μην αργήσετε, παρακαλώ.
+          meaning: Please don’t be long.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Βιάζομαι.
+      english: I’m in a hurry.
+      responses:
+        - target: Θα κάνω όσο πιο γρήγορα μπορώ.
+          meaning: I’ll be as quick as I can.
+        - target: Δυστυχώς θα πάρει λίγη ώρα.
+          meaning: I’m afraid it’ll take a while.
+    ask-more-time:
+      intent: ask_more_time
+      target: Χρειάζομαι λίγο χρόνο ακόμα.
+      english: I need a little more time.
+      responses:
+        - target: Με την ησυχία σας.
+          meaning: Take your time.
+        - target: Δυστυχώς δεν έχουμε πολύ χρόνο.
+          meaning: I’m afraid we don’t have much time.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Συγγνώμη, δεν το ήξερα.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Δεν πειράζει.
+          meaning: Never mind.
+        - target: Να προσέχετε την επόμενη φορά.
+          meaning: Be careful next time.
   Paying:
     how-much:
       intent: ask_price
@@ -415,6 +580,75 @@ sections:
           meaning: Here you are.
         - target: Είναι στη σακούλα.
           meaning: It’s in the bag.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Δεν έχω χρήματα πάνω μου. Μπορώ να πληρώσω αργότερα;
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Εντάξει, τα φέρνετε μετά.
+          meaning: All right, bring it later.
+        - target: Δυστυχώς δεν γίνεται.
+          meaning: I’m afraid that isn’t possible.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Υπάρχει έκπτωση για άτομα με αναπηρία;
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Ναι. Έχετε κάρτα αναπηρίας;
+          meaning: Yes. Do you have a disability card?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+        - target: Δυστυχώς όχι.
+          meaning: Unfortunately not.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Αυτό δεν δουλεύει.
+      english: This isn’t working.
+      responses:
+        - target: Μισό λεπτό να κοιτάξω.
+          meaning: Just a moment while I look.
+        - target: Ναι, είναι χαλασμένο.
+          meaning: Yes, it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Συγγνώμη, αυτό είναι δικό μου.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Συγγνώμη, έκανα λάθος.
+          meaning: Sorry, my mistake.
+        - target: Όχι, δικό μου είναι.
+          meaning: No, it’s mine.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Συγγνώμη, το έσπασα κατά λάθος.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Δεν πειράζει, συμβαίνουν αυτά.
+          meaning: Never mind, these things happen.
+        - target: Δυστυχώς πρέπει να το πληρώσετε.
+          meaning: I’m afraid you have to pay for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Μη με φωτογραφίζετε, παρακαλώ.
+      english: Please don’t photograph me.
+      responses:
+        - target: Εντάξει, συγγνώμη.
+          meaning: All right, sorry.
+        - target: Τη σβήνω αμέσως.
+          meaning: I’ll delete it right away.
+    ask-manager:
+      intent: ask_manager
+      target: Μπορώ να μιλήσω με τον υπεύθυνο;
+      english: Could I speak to the manager?
+      responses:
+        - target: Μισό λεπτό να τον φωνάξω.
+          meaning: Just a moment while I call him.
+        - target: Δεν είναι εδώ αυτή τη στιγμή.
+          meaning: The manager isn’t here at the moment.
   Access and babies:
     state-wheelchair-user:
       intent: state_wheelchair_user
@@ -498,3 +732,63 @@ sections:
           meaning: Wherever you like.
         - target: Εκεί πίσω έχει ησυχία.
           meaning: It’s quiet back there.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Δεν μπορώ να ανεβοκατεβαίνω σκάλες.
+      english: I can’t manage stairs.
+      responses:
+        - target: Το ασανσέρ είναι από εδώ.
+          meaning: The lift is this way.
+        - target: Δυστυχώς έχει μόνο σκάλες.
+          meaning: I’m afraid there are only stairs.
+    decline-assistance:
+      intent: decline_assistance
+      target: Τα καταφέρνω, ευχαριστώ.
+      english: I can manage, thank you.
+      responses:
+        - target: Όπως θέλετε.
+          meaning: As you wish.
+        - target: Αν χρειαστείτε κάτι, πείτε μου.
+          meaning: Tell me if you need anything.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Μιλήστε απευθείας σε μένα, παρακαλώ.
+      english: Please speak to me directly.
+      responses:
+        - target: Έχετε δίκιο, συγγνώμη.
+          meaning: You’re right, sorry.
+        - target: Βεβαίως, σας ακούω.
+          meaning: Certainly, I’m listening.
+  Good wishes:
+    enjoy-your-meal:
+      target: Καλή όρεξη!
+      english: Enjoy your meal!
+      responses:
+        - target: Ευχαριστώ, επίσης!
+          meaning: Thank you, you too!
+        - target: Να είστε καλά!
+          meaning: That’s kind of you!
+    get-well-soon:
+      target: Περαστικά!
+      english: Get well soon!
+      responses:
+        - target: Ευχαριστώ πολύ.
+          meaning: Thank you very much.
+        - target: Είμαι ήδη καλύτερα.
+          meaning: I’m better already.
+    good-journey:
+      target: Καλό ταξίδι!
+      english: Have a good journey!
+      responses:
+        - target: Ευχαριστώ, επίσης!
+          meaning: Thank you, you too!
+        - target: Να είστε καλά!
+          meaning: That’s kind of you!
+    happy-new-month:
+      target: Καλό μήνα!
+      english: Have a good month! (said on the first)
+      responses:
+        - target: Καλό μήνα και σε εσάς!
+          meaning: A good month to you too!
+        - target: Επίσης!
+          meaning: You too!

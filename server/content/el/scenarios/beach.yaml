@@ -81,6 +81,7 @@ sections:
           meaning: Only as far as the parasols.
   Swimming:
     lifeguard:
+      intent: ask_lifeguard
       isKeyPhrase: true
       isWidgetEligible: true
       target: Έχει ναυαγοσώστη εδώ;
@@ -125,6 +126,7 @@ sections:
         - target: Σήμερα έβγαλε τσούχτρες.
           meaning: Jellyfish have come in today.
     stung:
+      intent: report_jellyfish_sting
       target: Με τσίμπησε μέδουσα.
       english: I’ve been stung by a jellyfish.
       responses:
@@ -141,6 +143,7 @@ sections:
         - target: Σήμερα είναι θολά τα νερά.
           meaning: The water is murky today.
     watch:
+      intent: ask_watch_belongings
       target: Ρίχνετε μια ματιά στα πράγματά μας;
       english: Could you keep an eye on our things?
       responses:

@@ -215,3 +215,13 @@ sections:
           meaning: At ten in the evening.
         - target: Σε μισή ώρα.
           meaning: In half an hour.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: Μια κάρτα για τους αναβατήρες του σκι για {duration}, παρακαλώ.
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration=three_days}
+      responses:
+        - target: Ορίστε, υπάρχει και εγγύηση για την κάρτα.
+          meaning: Here you are; there’s also a deposit for the card.
+        - target: Έχουμε μόνο ημερήσιες κάρτες.
+          meaning: We only have day passes.

@@ -436,6 +436,22 @@ sections:
           meaning: I’ll squeeze it for you now.
         - target: Δυστυχώς μας τελείωσε.
           meaning: I’m afraid we’ve run out.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Δύο μπάλες σε χωνάκι, παρακαλώ.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Τι γεύσεις θέλετε;
+          meaning: Which flavours would you like?
+          answers:
+            - target: Βανίλια και σοκολάτα.
+              english: Vanilla and chocolate.
+            - target: Φράουλα και λεμόνι.
+              english: Strawberry and lemon.
+            - target: Αυτές τις δύο.
+              english: These two.
+        - target: Έχουμε μόνο κυπελλάκι.
+          meaning: We only have tubs.
   While you sit:
     wifi:
       intent: ask_wifi_password

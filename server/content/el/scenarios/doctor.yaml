@@ -570,3 +570,46 @@ sections:
               english: Yes, please.
             - target: Όχι, ευχαριστώ.
               english: No, thank you.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Μπορώ να συνοδεύσω τον ασθενή;
+      english: Can I come with the patient?
+      responses:
+        - target: Ναι, επιτρέπεται ένας συνοδός.
+          meaning: Yes, one companion is allowed.
+        - target: Δυστυχώς δεν γίνεται.
+          meaning: I’m afraid that isn’t possible.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Ψάχνω έναν συγγενή μου που τον έφεραν εδώ.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Πώς λέγεται;
+          meaning: What’s the name?
+          answers:
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+            - target: Ορίστε η ταυτότητα.
+              english: Here’s the identity card.
+        - target: Ρωτήστε στα επείγοντα.
+          meaning: Ask in the emergency department.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Πότε θα πάρω εξιτήριο;
+      english: When can I leave the hospital?
+      responses:
+        - target: Μπορείτε να φύγετε σήμερα.
+          meaning: You can leave today.
+        - target: Εξαρτάται από τις εξετάσεις.
+          meaning: It depends on the tests.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Το κατοικίδιό μου είναι άρρωστο. Πού θα βρω κτηνίατρο;
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Έχει κτηνιατρείο εδώ κοντά.
+          meaning: There’s a vet’s surgery nearby.
+        - target: Μισό λεπτό να ρωτήσω.
+          meaning: Just a moment while I ask.

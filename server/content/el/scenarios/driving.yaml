@@ -158,6 +158,33 @@ sections:
               english: I don’t remember.
         - target: Τηλεφωνήστε στην τροχαία.
           meaning: Phone the traffic police.
+    ask-road-open:
+      intent: ask_road_open
+      target: Είναι ανοιχτός ο δρόμος;
+      english: Is the road open?
+      responses:
+        - target: Ναι, περνάτε κανονικά.
+          meaning: Yes, you can get through as usual.
+        - target: Όχι, είναι κλειστός. Πηγαίνετε από αλλού.
+          meaning: No, it’s closed. Go another way.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Χρειάζονται αλυσίδες για το χιόνι;
+      english: Do I need snow chains?
+      responses:
+        - target: Ναι, είναι υποχρεωτικές.
+          meaning: Yes, they’re compulsory.
+        - target: Ο δρόμος είναι καθαρός, αλλά να τις έχετε μαζί.
+          meaning: The road is clear, but carry them with you.
+    ask-move-car:
+      intent: ask_move_car
+      target: Μπορείτε να μετακινήσετε το αυτοκίνητό σας; Δεν μπορώ να βγω.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Συγγνώμη, το παίρνω αμέσως.
+          meaning: Sorry, I’ll move it right away.
+        - target: Δεν είναι δικό μου.
+          meaning: It isn’t mine.
   Breakdowns and accidents:
     report-breakdown:
       intent: report_breakdown
@@ -251,3 +278,17 @@ sections:
           meaning: Here, take a photo of them.
         - target: Ας περιμένουμε την τροχαία.
           meaning: Let’s wait for the traffic police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Κλείδωσα τα κλειδιά μέσα στο αυτοκίνητο.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Καλέστε την οδική βοήθεια.
+          meaning: Call roadside assistance.
+        - target: Έχετε δεύτερο κλειδί;
+          meaning: Do you have a spare key?
+          answers:
+            - target: Ναι, αλλά όχι μαζί μου.
+              english: Yes, but not with me.
+            - target: Όχι.
+              english: No.

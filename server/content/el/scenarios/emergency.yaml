@@ -400,6 +400,15 @@ sections:
               slots: {pregnancy_weeks: pregnancy_weeks}
             - target: Δεν ξέρω.
               english: I don’t know.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Είστε καλά; Χρειάζεστε βοήθεια;
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Καλά είμαι, ευχαριστώ.
+          meaning: I’m fine, thank you.
+        - target: Δεν είμαι καλά, καλέστε ασθενοφόρο.
+          meaning: I’m not all right. Call an ambulance.
   Police and safety:
     attacked:
       intent: report_assault
@@ -446,6 +455,7 @@ sections:
             - target: Μόνο βράχια και δέντρα.
               english: Only rocks and trees.
     evacuate:
+      intent: ask_evacuation_route
       target: Πρέπει να εκκενώσουμε την περιοχή; Προς τα πού πάμε;
       english: Do we have to evacuate the area? Which way do we go?
       responses:
@@ -479,6 +489,35 @@ sections:
           meaning: Come inside and stay here.
         - target: Καλώ την αστυνομία.
           meaning: I’m calling the police.
+    shout-warning:
+      intent: shout_warning
+      target: Προσοχή!
+      english: Look out!
+      responses:
+        - target: Ευχαριστώ, δεν το είδα!
+          meaning: Thanks, I didn’t see it!
+        - target: Τι έγινε;
+          meaning: What’s happened?
+          answers:
+            - target: Είναι επικίνδυνο!
+              english: It’s dangerous!
+            - target: Έρχεται αυτοκίνητο!
+              english: There’s a car coming!
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      isWidgetEligible: false
+      target: Δεν νιώθω ασφαλής. Μπορώ να μείνω εδώ μαζί σας;
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Φυσικά, μείνετε εδώ.
+          meaning: Of course, stay here.
+        - target: Να καλέσω την αστυνομία;
+          meaning: Shall I call the police?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
   Missing or stolen:
     child:
       target: Έχασα το παιδί μου!

@@ -107,6 +107,24 @@ sections:
           meaning: On the table, and pull the door shut.
         - target: Εκεί που τα βρήκατε.
           meaning: Where you found them.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Μπορούμε να κάνουμε μπάρμπεκιου εδώ;
+      english: Can we have a barbecue here?
+      responses:
+        - target: Ναι, αλλά μόνο στην ψησταριά.
+          meaning: Yes, but only on the built-in grill.
+        - target: Όχι, υπάρχει κίνδυνος πυρκαγιάς.
+          meaning: No, there’s a risk of wildfire.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Πότε θα πάρω πίσω την εγγύηση;
+      english: When do I get the deposit back?
+      responses:
+        - target: Όταν φύγετε, μετά τον έλεγχο.
+          meaning: When you leave, after the inspection.
+        - target: Σε λίγες μέρες, στην κάρτα σας.
+          meaning: In a few days, on your card.
   Problems:
     report-power-cut:
       intent: report_power_cut
@@ -226,3 +244,30 @@ sections:
           meaning: Yes, thirty euros a night.
         - target: Μόνο χωρίς ρεύμα.
           meaning: Only without electricity.
+    ask-showers:
+      intent: ask_showers
+      target: Πού είναι τα ντους;
+      english: Where are the showers?
+      responses:
+        - target: Δίπλα στις τουαλέτες.
+          meaning: Next to the toilets.
+        - target: Δυστυχώς δεν έχουμε.
+          meaning: I’m afraid we don’t have any.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Πού μπορώ να αδειάσω την τουαλέτα του αυτοκινούμενου και να γεμίσω νερό;
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Υπάρχει ειδικό σημείο στην είσοδο.
+          meaning: There’s a service point at the entrance.
+        - target: Εδώ έχουμε μόνο νερό.
+          meaning: We only have water here.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Μπορούμε να μείνουμε εδώ τη νύχτα με το αυτοκινούμενο;
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Ναι, μπορείτε.
+          meaning: Yes, you can.
+        - target: Απαγορεύεται, πηγαίνετε σε κάμπινγκ.
+          meaning: It’s not allowed; go to a campsite.

@@ -80,6 +80,72 @@ sections:
           meaning: Yes, for twenty euros more.
         - target: Από αύριο μόνο.
           meaning: Only from tomorrow.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Μπορούμε να έχουμε διπλανά δωμάτια;
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Όχι διπλανά, αλλά στον ίδιο όροφο.
+          meaning: Not next to each other, but on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Μπορώ να έχω ένα δωμάτιο στο ισόγειο;
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Ναι, έχουμε ένα ελεύθερο.
+          meaning: Yes, we have one free.
+        - target: Δυστυχώς δεν έχουμε στο ισόγειο.
+          meaning: I’m afraid we have none on the ground floor.
+    ask-door-width:
+      intent: ask_door_width
+      target: Πόσα εκατοστά φάρδος έχει η πόρτα;
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: Ογδόντα εκατοστά.
+          meaning: Eighty centimetres.
+        - target: Μισό λεπτό να τη μετρήσω.
+          meaning: Just a moment while I measure it.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: Έχω ήδη πληρώσει.
+      english: I’ve already paid.
+      responses:
+        - target: Έχετε δίκιο, συγγνώμη.
+          meaning: You’re right, sorry.
+        - target: Έχετε την απόδειξη;
+          meaning: Do you have the receipt?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+    change-booking:
+      intent: change_booking
+      target: Μπορώ να αλλάξω την κράτησή μου;
+      english: Can I change my booking?
+      responses:
+        - target: Βεβαίως, για πότε;
+          meaning: Certainly, for when?
+          answers:
+            - target: '{for_day}.'
+              english: '{for_day}.'
+              slots: {for_day: for_day}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+        - target: Αυτή η κράτηση δεν αλλάζει.
+          meaning: This booking can’t be changed.
+    cancel-booking:
+      intent: cancel_booking
+      target: Θα ήθελα να ακυρώσω την κράτησή μου.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Εντάξει, ακυρώθηκε χωρίς χρέωση.
+          meaning: All right, it’s cancelled at no charge.
+        - target: Υπάρχει χρέωση για την ακύρωση.
+          meaning: There’s a cancellation fee.
   Checking in:
     check-in-hotel:
       intent: check_in_hotel
@@ -240,6 +306,7 @@ sections:
         - target: Να σας δείξω στον χάρτη.
           meaning: Let me show you on the map.
     pool:
+      intent: ask_pool_hours
       answerInput: time
       target: Μέχρι πότε είναι ανοιχτή η πισίνα;
       english: Until when is the pool open?
@@ -337,6 +404,33 @@ sections:
           meaning: Yes, write your name on it.
         - target: Έχει ψυγείο στο δωμάτιο.
           meaning: There’s a fridge in the room.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Πού μπορώ να αφήσω με ασφάλεια το ποδήλατό μου;
+      english: Where can I leave my bike safely?
+      responses:
+        - target: Στην αποθήκη, που κλειδώνει.
+          meaning: In the storeroom, which locks.
+        - target: Δυστυχώς δεν έχουμε κλειστό χώρο.
+          meaning: I’m afraid we have nowhere indoors.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Πού μπορώ να στεγνώσω βρεγμένα ρούχα και μπότες;
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Έχει απλώστρα στο μπαλκόνι.
+          meaning: There’s a drying rack on the balcony.
+        - target: Αφήστε τα σε εμάς.
+          meaning: Leave them with us.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Μπορείτε να κάνετε λίγη ησυχία, παρακαλώ;
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Συγγνώμη, θα προσέχουμε.
+          meaning: Sorry, we’ll be careful.
+        - target: Σε λίγο τελειώνουμε.
+          meaning: We’ll be finished soon.
   Problems:
     air-conditioning:
       intent: report_room_fault
@@ -437,6 +531,30 @@ sections:
           meaning: We’ll change your room at once.
         - target: Έρχομαι να δω.
           meaning: I’ll come and look.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Μπορείτε να στείλετε κάποιον να το δει;
+      english: Could you send someone to look at it?
+      responses:
+        - target: Στέλνω κάποιον αμέσως.
+          meaning: I’ll send someone right away.
+        - target: Ο τεχνικός θα έρθει αύριο.
+          meaning: The technician will come tomorrow.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Έχασα το κλειδί του δωματίου.
+      english: I’ve lost my room key.
+      responses:
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+          answers:
+            - target: '{room}.'
+              english: In {room}.
+              slots: {room: room}
+            - target: Δεν θυμάμαι.
+              english: I don’t remember.
+        - target: Δεν πειράζει, θα σας δώσω άλλο.
+          meaning: Never mind, I’ll give you another.
   Checking out:
     checkout:
       intent: ask_checkout_time

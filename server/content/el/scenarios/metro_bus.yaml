@@ -387,6 +387,7 @@ sections:
           meaning: Thanks, have a good day.
   Problems:
     gate:
+      intent: report_ticket_gate_fault
       target: Η πύλη δεν διαβάζει το εισιτήριο.
       english: The gate won’t read my ticket.
       responses:
@@ -460,3 +461,21 @@ sections:
           meaning: At the station office.
         - target: Πείτε μου την ώρα, να πάρω τον οδηγό.
           meaning: Tell me the time and I’ll ring the driver.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: Έχασα τη στάση μου. Πώς γυρίζω πίσω;
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: Κατεβείτε στην επόμενη και περάστε απέναντι.
+          meaning: Get off at the next one and cross over.
+        - target: Είναι κοντά, πάτε και με τα πόδια.
+          meaning: It’s close; you can walk it.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Πού και πώς πληρώνω το πρόστιμο;
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Στα γραφεία της εταιρείας.
+          meaning: At the company’s offices.
+        - target: Οι οδηγίες είναι σε αυτό το χαρτί.
+          meaning: The instructions are on this paper.

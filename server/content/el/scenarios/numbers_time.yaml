@@ -157,6 +157,15 @@ sections:
           meaning: Fifteen. One, five.
         - target: Πενήντα. Πέντε, μηδέν.
           meaning: Fifty. Five, zero.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Τι περιλαμβάνει η τιμή;
+      english: What’s included in the price?
+      responses:
+        - target: Όλα είναι μέσα στην τιμή.
+          meaning: Everything is included.
+        - target: Μόνο όσα γράφει εδώ.
+          meaning: Only what it says here.
   Time:
     time:
       intent: ask_time
@@ -221,14 +230,6 @@ sections:
           meaning: Take your time.
         - target: Δεν μπορώ να περιμένω περισσότερο.
           meaning: I can’t wait any longer than that.
-    earlier:
-      target: Γίνεται μία ώρα νωρίτερα;
-      english: Is an hour earlier possible?
-      responses:
-        - target: Γίνεται.
-          meaning: It is.
-        - target: Όχι, μόνο αργότερα.
-          meaning: No, only later.
     ask-closing-time:
       intent: ask_closing_time
       target: Τι ώρα κλείνετε;
@@ -247,6 +248,42 @@ sections:
           meaning: About twenty minutes.
         - target: Δεν έχει αναμονή.
           meaning: There’s no wait.
+  Arranging a time:
+    earlier:
+      target: Γίνεται μία ώρα νωρίτερα;
+      english: Is an hour earlier possible?
+      responses:
+        - target: Γίνεται.
+          meaning: It is.
+        - target: Όχι, μόνο αργότερα.
+          meaning: No, only later.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: Υπάρχει κάτι πιο νωρίς;
+      english: Is there anything earlier?
+      responses:
+        - target: Ναι, στις εννιά το πρωί.
+          meaning: Yes, at nine in the morning.
+        - target: Όχι, αυτό είναι το πρώτο.
+          meaning: No, this is the first.
+    ask-later-time:
+      intent: ask_later_time
+      target: Υπάρχει κάτι πιο αργά;
+      english: Is there anything later?
+      responses:
+        - target: Ναι, στις έξι το απόγευμα.
+          meaning: Yes, at six in the evening.
+        - target: Όχι, αυτό είναι το τελευταίο.
+          meaning: No, this is the last.
+    ask-return-time:
+      intent: ask_return_time
+      target: Τι ώρα πρέπει να είμαστε πίσω;
+      english: What time do we need to be back?
+      responses:
+        - target: Το αργότερο στις πέντε.
+          meaning: By five at the latest.
+        - target: Όποτε θέλετε.
+          meaning: Whenever you like.
   Days and dates:
     today:
       target: Σήμερα ή αύριο;

@@ -163,6 +163,24 @@ sections:
               english: Yes.
             - target: Όχι.
               english: No.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Ποιες διαδρομές είναι εύκολες;
+      english: Which routes are easy?
+      responses:
+        - target: Σας δείχνω στον χάρτη.
+          meaning: I’ll show you on the map.
+        - target: Εδώ είναι όλες δύσκολες.
+          meaning: They’re all difficult here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Κρατήστε τον σκύλο σας, παρακαλώ.
+      english: Please hold on to your dog.
+      responses:
+        - target: Τον κρατάω, περάστε.
+          meaning: I’ve got him; go past.
+        - target: Δεν είναι δικός μου, είναι αδέσποτος.
+          meaning: He isn’t mine; he’s a stray.
   Taking a break:
     ask-shade-seat:
       intent: ask_shade_seat
@@ -219,3 +237,55 @@ sections:
           meaning: Sit wherever you like.
         - target: Είναι όλες πιασμένες.
           meaning: They’re all taken.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: Μπορώ να νοικιάσω εξοπλισμό εδώ;
+      english: Can I hire the equipment here?
+      responses:
+        - target: Ναι, εδώ είναι οι τιμές.
+          meaning: Yes, here are the prices.
+        - target: Δυστυχώς δεν νοικιάζουμε.
+          meaning: I’m afraid we don’t hire things out.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Είναι κατάλληλο για αρχάριους;
+      english: Is it suitable for beginners?
+      responses:
+        - target: Ναι, είναι εύκολο.
+          meaning: Yes, it’s easy.
+        - target: Όχι, χρειάζεται εμπειρία.
+          meaning: No, you need experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Μπορώ να κλείσω μάθημα στα αγγλικά;
+      english: Can I book a lesson in English?
+      responses:
+        - target: Βεβαίως, για πότε;
+          meaning: Certainly, for when?
+          answers:
+            - target: '{for_day}.'
+              english: '{for_day}.'
+              slots: {for_day: for_day}
+            - target: Δεν έχω προτίμηση.
+              english: I have no preference.
+        - target: Δυστυχώς μόνο στα ελληνικά.
+          meaning: Only in Greek, I’m afraid.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Αυτές οι μπότες με στενεύουν πολύ.
+      english: These boots are too tight.
+      responses:
+        - target: Σας φέρνω ένα νούμερο μεγαλύτερο.
+          meaning: I’ll bring you the next size up.
+        - target: Ας τις χαλαρώσουμε λίγο.
+          meaning: Let’s loosen them a little.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Έπαθα λάστιχο με το ποδήλατο. Έχετε τρόμπα;
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Ναι, ορίστε.
+          meaning: Yes, here you are.
+        - target: Όχι, ρωτήστε στο βενζινάδικο.
+          meaning: No, ask at the petrol station.

@@ -80,6 +80,20 @@ sections:
           meaning: Just a moment while I look.
         - target: Όχι, αφήστε μας ένα τηλέφωνο.
           meaning: No, leave us a phone number.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Μου έφυγε ο σκύλος. Μήπως τον είδατε;
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Έχετε φωτογραφία του;
+          meaning: Do you have a photo of it?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+        - target: Όχι, ρωτήστε και στον δήμο.
+          meaning: No. Ask at the council too.
   What happened:
     state-incident-time:
       intent: state_incident_time
@@ -157,6 +171,15 @@ sections:
               english: I want an interpreter first.
         - target: Ελάτε να μιλήσουμε ιδιαιτέρως.
           meaning: Come and we’ll talk in private.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Υπάρχουν κάμερες ασφαλείας εδώ;
+      english: Are there security cameras here?
+      responses:
+        - target: Ναι, θα δούμε τι έγραψαν.
+          meaning: Yes, we’ll see what they recorded.
+        - target: Δυστυχώς όχι.
+          meaning: Unfortunately not.
   Descriptions:
     describe-item-colour:
       intent: describe_item_colour
@@ -262,6 +285,33 @@ sections:
           meaning: I’ll give you a certificate now.
         - target: Περάστε αύριο να το πάρετε.
           meaning: Come by tomorrow to collect it.
+    ask-form-help:
+      intent: ask_form_help
+      target: Με βοηθάτε να συμπληρώσω αυτό το έντυπο;
+      english: Could you help me fill in this form?
+      responses:
+        - target: Ναι, θα το κάνουμε μαζί.
+          meaning: Yes, we’ll do it together.
+        - target: Περιμένετε λίγο, θα έρθει ο συνάδελφος.
+          meaning: Wait a moment; my colleague will come.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Αν βρεθεί, ειδοποιήστε με, παρακαλώ.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Γράψτε εδώ ένα τηλέφωνο.
+          meaning: Write a phone number here.
+        - target: Εντάξει, θα σας ειδοποιήσουμε.
+          meaning: All right, we’ll let you know.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Πού μπορώ να βγάλω φωτογραφίες για διαβατήριο;
+      english: Where can I get passport photos?
+      responses:
+        - target: Έχει φωτογραφείο απέναντι.
+          meaning: There’s a photographer’s across the road.
+        - target: Θα βρείτε στο κέντρο.
+          meaning: You’ll find somewhere in the centre.
   Being stopped:
     papers:
       speakerRole: staff

@@ -232,6 +232,20 @@ sections:
           meaning: Yes, with a salad and a main course.
         - target: Όχι, διαλέγετε από τον κατάλογο.
           meaning: No, you choose from the menu.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Θέλουμε λίγα λεπτά ακόμα.
+      english: We need a few more minutes.
+      responses:
+        - target: Βεβαίως, με την ησυχία σας.
+          meaning: Certainly, take your time.
+        - target: Να φέρω κάτι να πιείτε;
+          meaning: Shall I bring you something to drink?
+          answers:
+            - target: Νερό, παρακαλώ.
+              english: Water, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
   Ordering:
     ready:
       speakerRole: staff
@@ -360,6 +374,43 @@ sections:
           meaning: I’ll put it in the middle.
         - target: Θα φέρω κι άλλο πιάτο.
           meaning: I’ll bring another plate.
+  Special requests:
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: Μπορείτε να φέρετε τη σάλτσα χωριστά;
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Δυστυχώς μαγειρεύεται μέσα στη σάλτσα.
+          meaning: I’m afraid it’s cooked in the sauce.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Με πολύ λίγο αλάτι, παρακαλώ.
+      english: With very little salt, please.
+      responses:
+        - target: Θα το πω στην κουζίνα.
+          meaning: I’ll tell the kitchen.
+        - target: Αυτό είναι ήδη αλατισμένο.
+          meaning: That one is already salted.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Μπορείτε να πάρετε αυτή την καρέκλα, παρακαλώ;
+      english: Could you take this chair away, please?
+      responses:
+        - target: Αμέσως.
+          meaning: Right away.
+        - target: Σε εκείνο το τραπέζι έχει περισσότερο χώρο.
+          meaning: There’s more room at that table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Μου φέρνετε λίγο νερό για τον σκύλο μου;
+      english: Could my dog have some water?
+      responses:
+        - target: Ναι, φέρνω ένα μπολ.
+          meaning: Yes, I’ll bring a bowl.
+        - target: Έχει ένα μπολ στην είσοδο.
+          meaning: There’s a bowl at the entrance.
   Drinks:
     drinks:
       speakerRole: staff

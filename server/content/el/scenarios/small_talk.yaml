@@ -86,6 +86,24 @@ sections:
           meaning: From here, born and bred.
         - target: Από την Αθήνα, δουλεύω εδώ το καλοκαίρι.
           meaning: From Athens. I work here in the summer.
+    ask-join:
+      intent: ask_join
+      target: Μπορώ να έρθω στην παρέα σας;
+      english: May I join you?
+      responses:
+        - target: Φυσικά, ελάτε!
+          meaning: Of course, come on!
+        - target: Συγγνώμη, περιμένουμε κάποιον.
+          meaning: Sorry, we’re waiting for someone.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Έχω ραντεβού με αυτό το άτομο.
+      english: I have an appointment with this person.
+      responses:
+        - target: Καθίστε, θα ενημερώσω.
+          meaning: Have a seat; I’ll let them know.
+        - target: Δεν είναι εδώ αυτή τη στιγμή.
+          meaning: They aren’t here at the moment.
   About you:
     state-age:
       intent: state_age
@@ -261,3 +279,28 @@ sections:
           meaning: You too!
         - target: Στο καλό!
           meaning: Go well!
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Κερνάω εγώ.
+      english: It’s on me.
+      responses:
+        - target: Αποκλείεται, εγώ κερνάω!
+          meaning: No way, it’s on me!
+        - target: Ευχαριστώ, την άλλη φορά εγώ.
+          meaning: Thanks, my turn next time.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Μπορούμε να βρεθούμε κάποια άλλη ώρα;
+      english: Could we meet at another time?
+      responses:
+        - target: Ναι, πότε σας βολεύει;
+          meaning: Yes, when suits you?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: day}
+            - target: '{at_time}.'
+              english: '{at_time}.'
+              slots: {at_time: at_time=10:00}
+        - target: Δυστυχώς δεν μπορώ άλλη ώρα.
+          meaning: I’m afraid I can’t make another time.

@@ -146,6 +146,15 @@ sections:
           meaning: In the last aisle.
         - target: Βρεφικές τροφές θα βρείτε στο φαρμακείο.
           meaning: You’ll find baby food at the pharmacy.
+    ask-batteries:
+      intent: ask_batteries
+      target: Έχετε μπαταρίες σαν αυτή;
+      english: Do you have batteries like this one?
+      responses:
+        - target: Ναι, δίπλα στο ταμείο.
+          meaning: Yes, next to the till.
+        - target: Όχι σε αυτό το μέγεθος.
+          meaning: Not in that size.
   Fresh food:
     weigh:
       intent: ask_weigh_produce
@@ -394,6 +403,7 @@ sections:
         - target: Θα δοκιμάσω άλλη κάρτα.
           meaning: I’ll try another card.
     euros:
+      intent: ask_local_currency
       target: Χρεώστε με σε ευρώ, παρακαλώ.
       english: Charge me in euros, please.
       responses:

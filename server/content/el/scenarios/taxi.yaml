@@ -435,6 +435,15 @@ sections:
           meaning: That’s kind of you!
         - target: Ευχαριστώ, καλές διακοπές.
           meaning: Thanks, enjoy your holiday.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Περιμένετε μέχρι να μπω μέσα, παρακαλώ.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Μην ανησυχείτε, θα περιμένω.
+          meaning: Don’t worry, I’ll wait.
+        - target: Δεν μπορώ εδώ, θα σταθώ λίγο πιο κάτω.
+          meaning: I can’t here; I’ll stop a little further on.
   Problems:
     tariff:
       target: Γιατί γράφει διπλή ταρίφα;

@@ -96,6 +96,15 @@ sections:
               english: I don’t know yet.
         - target: Δεν υπάρχουν θέσεις σήμερα.
           meaning: There are no seats today.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Ισχύει εδώ αυτό το εισιτήριο;
+      english: Is this ticket valid here?
+      responses:
+        - target: Ναι, ισχύει.
+          meaning: Yes, it’s valid.
+        - target: Όχι, πρέπει να βγάλετε άλλο.
+          meaning: No, you need to buy another.
   Seats and fares:
     reserve-train-seat:
       intent: reserve_train_seat
@@ -160,6 +169,7 @@ sections:
         - target: Για τον προαστιακό όχι.
           meaning: Not for the suburban train.
     bicycle:
+      intent: ask_bike_on_board
       target: Μπορώ να πάρω ποδήλατο στο τρένο;
       english: Can I take a bicycle on the train?
       responses:

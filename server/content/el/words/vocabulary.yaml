@@ -468,3 +468,53 @@ hairdresser: κομμωτήριο
 playground: παιδική χαρά
 beach: παραλία
 town_centre: κέντρο της πόλης
+fruit: φρούτα
+vegetables: λαχανικά
+ice_cream: παγωτό
+pasta: ζυμαρικά
+biscuit: μπισκότα
+crisps: πατατάκια
+olive_oil: ελαιόλαδο
+jam: μαρμελάδα
+tofu: τόφου
+fish_stock: ζωμός ψαριού
+meat_stock: ζωμός κρέατος
+ice_cubes: παγάκια
+thumb: αντίχειρας
+shortness_of_breath: δύσπνοια
+palpitations: ταχυπαλμία
+nosebleed: ρινορραγία
+conjunctivitis: επιπεφυκίτιδα
+cough_syrup: σιρόπι για τον βήχα
+shower_gel: αφρόλουτρο
+after_sun: γαλάκτωμα για μετά τον ήλιο
+lip_balm: βάλσαμο χειλιών
+tweezers: τσιμπιδάκι
+comb: χτένα
+baby_bottle: μπιμπερό
+laundry_detergent: απορρυπαντικό ρούχων
+incontinence_pads: σερβιέτες ακράτειας
+contact_lenses: φακοί επαφής
+helmet: κράνος
+ski_boots: μπότες του σκι
+car_key: κλειδί αυτοκινήτου
+water_bottle: παγούρι
+pen: στυλό
+crutches: πατερίτσες
+skis: πέδιλα του σκι
+tent: σκηνή
+gas_canister: φιαλίδιο υγραερίου
+padlock: λουκέτο
+soft_toy: λούτρινο παιχνίδι
+warning_light: προειδοποιητική λυχνία
+jump_leads: καλώδια μπαταρίας
+lift: ασανσέρ
+remote_control: τηλεκοντρόλ
+corkscrew: τιρμπουσόν
+coffee_machine: καφετιέρα
+restaurant: εστιατόριο
+convenience_store: μίνι μάρκετ
+swimming_pool: πισίνα
+repair_garage: συνεργείο αυτοκινήτων
+bike_shop: ποδηλατάδικο
+optician: κατάστημα οπτικών
