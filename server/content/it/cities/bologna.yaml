@@ -5,6 +5,7 @@ radiusKm: 12
 venues:
   basilica-di-san-petronio:
     name: Basilica di San Petronio
+    englishName: Basilica of San Petronio
     kind: Basilica
     scenario: place_of_worship
     position: [44.4929, 11.3431]

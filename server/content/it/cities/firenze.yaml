@@ -280,6 +280,7 @@ venues:
             meaning: Yes, it’s a five-minute walk.
   basilica-di-santa-croce:
     name: Basilica di Santa Croce
+    englishName: Basilica of Santa Croce
     kind: Basilica
     scenario: place_of_worship
     position: [43.7685, 11.2626]

@@ -149,6 +149,7 @@ venues:
             meaning: Yes, and it’s still used.
   camposanto-monumentale:
     name: Camposanto Monumentale
+    englishName: Monumental Cemetery
     kind: Cemetery
     scenario: museum
     position: [43.724, 10.3949]

@@ -5,6 +5,7 @@ radiusKm: 15
 venues:
   basilica-di-san-vitale:
     name: Basilica di San Vitale
+    englishName: Basilica of San Vitale
     kind: Basilica
     scenario: place_of_worship
     position: [44.4206, 12.1964]

@@ -1001,6 +1001,7 @@ venues:
             meaning: Yes, then the Tiber silted it up.
   basilica-di-san-clemente:
     name: Basilica di San Clemente
+    englishName: Basilica of San Clemente
     kind: Basilica
     scenario: place_of_worship
     position: [41.8893, 12.4976]

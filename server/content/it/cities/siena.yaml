@@ -92,6 +92,7 @@ venues:
             meaning: A captain in Siena’s service.
   torre-del-mangia:
     name: Torre del Mangia
+    englishName: Mangia Tower
     kind: Tower
     scenario: attraction
     position: [43.3183, 11.3324]

@@ -262,6 +262,7 @@ venues:
             meaning: No, you go up through the art gallery.
   basilica-di-superga:
     name: Basilica di Superga
+    englishName: Basilica of Superga
     kind: Basilica
     scenario: place_of_worship
     position: [45.0808, 7.7676]

@@ -119,3 +119,11 @@ items:
     label: Hay fever
     target: l’allergia al polline
     english: hay fever
+  nosebleed:
+    label: Nosebleed
+    target: il sangue dal naso
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: la congiuntivite
+    english: conjunctivitis

@@ -71,3 +71,11 @@ items:
     label: Wi-Fi
     target: il wifi
     english: the Wi-Fi
+  remote_control:
+    label: Remote control
+    target: il telecomando
+    english: the remote control
+  lift:
+    label: Lift
+    target: l’ascensore
+    english: the lift

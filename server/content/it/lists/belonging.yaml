@@ -115,3 +115,39 @@ items:
     label: Bicycle
     target: la bicicletta
     english: my bicycle
+  car_key:
+    label: Car key
+    target: la chiave della macchina
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: la borraccia
+    english: my water bottle
+  pen:
+    label: Pen
+    target: la penna
+    english: my pen
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: le stampelle
+    english: my crutches
+  skis:
+    label: Skis
+    target: gli sci
+    english: my skis
+  tent:
+    label: Tent
+    target: la tenda da campeggio
+    english: my tent
+  helmet:
+    label: Helmet
+    target: il casco
+    english: my helmet
+  ski_boots:
+    label: Ski boots
+    target: gli scarponi da sci
+    english: my ski boots

@@ -123,3 +123,7 @@ items:
     label: Bladder
     target: la vescica
     english: my bladder
+  thumb:
+    label: Thumb
+    target: il pollice
+    english: my thumb

@@ -59,3 +59,19 @@ items:
     label: Pen
     target: una penna
     english: a pen
+  padlock:
+    label: Padlock
+    target: un lucchetto
+    english: a padlock
+  helmet:
+    label: Helmet
+    target: un casco
+    english: a helmet
+  tweezers:
+    label: Tweezers
+    target: delle pinzette
+    english: some tweezers
+  jump_leads:
+    label: Jump leads
+    target: dei cavi per la batteria
+    english: some jump leads

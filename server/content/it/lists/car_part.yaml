@@ -75,3 +75,7 @@ items:
     label: Key
     target: la chiave
     english: the key
+  warning_light:
+    label: Warning light
+    target: una spia
+    english: a warning light

@@ -74,10 +74,6 @@ items:
     label: Breakfast cereal
     target: i cereali
     english: breakfast cereal
-  biscuits:
-    label: Biscuits
-    target: i biscotti
-    english: biscuits
   chocolate:
     label: Chocolate
     target: il cioccolato
@@ -162,3 +158,39 @@ items:
     label: Bin bags
     target: i sacchi per la spazzatura
     english: bin bags
+  biscuit:
+    label: Biscuits
+    target: i biscotti
+    english: biscuits
+  ice_cream:
+    label: Ice cream
+    target: il gelato
+    english: ice cream
+  crisps:
+    label: Crisps
+    target: le patatine in busta
+    english: crisps
+  tofu:
+    label: Tofu
+    target: il tofu
+    english: tofu
+  meat_stock:
+    label: Meat stock
+    target: il brodo di carne
+    english: meat stock
+  fish_stock:
+    label: Fish stock
+    target: il brodo di pesce
+    english: fish stock
+  ice_cubes:
+    label: Ice cubes
+    target: i cubetti di ghiaccio
+    english: ice cubes
+  shower_gel:
+    label: Shower gel
+    target: il bagnoschiuma
+    english: shower gel
+  laundry_detergent:
+    label: Laundry detergent
+    target: il detersivo per il bucato
+    english: laundry detergent

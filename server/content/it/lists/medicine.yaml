@@ -194,3 +194,7 @@ items:
     label: Adrenaline auto-injector
     target: un autoiniettore di adrenalina
     english: an adrenaline auto-injector
+  cough_syrup:
+    label: Cough syrup
+    target: uno sciroppo per la tosse
+    english: cough syrup

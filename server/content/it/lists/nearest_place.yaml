@@ -87,3 +87,27 @@ items:
     label: Beach
     target: la spiaggia più vicina
     english: the nearest beach
+  restaurant:
+    label: Restaurant
+    target: il ristorante più vicino
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: il minimarket più vicino
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: la piscina più vicina
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: l’officina più vicina
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: il negozio di biciclette più vicino
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: l’ottico più vicino
+    english: the nearest optician

@@ -91,3 +91,51 @@ items:
     label: Walking stick
     target: un bastone
     english: a walking stick
+  water_bottle:
+    label: Water bottle
+    target: una borraccia
+    english: a water bottle
+  pen:
+    label: Pen
+    target: una penna
+    english: a pen
+  crutches:
+    label: Crutches
+    target: delle stampelle
+    english: crutches
+  tent:
+    label: Tent
+    target: una tenda da campeggio
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: una bomboletta di gas
+    english: a gas canister
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy
+  helmet:
+    label: Helmet
+    target: un casco
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: degli scarponi da sci
+    english: ski boots
+  contact_lenses:
+    label: Contact lenses
+    target: delle lenti a contatto
+    english: contact lenses
+  after_sun:
+    label: After-sun lotion
+    target: un doposole
+    english: after-sun lotion
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberon
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: del detersivo per il bucato
+    english: laundry detergent

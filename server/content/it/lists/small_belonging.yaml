@@ -91,3 +91,19 @@ items:
     label: Jacket
     target: la giacca
     english: my jacket
+  car_key:
+    label: Car key
+    target: la chiave della macchina
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: la borraccia
+    english: my water bottle
+  pen:
+    label: Pen
+    target: la penna
+    english: my pen
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy

@@ -115,3 +115,15 @@ items:
     label: Palpitations
     target: le palpitazioni
     english: palpitations
+  shortness_of_breath:
+    label: Shortness of breath
+    target: il fiato corto
+    english: shortness of breath
+  nosebleed:
+    label: Nosebleed
+    target: sangue dal naso
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: la congiuntivite
+    english: conjunctivitis

@@ -86,3 +86,7 @@ items:
     label: Campsite
     target: al campeggio
     english: to the campsite
+  swimming_pool:
+    label: Swimming pool
+    target: alla piscina
+    english: to the swimming pool

@@ -107,3 +107,35 @@ items:
     label: Face mask
     target: una mascherina
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: un bagnoschiuma
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: un doposole
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: un burro di cacao
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: delle pinzette
+    english: tweezers
+  comb:
+    label: Comb
+    target: un pettine
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberon
+    english: a baby’s bottle
+  incontinence_pads:
+    label: Incontinence pads
+    target: assorbenti per incontinenza
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: delle lenti a contatto
+    english: contact lenses

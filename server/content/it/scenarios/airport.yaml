@@ -351,6 +351,15 @@ sections:
           meaning: I’ll print it for you.
         - target: Deve chiederlo sul sito.
           meaning: You have to request it online.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Mi può mettere sul prossimo volo?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Sì, c’è ancora posto.
+          meaning: Yes, there are still seats.
+        - target: È pieno. Il primo posto libero è domani.
+          meaning: It’s full. There are no seats until tomorrow.
   Luggage:
     which-belt-bags:
       intent: ask_baggage_belt
@@ -407,6 +416,20 @@ sections:
           meaning: Report it before you leave.
         - target: Mi mostri il danno.
           meaning: Show me the damage.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: La mia sedia a rotelle è stata danneggiata.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Mi dispiace, compiliamo subito il reclamo.
+          meaning: I’m sorry; let’s fill in a report right away.
+        - target: Gliene serve una in prestito?
+          meaning: Do you need to borrow one?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
   Arriving:
     anything-declare:
       speakerRole: staff

@@ -224,3 +224,22 @@ sections:
           meaning: Just before the exit.
         - target: A quest’ora è chiuso.
           meaning: It’s closed at this hour.
+  Pools and spas:
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Dove sono gli spogliatoi?
+      english: Where are the changing rooms?
+      responses:
+        - target: In fondo a destra.
+          meaning: At the far end, on the right.
+        - target: Al piano di sotto.
+          meaning: Downstairs.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Qui si entra con il costume?
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Sì, il costume è obbligatorio.
+          meaning: Yes, a swimsuit is compulsory.
+        - target: No, solo con l’asciugamano.
+          meaning: No, just a towel.

@@ -152,6 +152,57 @@ sections:
           meaning: You need to call your own bank.
         - target: Può usare questo telefono.
           meaning: You can use this phone.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Mi faccia pagare in valuta locale, per favore.
+      english: Please charge me in the local currency.
+      responses:
+        - target: Certo, senza conversione.
+          meaning: Of course, with no conversion.
+        - target: Può scegliere lei sullo schermo.
+          meaning: You can choose on the screen.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Credo che il resto sia sbagliato.
+      english: I think the change is wrong.
+      responses:
+        - target: Ha ragione, mi scusi.
+          meaning: You’re right, I’m sorry.
+        - target: Ricontiamo insieme.
+          meaning: Let’s count it again.
+    report-double-charge:
+      intent: report_double_charge
+      target: Ho un doppio addebito sulla carta.
+      english: My card has been charged twice.
+      responses:
+        - target: Controllo e le rimborso uno dei due.
+          meaning: I’ll check and refund one of the charges.
+        - target: A noi risulta un solo pagamento, senta la sua banca.
+          meaning: We only show one payment; ask your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Vorrei un rimborso.
+      english: I’d like my money back.
+      responses:
+        - target: Ha lo scontrino?
+          meaning: Do you have the receipt?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, non ce l’ho.
+              english: No, I don’t have it.
+        - target: Mi dispiace, non è rimborsabile.
+          meaning: Sorry, it isn’t refundable.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Posso avere una fattura intestata alla mia azienda?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Certo, mi servono i dati dell’azienda.
+          meaning: Of course, I need the company’s details.
+        - target: Gliela mandiamo più tardi.
+          meaning: We’ll send it to you later.
   Post:
     ask-post-office:
       intent: ask_post_office

@@ -185,6 +185,63 @@ sections:
           meaning: Take your time.
         - target: Intanto servo il prossimo.
           meaning: I’ll serve the next person meanwhile.
+  Everyday expressions:
+    informal-hello:
+      target: Ciao!
+      english: Hi! (Also “Bye!”, among friends.)
+      responses:
+        - target: Ciao!
+          meaning: Hi!
+        - target: Ciao, ben arrivati!
+          meaning: Hi, welcome!
+    enjoy-your-meal:
+      target: Buon appetito!
+      english: Enjoy your meal!
+      responses:
+        - target: Grazie, altrettanto!
+          meaning: Thanks, you too!
+        - target: Grazie!
+          meaning: Thank you!
+    have-good-evening:
+      target: Buona serata!
+      english: Have a good evening!
+      responses:
+        - target: Grazie, anche a lei!
+          meaning: Thanks, you too!
+        - target: Arrivederci!
+          meaning: Goodbye!
+    see-you-tomorrow:
+      target: A domani!
+      english: See you tomorrow!
+      responses:
+        - target: A domani!
+          meaning: See you tomorrow!
+        - target: Domani non ci sono. A presto!
+          meaning: I’m not here tomorrow. See you soon!
+    have-good-trip:
+      target: Buon viaggio!
+      english: Have a good trip!
+      responses:
+        - target: Grazie, anche a lei!
+          meaning: Thanks, you too!
+        - target: Grazie, a presto!
+          meaning: Thanks, see you soon!
+    best-wishes:
+      target: Tanti auguri!
+      english: Happy birthday, or best wishes!
+      responses:
+        - target: Grazie mille!
+          meaning: Thank you very much!
+        - target: Grazie, che gentile!
+          meaning: Thanks, how kind!
+    no-problem:
+      target: Non c’è problema.
+      english: No problem.
+      responses:
+        - target: Grazie, molto gentile.
+          meaning: Thanks, that’s very kind.
+        - target: Mi scusi ancora.
+          meaning: Sorry again.
   Understanding:
     speak-english:
       intent: ask_speak_english
@@ -374,6 +431,132 @@ sections:
           meaning: Wherever you like. Have a seat.
         - target: Di là c’è un angolo tranquillo.
           meaning: There’s a quiet corner through there.
+  Asking a favour:
+    ask-permission:
+      intent: ask_permission
+      target: Posso?
+      english: May I?
+      responses:
+        - target: Prego, faccia pure.
+          meaning: Yes, go ahead.
+        - target: No, mi dispiace, non si può.
+          meaning: No, sorry, it isn’t allowed.
+    ask-show-how:
+      intent: ask_show_how
+      target: Mi fa vedere come si fa?
+      english: Could you show me how to do it?
+      responses:
+        - target: Certo, guardi, si fa così.
+          meaning: Of course, look, you do it like this.
+        - target: Non lo so nemmeno io.
+          meaning: I don’t know either.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Può telefonare lei per me?
+      english: Could you phone them for me?
+      responses:
+        - target: Certo, ha il numero?
+          meaning: Of course, do you have the number?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, può cercarlo lei?
+              english: No, could you look it up?
+        - target: Mi dispiace, adesso non posso.
+          meaning: Sorry, I can’t right now.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Me lo può scrivere sul telefono?
+      english: Could you type it into my phone?
+      responses:
+        - target: Certo, dia qui.
+          meaning: Of course, pass it here.
+        - target: Preferisco scriverlo su un foglio.
+          meaning: I’d rather write it on paper.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: Mi guarda le cose un momento?
+      english: Could you watch my things for a moment?
+      responses:
+        - target: Certo, vada pure.
+          meaning: Of course, go ahead.
+        - target: Mi dispiace, sto andando via.
+          meaning: Sorry, I’m just leaving.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Mi aiuta a portare questo?
+      english: Could you help me carry this?
+      responses:
+        - target: Certo, lasci fare a me.
+          meaning: Of course, let me do it.
+        - target: Non posso, ma chiamo qualcuno.
+          meaning: I can’t, but I’ll call someone.
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Posso aspettare qui?
+      english: Can I wait here?
+      responses:
+        - target: Certo, si accomodi.
+          meaning: Of course, take a seat.
+        - target: Mi dispiace, stiamo chiudendo.
+          meaning: Sorry, we’re closing.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Per il bagno serve una chiave o un codice?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: No, è aperto.
+          meaning: No, it’s open.
+        - target: Il codice è sullo scontrino.
+          meaning: The code is on the receipt.
+        - target: Sì, ecco la chiave.
+          meaning: Yes, here’s the key.
+  Explaining yourself:
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Sto aspettando una persona.
+      english: I’m waiting for someone.
+      responses:
+        - target: Va bene, nessun problema.
+          meaning: All right, no problem.
+        - target: Allora ripasso dopo.
+          meaning: I’ll come back later, then.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Torno subito.
+      english: I’ll be right back.
+      responses:
+        - target: Va bene, l’aspetto.
+          meaning: All right, I’ll wait for you.
+        - target: Faccia presto, per favore.
+          meaning: Please be quick.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Ho fretta.
+      english: I’m in a hurry.
+      responses:
+        - target: Faccio subito.
+          meaning: I’ll be quick.
+        - target: Mi dispiace, c’è da aspettare.
+          meaning: Sorry, there’s a wait.
+    ask-more-time:
+      intent: ask_more_time
+      target: Mi serve ancora un po’ di tempo.
+      english: I need a little more time.
+      responses:
+        - target: Faccia con calma.
+          meaning: Take your time.
+        - target: Va bene, ma solo qualche minuto.
+          meaning: All right, but only a few minutes.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Mi scusi, non lo sapevo.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Non fa niente.
+          meaning: It doesn’t matter.
+        - target: Capisco, ma le regole sono queste.
+          meaning: I understand, but those are the rules.
   Buying:
     how-much:
       intent: ask_price
@@ -442,6 +625,79 @@ sections:
           meaning: Here it is.
         - target: È nel sacchetto.
           meaning: It’s in the bag.
+    ask-item-available:
+      intent: ask_item_available
+      target: Avete questo?
+      english: Do you have this?
+      responses:
+        - target: Sì, glielo prendo.
+          meaning: Yes, I’ll get it for you.
+        - target: No, mi dispiace, non ce l’abbiamo.
+          meaning: No, sorry, we don’t have it.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Bisogna prenotare?
+      english: Do I need to book?
+      responses:
+        - target: Sì, è meglio prenotare.
+          meaning: Yes, it’s best to book.
+        - target: No, non serve.
+          meaning: No, there’s no need.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Non ho soldi con me. Posso pagare più tardi?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Va bene, mi lasci nome e numero.
+          meaning: All right, leave me your name and number.
+        - target: Mi dispiace, deve pagare adesso.
+          meaning: Sorry, you have to pay now.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Questo non funziona.
+      english: This isn’t working.
+      responses:
+        - target: Mi faccia vedere.
+          meaning: Let me see.
+        - target: Sì, purtroppo è guasto.
+          meaning: Yes, I’m afraid it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Scusi, quello è mio.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Mi scusi, ecco a lei.
+          meaning: Sorry, here you are.
+        - target: No, credo che sia mio.
+          meaning: No, I think it’s mine.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Mi dispiace, l’ho rotto per sbaglio.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Non si preoccupi, capita.
+          meaning: Don’t worry, it happens.
+        - target: Purtroppo deve pagarlo.
+          meaning: I’m afraid you’ll have to pay for it.
+    ask-manager:
+      intent: ask_manager
+      target: Posso parlare con il responsabile?
+      english: Could I speak to the manager?
+      responses:
+        - target: Un attimo, lo chiamo.
+          meaning: One moment, I’ll call him.
+        - target: Adesso non c’è, può dire a me.
+          meaning: The manager isn’t in; you can tell me.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Per favore, non mi faccia foto.
+      english: Please don’t photograph me.
+      responses:
+        - target: Certo, mi scusi.
+          meaning: Of course, sorry.
+        - target: La cancello subito.
+          meaning: I’ll delete it right away.
   Access:
     state-wheelchair-user:
       intent: state_wheelchair_user
@@ -520,3 +776,39 @@ sections:
               english: Yes, here you are.
             - target: Non con me.
               english: Not with me.
+    decline-assistance:
+      intent: decline_assistance
+      target: Ce la faccio, grazie.
+      english: I can manage, thank you.
+      responses:
+        - target: Va bene, se ha bisogno sono qui.
+          meaning: All right, I’m here if you need anything.
+        - target: Certo, mi scusi.
+          meaning: Of course, sorry.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Non riesco a fare le scale.
+      english: I can’t manage stairs.
+      responses:
+        - target: C’è l’ascensore, da questa parte.
+          meaning: There’s a lift, this way.
+        - target: Purtroppo ci sono solo le scale.
+          meaning: I’m afraid there are only stairs.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Parli direttamente con me, per favore.
+      english: Please speak to me directly.
+      responses:
+        - target: Ha ragione, mi scusi.
+          meaning: You’re right, I’m sorry.
+        - target: Certo, mi dica.
+          meaning: Of course, go ahead.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: C’è una riduzione per le persone con disabilità?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Sì, con un documento che la attesti.
+          meaning: Yes, with proof of disability.
+        - target: No, il prezzo è uguale per tutti.
+          meaning: No, the price is the same for everyone.

@@ -165,6 +165,7 @@ sections:
         - target: Non ce la faccio, aiuto!
           meaning: I can’t, help!
     been-stung-jellyfish:
+      intent: report_jellyfish_sting
       countryCodes: [IT]
       target: Mi ha punto una medusa.
       english: I’ve been stung by a jellyfish.

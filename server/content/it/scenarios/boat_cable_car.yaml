@@ -216,3 +216,18 @@ sections:
           meaning: Yes, for an extra charge.
         - target: No, oggi c’è troppa gente.
           meaning: No, it’s too busy today.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: Uno skipass per {duration}, per favore.
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration=three_days}
+      responses:
+        - target: Da oggi?
+          meaning: Starting today?
+          answers:
+            - target: Sì, da oggi.
+              english: Yes, from today.
+            - target: No, da domani.
+              english: No, from tomorrow.
+        - target: Ecco. C’è una cauzione per la tessera.
+          meaning: Here you are. There’s a deposit for the card.

@@ -368,6 +368,20 @@ sections:
               english: Just as it is.
         - target: Le porto la scatola delle bustine.
           meaning: I’ll bring you the box of tea bags.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Un cono con due gusti, per favore.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Che gusti?
+          meaning: Which flavours?
+          answers:
+            - target: Cioccolato e fragola.
+              english: Chocolate and strawberry.
+            - target: Questo e questo.
+              english: This one and this one.
+        - target: Abbiamo solo gelati confezionati.
+          meaning: We only have wrapped ice creams.
   While you are there:
     wheres-sugar:
       target: Dov’è lo zucchero?

@@ -572,6 +572,39 @@ sections:
           meaning: I’ll print them now.
         - target: Li ritiri in segreteria.
           meaning: Collect them at reception.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Posso accompagnare il paziente?
+      english: Can I come with the patient?
+      responses:
+        - target: Sì, ma solo una persona.
+          meaning: Yes, but only one person.
+        - target: No, mi dispiace, non è possibile.
+          meaning: No, I’m sorry, that isn’t possible.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Cerco un familiare che è stato portato qui.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Come si chiama il paziente?
+          meaning: What’s the patient’s name?
+          answers:
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
+            - target: Glielo mostro sul telefono.
+              english: I’ll show you on my phone.
+        - target: Aspetti qui, vado a chiedere.
+          meaning: Wait here; I’ll go and ask.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Quando posso uscire dall’ospedale?
+      english: When can I leave the hospital?
+      responses:
+        - target: Domani, se va tutto bene.
+          meaning: Tomorrow, if all goes well.
+        - target: Dobbiamo aspettare i risultati degli esami.
+          meaning: We have to wait for the test results.
   Dentist:
     need-dentist:
       intent: need_dentist
@@ -611,3 +644,13 @@ sections:
               english: Yes, please.
             - target: No, grazie.
               english: No, thank you.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Il mio animale sta male. Dove trovo un veterinario?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Ce n’è uno qui vicino, le scrivo l’indirizzo.
+          meaning: There’s one nearby; I’ll write down the address.
+        - target: A quest’ora deve chiamare una clinica di turno.
+          meaning: At this hour you’ll have to call an emergency vet.

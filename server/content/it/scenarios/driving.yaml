@@ -151,6 +151,24 @@ sections:
           meaning: Is there another way?
         - target: Quando riapre?
           meaning: When does it reopen?
+    ask-road-open:
+      intent: ask_road_open
+      target: La strada è aperta?
+      english: Is the road open?
+      responses:
+        - target: Sì, si passa.
+          meaning: Yes, you can get through.
+        - target: No, è chiusa. Segua la deviazione.
+          meaning: No, it’s closed. Follow the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Servono le catene da neve?
+      english: Do I need snow chains?
+      responses:
+        - target: Sì, catene o gomme invernali.
+          meaning: Yes, chains or winter tyres.
+        - target: Oggi no, ma le tenga in macchina.
+          meaning: Not today, but keep them in the car.
   Parking:
     ask-park-here:
       intent: ask_park_here
@@ -209,6 +227,15 @@ sections:
         - countryCodes: [CH]
           target: Chiami la polizia comunale.
           meaning: Call the municipal police.
+    ask-move-car:
+      intent: ask_move_car
+      target: Può spostare la macchina? Non riesco a uscire.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Mi scusi, la sposto subito.
+          meaning: Sorry, I’ll move it right away.
+        - target: Non è la mia.
+          meaning: It isn’t mine.
   Breakdowns and accidents:
     report-breakdown:
       intent: report_breakdown
@@ -295,3 +322,17 @@ sections:
           meaning: Yes, go ahead and photograph them.
         - target: Preferisco aspettare la polizia.
           meaning: I’d rather wait for the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Ho chiuso le chiavi dentro la macchina.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Chiamo il soccorso stradale.
+          meaning: I’ll call roadside assistance.
+        - target: È a noleggio?
+          meaning: Is it a hire car?
+          answers:
+            - target: Sì.
+              english: Yes.
+            - target: No.
+              english: No.

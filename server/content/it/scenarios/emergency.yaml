@@ -578,3 +578,45 @@ sections:
               english: I’ll write it down for you.
         - target: Le cerco il numero.
           meaning: I’ll find the number for you.
+  Danger:
+    shout-warning:
+      intent: shout_warning
+      target: Attenzione!
+      english: Look out!
+      responses:
+        - target: Grazie, non avevo visto!
+          meaning: Thanks, I hadn’t seen it!
+        - target: Tutto bene, grazie.
+          meaning: All fine, thanks.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Sta bene? Ha bisogno di aiuto?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Sto bene, grazie.
+          meaning: I’m fine, thanks.
+        - target: Sto male, chiami un’ambulanza.
+          meaning: I feel ill; call an ambulance.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Dobbiamo evacuare? Dove dobbiamo andare?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Sì, uscite subito e seguitemi.
+          meaning: Yes, leave now and follow me.
+        - target: No, restate dentro e aspettate istruzioni.
+          meaning: No, stay inside and wait for instructions.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Non mi sento al sicuro. Posso restare qui con lei?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Certo, resti pure qui.
+          meaning: Of course, stay here.
+        - target: Vuole che chiami la polizia?
+          meaning: Do you want me to call the police?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.

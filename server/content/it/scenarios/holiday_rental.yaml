@@ -66,6 +66,15 @@ sections:
           meaning: Here they are.
         - target: Anche quelli dei bambini?
           meaning: The children’s too?
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Quando mi restituite la cauzione?
+      english: When do I get the deposit back?
+      responses:
+        - target: Alla fine, dopo il controllo.
+          meaning: At the end, after the inspection.
+        - target: Entro una settimana, sulla carta.
+          meaning: Within a week, on your card.
   In the flat:
     ask-appliance-use:
       intent: ask_appliance_use
@@ -229,3 +238,39 @@ sections:
           meaning: Yes, with water filling and emptying too.
         - target: Ne è rimasta una senza corrente.
           meaning: There’s one left without electricity.
+    ask-showers:
+      intent: ask_showers
+      target: Dove sono le docce?
+      english: Where are the showers?
+      responses:
+        - target: In fondo, accanto ai bagni.
+          meaning: At the far end, next to the toilets.
+        - target: Di là, ma serve un gettone.
+          meaning: That way, but you need a token.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Possiamo fare una grigliata qui?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Solo nell’area attrezzata.
+          meaning: Only in the designated area.
+        - target: No, è vietato per il rischio di incendi.
+          meaning: No, it’s banned because of the fire risk.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Dove posso svuotare il gabinetto del camper e fare il pieno d’acqua?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: C’è un punto di scarico vicino all’ingresso.
+          meaning: There’s a service point by the entrance.
+        - target: Qui no, deve andare in un’area camper.
+          meaning: Not here; you need to go to a motorhome stopover.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Possiamo passare la notte qui con il camper?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Sì, ma senza mettere fuori tavoli e sedie.
+          meaning: Yes, but don’t put out tables or chairs.
+        - target: No, qui è vietato.
+          meaning: No, it isn’t allowed here.

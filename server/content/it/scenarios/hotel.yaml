@@ -200,6 +200,78 @@ sections:
           meaning: We have one on the ground floor.
         - target: Purtroppo le docce hanno un gradino.
           meaning: The showers have a step, I’m afraid.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Possiamo avere camere una accanto all’altra?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Sì, ne ho due vicine.
+          meaning: Yes, I have two side by side.
+        - target: No, ma sono sullo stesso piano.
+          meaning: No, but they’re on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Posso avere una camera al piano terra?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Sì, ce n’è una libera.
+          meaning: Yes, there’s one free.
+        - target: No, ma c’è l’ascensore.
+          meaning: No, but there’s a lift.
+    ask-door-width:
+      intent: ask_door_width
+      target: Quanti centimetri è larga la porta?
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: Ottanta centimetri.
+          meaning: Eighty centimetres.
+        - target: Non lo so, vado a misurarla.
+          meaning: I don’t know; I’ll go and measure it.
+  Changes and payment:
+    state-already-paid:
+      intent: state_already_paid
+      target: Ho già pagato.
+      english: I’ve already paid.
+      responses:
+        - target: Ha ragione, mi scusi.
+          meaning: You’re right, I’m sorry.
+        - target: Ha la ricevuta?
+          meaning: Do you have the receipt?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: Glielo mostro sul telefono.
+              english: I’ll show you on my phone.
+    cancel-booking:
+      intent: cancel_booking
+      target: Vorrei annullare la mia prenotazione.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: A che nome?
+          meaning: In what name?
+          answers:
+            - target: A nome {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Glielo mostro sul telefono.
+              english: I’ll show you on my phone.
+        - target: Va bene, ma c’è una penale da pagare.
+          meaning: All right, but there’s a cancellation fee.
+    change-booking:
+      intent: change_booking
+      target: Posso modificare la mia prenotazione?
+      english: Can I change my booking?
+      responses:
+        - target: Certo, per quando?
+          meaning: Of course, for when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day=tomorrow}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
+        - target: Mi dispiace, questa tariffa non è modificabile.
+          meaning: Sorry, this rate doesn’t allow changes.
   During your stay:
     what-time-breakfast:
       intent: ask_breakfast_time
@@ -272,6 +344,33 @@ sections:
           meaning: We’ll ring your room.
         - target: A quell’ora non c’è nessuno.
           meaning: Nobody is here at that hour.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: Fino a che ora è aperta la piscina?
+      english: Until what time is the pool open?
+      responses:
+        - target: Fino alle sette di sera.
+          meaning: Until seven in the evening.
+        - target: In questo periodo è chiusa.
+          meaning: It’s closed at this time of year.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Dove posso lasciare la bici al sicuro?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: In garage, è chiuso a chiave.
+          meaning: In the garage; it’s kept locked.
+        - target: Solo fuori, con il lucchetto.
+          meaning: Only outside, with a lock.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Dove posso far asciugare vestiti e scarponi bagnati?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Di sotto c’è un locale apposta.
+          meaning: There’s a room for that downstairs.
+        - target: Li lasci a me, ci penso io.
+          meaning: Leave them with me; I’ll see to it.
   Asking for things:
     may-more-towels:
       intent: ask_more_towels
@@ -408,6 +507,33 @@ sections:
           meaning: We’ll move you straight away.
         - target: Salgo a controllare.
           meaning: I’ll come up and check.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Può mandare qualcuno a dare un’occhiata?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Mando subito qualcuno.
+          meaning: I’ll send someone right away.
+        - target: Il tecnico viene domani mattina.
+          meaning: The technician is coming tomorrow morning.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Ho perso la chiave della camera.
+      english: I’ve lost my room key.
+      responses:
+        - target: Gliene do subito un’altra.
+          meaning: I’ll give you another right away.
+        - target: Mi serve un documento, per favore.
+          meaning: I need some ID, please.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Potete fare meno rumore, per favore?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Ci scusi, facciamo più piano.
+          meaning: Sorry, we’ll be quieter.
+        - target: Abbiamo quasi finito.
+          meaning: We’ve nearly finished.
   Checking out:
     when-check-out:
       intent: ask_checkout_time

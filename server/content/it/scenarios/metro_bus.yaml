@@ -394,6 +394,7 @@ sections:
           meaning: So do I, but there’s a seat there.
   Problems:
     missed-stop:
+      intent: report_missed_stop
       target: Ho saltato la mia fermata.
       english: I’ve missed my stop.
       responses:
@@ -471,3 +472,12 @@ sections:
           meaning: Call the number written on it.
         - target: Compili il modulo per il rimborso.
           meaning: Fill in the refund form.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Dove e come pago la multa?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Può pagarla subito a me.
+          meaning: You can pay me right now.
+        - target: Le istruzioni sono sul verbale.
+          meaning: The instructions are on the notice.

@@ -95,6 +95,15 @@ sections:
           meaning: Yes, each.
         - target: No, in tutto.
           meaning: No, altogether.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Che cosa è compreso nel prezzo?
+      english: What’s included in the price?
+      responses:
+        - target: È tutto compreso.
+          meaning: Everything is included.
+        - target: Solo questo, il resto si paga a parte.
+          meaning: Only this; the rest is extra.
   Time:
     what-time:
       intent: ask_time
@@ -184,6 +193,33 @@ sections:
           meaning: That’s fine, we’ll wait for you.
         - target: Purtroppo non possiamo aspettare.
           meaning: We can’t wait, I’m afraid.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: C’è qualcosa prima?
+      english: Is there anything earlier?
+      responses:
+        - target: Sì, un’ora prima.
+          meaning: Yes, an hour earlier.
+        - target: No, prima non c’è niente.
+          meaning: No, there’s nothing earlier.
+    ask-later-time:
+      intent: ask_later_time
+      target: C’è qualcosa più tardi?
+      english: Is there anything later?
+      responses:
+        - target: Sì, un’ora dopo.
+          meaning: Yes, an hour later.
+        - target: No, dopo non c’è niente.
+          meaning: No, there’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      target: A che ora dobbiamo essere di ritorno?
+      english: What time do we need to be back?
+      responses:
+        - target: Entro le cinque.
+          meaning: By five.
+        - target: Quando volete, non c’è un orario.
+          meaning: Whenever you like; there’s no set time.
   Days and dates:
     what-day-today:
       target: Che giorno è oggi?

@@ -146,6 +146,24 @@ sections:
               english: No, nobody is hurt.
         - target: Restate dove siete e tenete acceso il telefono.
           meaning: Stay where you are and keep your phone on.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Quali sono i percorsi facili?
+      english: Which routes are easy?
+      responses:
+        - target: Questi qui, glieli indico sulla mappa.
+          meaning: These ones; I’ll show you on the map.
+        - target: Qui sono tutti piuttosto impegnativi.
+          meaning: They’re all quite demanding here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Tenga il cane, per favore.
+      english: Please hold on to your dog.
+      responses:
+        - target: Certo, gli metto il guinzaglio.
+          meaning: Of course, I’ll put him on the lead.
+        - target: Non è il mio cane.
+          meaning: It isn’t my dog.
   Taking a break:
     ask-refill-water:
       intent: ask_refill_water
@@ -224,3 +242,55 @@ sections:
           meaning: Yes, next to the kiosk.
         - target: No, deve andare in un bar.
           meaning: No, you’ll have to go to a café.
+  Sports:
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: C’è un bagnino qui?
+      english: Is there a lifeguard here?
+      responses:
+        - target: Sì, è là sulla torretta.
+          meaning: Yes, over there on the tower.
+        - target: No, qui non c’è sorveglianza.
+          meaning: No, nobody is on watch here.
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: Posso noleggiare l’attrezzatura qui?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Sì, a ore o a giornata.
+          meaning: Yes, by the hour or by the day.
+        - target: No, il noleggio è in paese.
+          meaning: No, the hire shop is in the village.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: È adatto ai principianti?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Sì, è facile.
+          meaning: Yes, it’s easy.
+        - target: No, ci vuole esperienza.
+          meaning: No, you need experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Posso prenotare una lezione in inglese?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Sì, per quando?
+          meaning: Yes, for when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day=tomorrow}
+            - target: Il prima possibile.
+              english: As soon as possible.
+        - target: Mi dispiace, solo in italiano.
+          meaning: Sorry, only in Italian.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Ho una gomma della bici a terra. Ha una pompa?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Sì, ecco, tenga.
+          meaning: Yes, here you are.
+        - target: No, provi al distributore.
+          meaning: No, try the petrol station.

@@ -127,6 +127,29 @@ sections:
           meaning: I’ll check now.
         - target: Per ora no, mi lasci un recapito.
           meaning: Not so far. Leave me your contact details.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Il mio cane è scappato. L’ha visto?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Sì, è andato da quella parte.
+          meaning: Yes, it went that way.
+        - target: No. Ha una foto?
+          meaning: No. Do you have a photo?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, purtroppo no.
+              english: No, I’m afraid not.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Ci sono telecamere di sorveglianza qui?
+      english: Are there security cameras here?
+      responses:
+        - target: Sì, ma le immagini può chiederle solo la polizia.
+          meaning: Yes, but the police have to request the footage.
+        - target: No, qui non ce ne sono.
+          meaning: No, there are none here.
   The details:
     where-and-when:
       speakerRole: staff
@@ -287,6 +310,34 @@ sections:
           meaning: Here it is, signed and stamped.
         - target: Sarà pronta domani.
           meaning: It’ll be ready tomorrow.
+  Next steps:
+    ask-form-help:
+      intent: ask_form_help
+      target: Mi aiuta a compilare questo modulo?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Certo, scriva qui nome e cognome.
+          meaning: Of course, write your full name here.
+        - target: Un attimo, chiamo un collega.
+          meaning: One moment, I’ll call a colleague.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Se lo trovate, contattatemi, per favore.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Certo, mi lasci un numero di telefono.
+          meaning: Of course, leave me a phone number.
+        - target: È meglio che richiami lei tra qualche giorno.
+          meaning: It’s best if you call in a few days.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Dove posso fare delle fototessere?
+      english: Where can I get passport photos?
+      responses:
+        - target: C’è una cabina in stazione.
+          meaning: There’s a booth at the station.
+        - target: Dal fotografo, qui vicino.
+          meaning: At the photo shop nearby.
   Being stopped:
     documents-please:
       speakerRole: staff

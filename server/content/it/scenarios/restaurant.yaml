@@ -394,6 +394,39 @@ sections:
           meaning: I’ll put it in the middle.
         - target: Lo faccio dividere in cucina.
           meaning: I’ll have it split in the kitchen.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Ci serve ancora qualche minuto.
+      english: We need a few more minutes.
+      responses:
+        - target: Certo, fate con calma.
+          meaning: Of course, take your time.
+        - target: Intanto vi porto dell’acqua?
+          meaning: Shall I bring you some water in the meantime?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
+  Special requests:
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: Posso avere la salsa a parte?
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Certo, gliela porto a parte.
+          meaning: Of course, I’ll serve it separately.
+        - target: Mi dispiace, è già cotto nella salsa.
+          meaning: Sorry, it’s already cooked in the sauce.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Con pochissimo sale, per favore.
+      english: With very little salt, please.
+      responses:
+        - target: Va bene, lo dico in cucina.
+          meaning: All right, I’ll tell the kitchen.
+        - target: Questo è già salato, meglio qualcosa alla griglia.
+          meaning: This dish is already salted; something grilled would be better.
   During the meal:
     more-bread:
       intent: ask_more_bread
@@ -488,6 +521,24 @@ sections:
           meaning: I’m glad!
         - target: Grazie, lo dico in cucina.
           meaning: Thank you, I’ll tell the kitchen.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Può togliere questa sedia, per favore?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Certo, la tolgo subito.
+          meaning: Of course, I’ll take it away now.
+        - target: Vi do un tavolo con più spazio.
+          meaning: I’ll give you a table with more room.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Posso avere un po’ d’acqua per il cane?
+      english: Could I have some water for my dog?
+      responses:
+        - target: Certo, porto una ciotola.
+          meaning: Of course, I’ll bring a bowl.
+        - target: Sì, c’è una ciotola all’ingresso.
+          meaning: Yes, there’s a bowl at the entrance.
   Problems:
     didnt-order:
       intent: report_wrong_order

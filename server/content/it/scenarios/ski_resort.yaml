@@ -85,6 +85,7 @@ sections:
         - target: Faccio le rosse senza problemi.
           meaning: I’m fine on reds.
     boots-too-tight:
+      intent: ask_bigger_boots
       target: Gli scarponi mi stringono.
       english: The boots are too tight.
       responses:

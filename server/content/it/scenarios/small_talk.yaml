@@ -76,6 +76,24 @@ sections:
           meaning: Nice to meet you, madam.
         - target: Piacere di conoscerla.
           meaning: Pleased to meet you.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Ho un appuntamento con questa persona.
+      english: I have an appointment with this person.
+      responses:
+        - target: Si accomodi, l’avviso subito.
+          meaning: Take a seat; I’ll let them know.
+        - target: Non c’è ancora, arriva tra poco.
+          meaning: They’re not in yet; they’ll be here shortly.
+    ask-join:
+      intent: ask_join
+      target: Posso unirmi a voi?
+      english: May I join you?
+      responses:
+        - target: Certo, volentieri!
+          meaning: Of course, gladly!
+        - target: Ci dispiace, stiamo andando via.
+          meaning: Sorry, we’re just leaving.
   About you:
     where-from:
       speakerRole: staff
@@ -265,3 +283,26 @@ sections:
           meaning: You too!
         - target: Grazie, anche a lei.
           meaning: Thanks, and you.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Offro io.
+      english: It’s on me.
+      responses:
+        - target: Grazie, la prossima volta tocca a me.
+          meaning: Thanks, next time it’s my turn.
+        - target: Ma no, facciamo a metà.
+          meaning: No, no, let’s go halves.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Possiamo vederci in un altro momento?
+      english: Could we meet at another time?
+      responses:
+        - target: Certo, domani va bene?
+          meaning: Of course, is tomorrow all right?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Meglio un altro giorno.
+              english: Another day would be better.
+        - target: Purtroppo posso solo a quell’ora.
+          meaning: I’m afraid I can only make that time.

@@ -175,6 +175,15 @@ sections:
           meaning: Under the jar.
         - target: Qui, scade domani.
           meaning: Here. It expires tomorrow.
+    ask-batteries:
+      intent: ask_batteries
+      target: Avete delle pile come questa?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Sì, sono vicino alla cassa.
+          meaning: Yes, they’re by the till.
+        - target: No, provi in ferramenta.
+          meaning: No, try a hardware shop.
   Fruit and vegetables:
     weigh-fruit-myself:
       intent: ask_weigh_produce

@@ -398,6 +398,15 @@ sections:
           meaning: Here you are.
         - target: Posso pagare in euro?
           meaning: Can I pay in euros?
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Per favore, aspetti che io entri.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Certo, aspetto qui.
+          meaning: Of course, I’ll wait here.
+        - target: Qui non posso fermarmi, aspetto all’angolo.
+          meaning: I can’t stop here; I’ll wait at the corner.
   Problems:
     isnt-right-address:
       target: Non è l’indirizzo giusto.

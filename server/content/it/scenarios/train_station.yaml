@@ -337,6 +337,7 @@ sections:
         - target: È guasto, chiamo l’assistenza.
           meaning: It’s out of order. I’ll call for assistance.
     take-bike:
+      intent: ask_bike_on_board
       target: Posso portare la bici?
       english: Can I take my bike?
       responses:
@@ -429,6 +430,15 @@ sections:
               english: No, the one next to it.
         - target: Non riesco, ho mal di schiena.
           meaning: I can’t, I have a bad back.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Questo biglietto è valido qui?
+      english: Is this ticket valid here?
+      responses:
+        - target: Sì, è valido.
+          meaning: Yes, it’s valid.
+        - target: No, deve farne un altro.
+          meaning: No, you need to buy another.
   Delays and refunds:
     how-late:
       intent: ask_train_delay
@@ -539,6 +549,7 @@ sections:
         - target: Avviso il capotreno.
           meaning: I’ll alert the conductor.
     ticket-wont-open-gate:
+      intent: report_ticket_gate_fault
       countryCodes: [IT]
       target: Il mio biglietto non apre il varco.
       english: My ticket won’t open the gate.

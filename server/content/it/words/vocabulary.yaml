@@ -468,3 +468,53 @@ hairdresser: parrucchiere
 playground: parco giochi
 beach: spiaggia
 town_centre: centro
+fruit: frutta
+vegetables: verdure
+ice_cream: gelato
+pasta: pasta
+biscuit: biscotti
+crisps: patatine in busta
+olive_oil: olio d’oliva
+jam: marmellata
+tofu: tofu
+fish_stock: brodo di pesce
+meat_stock: brodo di carne
+ice_cubes: cubetti di ghiaccio
+thumb: pollice
+shortness_of_breath: fiato corto
+palpitations: palpitazioni
+nosebleed: sangue dal naso
+conjunctivitis: congiuntivite
+cough_syrup: sciroppo per la tosse
+shower_gel: bagnoschiuma
+after_sun: doposole
+lip_balm: burro di cacao
+tweezers: pinzette
+comb: pettine
+baby_bottle: biberon
+laundry_detergent: detersivo per il bucato
+incontinence_pads: assorbenti per incontinenza
+contact_lenses: lenti a contatto
+helmet: casco
+ski_boots: scarponi da sci
+car_key: chiave della macchina
+water_bottle: borraccia
+pen: penna
+crutches: stampelle
+skis: sci
+tent: tenda da campeggio
+gas_canister: bomboletta di gas
+padlock: lucchetto
+soft_toy: peluche
+warning_light: spia
+jump_leads: cavi per la batteria
+lift: ascensore
+remote_control: telecomando
+corkscrew: cavatappi
+coffee_machine: macchina del caffè
+restaurant: ristorante
+convenience_store: minimarket
+swimming_pool: piscina
+repair_garage: officina
+bike_shop: negozio di biciclette
+optician: ottico
