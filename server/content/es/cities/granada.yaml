@@ -240,6 +240,7 @@ venues:
             meaning: Yes, it has snow until June.
   banuelo:
     name: El Bañuelo
+    englishName: El Bañuelo Arab Baths
     kind: Monument
     scenario: museum
     position: [37.1784, -3.593]

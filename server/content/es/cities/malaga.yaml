@@ -5,6 +5,7 @@ radiusKm: 14
 venues:
   alcazaba:
     name: Alcazaba de Málaga
+    englishName: Alcazaba of Málaga
     kind: Fortress
     scenario: museum
     position: [36.7212, -4.4158]

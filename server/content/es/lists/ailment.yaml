@@ -123,3 +123,11 @@ items:
     label: Migraine
     target: la migraña
     english: migraine
+  nosebleed:
+    label: Nosebleed
+    target: la hemorragia nasal
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: la conjuntivitis
+    english: conjunctivitis

@@ -51,11 +51,15 @@ items:
     label: Water heater
     target: el calentador
     english: the water heater
-  coffee_maker:
-    label: Coffee maker
-    target: la cafetera
-    english: the coffee maker
   ceramic_hob:
     label: Ceramic hob
     target: la vitrocerámica
     english: the ceramic hob
+  coffee_machine:
+    label: Coffee machine
+    target: la cafetera
+    english: the coffee machine
+  remote_control:
+    label: Remote control
+    target: el mando a distancia
+    english: the remote control

@@ -127,3 +127,39 @@ items:
     label: Coat
     target: el abrigo
     english: my coat
+  car_key:
+    label: Car key
+    target: la llave del coche
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: la botella de agua
+    english: my water bottle
+  pen:
+    label: Pen
+    target: el bolígrafo
+    english: my pen
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: las muletas
+    english: my crutches
+  skis:
+    label: Skis
+    target: los esquís
+    english: my skis
+  tent:
+    label: Tent
+    target: la tienda de campaña
+    english: my tent
+  helmet:
+    label: Helmet
+    target: el casco
+    english: my helmet
+  ski_boots:
+    label: Ski boots
+    target: las botas de esquí
+    english: my ski boots

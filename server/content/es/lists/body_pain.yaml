@@ -159,3 +159,7 @@ items:
     label: Joints
     target: me duelen las articulaciones
     english: my joints hurt
+  thumb:
+    label: Thumb
+    target: me duele el pulgar
+    english: my thumb hurts

@@ -39,3 +39,23 @@ items:
   scissors:
     target: unas tijeras
     english: some scissors
+  pen:
+    label: Pen
+    target: un bolígrafo
+    english: a pen
+  padlock:
+    label: Padlock
+    target: un candado
+    english: a padlock
+  helmet:
+    label: Helmet
+    target: un casco
+    english: a helmet
+  tweezers:
+    label: Tweezers
+    target: unas pinzas de depilar
+    english: some tweezers
+  jump_leads:
+    label: Jump leads
+    target: unas pinzas de arranque
+    english: some jump leads

@@ -83,3 +83,7 @@ items:
     label: Number plate
     target: la matrícula
     english: the number plate
+  warning_light:
+    label: Warning light
+    target: un testigo del salpicadero
+    english: a warning light

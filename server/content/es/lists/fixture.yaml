@@ -99,3 +99,11 @@ items:
     label: Shutter
     target: la persiana
     english: the shutter
+  coffee_machine:
+    label: Coffee machine
+    target: la cafetera
+    english: the coffee machine
+  remote_control:
+    label: Remote control
+    target: el mando a distancia
+    english: the remote control

@@ -111,3 +111,7 @@ items:
     label: Both feet
     target: me duelen los pies
     english: my feet hurt
+  thumb:
+    label: Thumb
+    target: me duele el pulgar
+    english: my thumb hurts

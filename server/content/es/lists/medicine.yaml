@@ -222,3 +222,7 @@ items:
     label: Contraceptive pill
     target: píldoras anticonceptivas
     english: contraceptive pills
+  cough_syrup:
+    label: Cough syrup
+    target: jarabe para la tos
+    english: cough syrup

@@ -115,3 +115,27 @@ items:
     label: Bicycle
     target: mi bicicleta
     english: my bicycle
+  car_key:
+    label: Car key
+    target: mi llave del coche
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mi botella de agua
+    english: my water bottle
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: mis muletas
+    english: my crutches
+  skis:
+    label: Skis
+    target: mis esquís
+    english: my skis
+  helmet:
+    label: Helmet
+    target: mi casco
+    english: my helmet

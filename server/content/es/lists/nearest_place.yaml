@@ -87,3 +87,27 @@ items:
     label: Beach
     target: la playa más cercana
     english: the nearest beach
+  restaurant:
+    label: Restaurant
+    target: el restaurante más cercano
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: la tienda de alimentación más cercana
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: la piscina más cercana
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: el taller mecánico más cercano
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: la tienda de bicicletas más cercana
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: la óptica más cercana
+    english: the nearest optician

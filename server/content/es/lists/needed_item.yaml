@@ -166,3 +166,51 @@ items:
     label: Face mask
     target: una mascarilla
     english: a face mask
+  water_bottle:
+    label: Water bottle
+    target: una botella de agua
+    english: a water bottle
+  pen:
+    label: Pen
+    target: un bolígrafo
+    english: a pen
+  crutches:
+    label: Crutches
+    target: unas muletas
+    english: crutches
+  tent:
+    label: Tent
+    target: una tienda de campaña
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: un cartucho de gas
+    english: a gas canister
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy
+  helmet:
+    label: Helmet
+    target: un casco
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: unas botas de esquí
+    english: ski boots
+  contact_lenses:
+    label: Contact lenses
+    target: lentillas
+    english: contact lenses
+  after_sun:
+    label: After-sun lotion
+    target: crema para después del sol
+    english: after-sun lotion
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberón
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: detergente para la ropa
+    english: laundry detergent

@@ -510,3 +510,47 @@ items:
     label: MSG
     target: glutamato monosódico
     english: MSG
+  fruit:
+    label: Fruit
+    target: fruta
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: verduras
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: helado
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: pasta
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: galletas
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: patatas fritas de bolsa
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: aceite de oliva
+    english: olive oil
+  jam:
+    label: Jam
+    target: mermelada
+    english: jam
+  tofu:
+    label: Tofu
+    target: tofu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: caldo de pescado
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: caldo de carne
+    english: meat stock

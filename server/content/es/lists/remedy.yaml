@@ -57,3 +57,7 @@ items:
     label: Oral rehydration salts
     target: suero oral
     english: oral rehydration salts
+  cough_syrup:
+    label: Cough syrup
+    target: jarabe para la tos
+    english: cough syrup

@@ -91,3 +91,19 @@ items:
     label: Hearing aid
     target: el audífono
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: la llave del coche
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: la botella de agua
+    english: my water bottle
+  pen:
+    label: Pen
+    target: el bolígrafo
+    english: my pen
+  soft_toy:
+    label: Soft toy
+    target: un peluche
+    english: a soft toy

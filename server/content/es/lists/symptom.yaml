@@ -103,3 +103,19 @@ items:
     label: Thrush
     target: candidiasis
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: dificultad para respirar
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: palpitaciones
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: una hemorragia nasal
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: conjuntivitis
+    english: conjunctivitis

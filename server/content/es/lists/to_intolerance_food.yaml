@@ -526,3 +526,27 @@ items:
     label: Fructose
     target: a la fructosa
     english: to fructose
+  fruit:
+    label: Fruit
+    target: a la fruta
+    english: to fruit
+  vegetables:
+    label: Vegetables
+    target: a las verduras
+    english: to vegetables
+  olive_oil:
+    label: Olive oil
+    target: al aceite de oliva
+    english: to olive oil
+  tofu:
+    label: Tofu
+    target: al tofu
+    english: to tofu
+  fish_stock:
+    label: Fish stock
+    target: al caldo de pescado
+    english: to fish stock
+  meat_stock:
+    label: Meat stock
+    target: al caldo de carne
+    english: to meat stock

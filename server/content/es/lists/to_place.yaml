@@ -134,3 +134,11 @@ items:
     label: Town centre
     target: al centro
     english: to the town centre
+  swimming_pool:
+    label: Swimming pool
+    target: a la piscina
+    english: to the swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: al taller mecánico
+    english: to the car repair garage

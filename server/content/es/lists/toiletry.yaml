@@ -114,3 +114,35 @@ items:
     label: Face mask
     target: una mascarilla
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: gel de ducha
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: crema para después del sol
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: bálsamo labial
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: unas pinzas de depilar
+    english: tweezers
+  comb:
+    label: Comb
+    target: un peine
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: un biberón
+    english: a baby’s bottle
+  incontinence_pads:
+    label: Incontinence pads
+    target: compresas para la incontinencia
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: lentillas
+    english: contact lenses

@@ -410,6 +410,29 @@ sections:
           meaning: Go to the airline’s desk.
         - target: Hay otro esta tarde, pagando la diferencia.
           meaning: There’s another this afternoon, if you pay the difference.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Me han dañado la silla de ruedas.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Lo siento, vamos a hacer el parte ahora mismo.
+          meaning: I’m sorry; let’s fill in a report right away.
+        - target: ¿Necesita que le prestemos una?
+          meaning: Do you need to borrow one?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: ¿Me puede poner en el próximo vuelo?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Sí, todavía quedan plazas.
+          meaning: Yes, there are still seats.
+        - target: Va completo. No hay plazas hasta mañana.
+          meaning: It’s full. There are no seats until tomorrow.
   Arriving:
     which-belt-bags:
       intent: ask_baggage_belt

@@ -222,3 +222,22 @@ sections:
           meaning: Just before the exit.
         - target: Ya ha cerrado.
           meaning: It has already closed.
+  Pools and spas:
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: ¿Dónde están los vestuarios?
+      english: Where are the changing rooms?
+      responses:
+        - target: Al fondo a la derecha.
+          meaning: At the far end, on the right.
+        - target: En la planta de abajo.
+          meaning: Downstairs.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: ¿Aquí hay que llevar bañador?
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Sí, el bañador es obligatorio.
+          meaning: Yes, a swimsuit is compulsory.
+        - target: No, solo la toalla.
+          meaning: No, just a towel.

@@ -129,6 +129,57 @@ sections:
           meaning: Do it from your bank’s app.
         - target: Puede llamar a su banco desde aquí.
           meaning: You can call your bank from here.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Cóbreme en la moneda local, por favor.
+      english: Please charge me in the local currency.
+      responses:
+        - target: Claro, en euros, sin conversión.
+          meaning: Of course, in euros, with no conversion.
+        - target: Puede elegirlo usted en la pantalla.
+          meaning: You can choose on the screen.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Creo que el cambio está mal.
+      english: I think the change is wrong.
+      responses:
+        - target: Tiene razón, disculpe.
+          meaning: You’re right, I’m sorry.
+        - target: Vamos a contarlo otra vez.
+          meaning: Let’s count it again.
+    report-double-charge:
+      intent: report_double_charge
+      target: Me han cobrado dos veces en la tarjeta.
+      english: My card has been charged twice.
+      responses:
+        - target: Lo compruebo y le devuelvo uno de los cargos.
+          meaning: I’ll check and refund one of the charges.
+        - target: Solo nos consta un pago, consulte a su banco.
+          meaning: We only show one payment; ask your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Quiero que me devuelvan el dinero.
+      english: I’d like my money back.
+      responses:
+        - target: ¿Tiene el tique?
+          meaning: Do you have the receipt?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
+        - target: Lo siento, no se puede devolver el dinero.
+          meaning: Sorry, it isn’t refundable.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: ¿Me hace una factura a nombre de mi empresa?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Claro, necesito los datos fiscales de la empresa.
+          meaning: Of course, I need the company’s details.
+        - target: Se la enviamos más tarde.
+          meaning: We’ll send it to you later.
   Post:
     ask-post-office:
       intent: ask_post_office

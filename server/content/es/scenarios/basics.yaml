@@ -216,6 +216,63 @@ sections:
           meaning: Of course, go ahead.
         - target: Ahora no puedo, lo siento.
           meaning: I can’t right now, sorry.
+  Everyday expressions:
+    informal-hello:
+      target: Buenas.
+      english: Hi there.
+      responses:
+        - target: Hola, buenas.
+          meaning: Hello there.
+        - target: Muy buenas.
+          meaning: Hello.
+    enjoy-your-meal:
+      target: ¡Que aproveche!
+      english: Enjoy your meal!
+      responses:
+        - target: ¡Gracias, igualmente!
+          meaning: Thanks, you too!
+        - target: ¡Gracias!
+          meaning: Thank you!
+    all-the-best:
+      target: ¡Que vaya bien!
+      english: All the best!
+      responses:
+        - target: ¡Gracias, igualmente!
+          meaning: Thanks, you too!
+        - target: ¡Hasta luego!
+          meaning: Goodbye!
+    see-you-tomorrow:
+      target: ¡Hasta mañana!
+      english: See you tomorrow!
+      responses:
+        - target: ¡Hasta mañana!
+          meaning: See you tomorrow!
+        - target: Mañana no estoy. ¡Hasta pronto!
+          meaning: I’m not here tomorrow. See you soon!
+    have-good-trip:
+      target: ¡Buen viaje!
+      english: Have a good trip!
+      responses:
+        - target: ¡Gracias, igualmente!
+          meaning: Thanks, you too!
+        - target: ¡Gracias, hasta pronto!
+          meaning: Thanks, see you soon!
+    best-wishes:
+      target: ¡Felicidades!
+      english: Congratulations, or happy birthday!
+      responses:
+        - target: ¡Muchas gracias!
+          meaning: Thank you very much!
+        - target: ¡Gracias, qué amable!
+          meaning: Thanks, how kind!
+    no-problem:
+      target: No pasa nada.
+      english: No problem.
+      responses:
+        - target: Gracias, muy amable.
+          meaning: Thanks, that’s very kind.
+        - target: Perdone otra vez.
+          meaning: Sorry again.
   Understanding:
     speak-english:
       intent: ask_speak_english
@@ -413,6 +470,123 @@ sections:
           meaning: Yes, you can drink it.
         - target: Aquí es mejor beber agua embotellada.
           meaning: It’s better to drink bottled water here.
+  Asking a favour:
+    ask-permission:
+      intent: ask_permission
+      target: ¿Puedo?
+      english: May I?
+      responses:
+        - target: Sí, adelante.
+          meaning: Yes, go ahead.
+        - target: No, lo siento, no se puede.
+          meaning: No, sorry, it isn’t allowed.
+    ask-show-how:
+      intent: ask_show_how
+      target: ¿Me enseña cómo se hace?
+      english: Could you show me how to do it?
+      responses:
+        - target: Claro, mire, se hace así.
+          meaning: Of course, look, you do it like this.
+        - target: Yo tampoco lo sé.
+          meaning: I don’t know either.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: ¿Puede llamar usted por mí?
+      english: Could you phone them for me?
+      responses:
+        - target: Claro, ¿tiene el número?
+          meaning: Of course, do you have the number?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, ¿puede buscarlo?
+              english: No, could you look it up?
+        - target: Lo siento, ahora no puedo.
+          meaning: Sorry, I can’t right now.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: ¿Me lo puede escribir en el móvil?
+      english: Could you type it into my phone?
+      responses:
+        - target: Claro, deme.
+          meaning: Of course, pass it here.
+        - target: Prefiero escribirlo en un papel.
+          meaning: I’d rather write it on paper.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: ¿Me ayuda a llevar esto?
+      english: Could you help me carry this?
+      responses:
+        - target: Claro, déjeme a mí.
+          meaning: Of course, let me do it.
+        - target: No puedo, pero aviso a alguien.
+          meaning: I can’t, but I’ll call someone.
+    ask-wait-here:
+      intent: ask_wait_here
+      target: ¿Puedo esperar aquí?
+      english: Can I wait here?
+      responses:
+        - target: Claro, siéntese.
+          meaning: Of course, take a seat.
+        - target: Lo siento, vamos a cerrar.
+          meaning: Sorry, we’re closing.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: ¿Hace falta llave o código para el baño?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: No, está abierto.
+          meaning: No, it’s open.
+        - target: El código está en el tique.
+          meaning: The code is on the receipt.
+        - target: Sí, tome la llave.
+          meaning: Yes, here’s the key.
+  Explaining yourself:
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Estoy esperando a alguien.
+      english: I’m waiting for someone.
+      responses:
+        - target: Vale, sin problema.
+          meaning: All right, no problem.
+        - target: Entonces vuelvo luego.
+          meaning: I’ll come back later, then.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Ahora vuelvo.
+      english: I’ll be right back.
+      responses:
+        - target: Vale, aquí le espero.
+          meaning: All right, I’ll wait for you.
+        - target: No tarde, por favor.
+          meaning: Please be quick.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Tengo prisa.
+      english: I’m in a hurry.
+      responses:
+        - target: Enseguida termino.
+          meaning: I’ll be quick.
+        - target: Lo siento, hay que esperar.
+          meaning: Sorry, there’s a wait.
+    ask-more-time:
+      intent: ask_more_time
+      target: Necesito un poco más de tiempo.
+      english: I need a little more time.
+      responses:
+        - target: Tómese su tiempo.
+          meaning: Take your time.
+        - target: Vale, pero solo unos minutos.
+          meaning: All right, but only a few minutes.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Perdone, no lo sabía.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: No pasa nada.
+          meaning: It doesn’t matter.
+        - target: Lo entiendo, pero son las normas.
+          meaning: I understand, but those are the rules.
   Paying:
     ask-pay-by-card:
       intent: ask_pay_by_card
@@ -446,6 +620,79 @@ sections:
               english: The till receipt will do.
             - target: Factura, por favor.
               english: An invoice, please.
+    ask-item-available:
+      intent: ask_item_available
+      target: ¿Tienen esto?
+      english: Do you have this?
+      responses:
+        - target: Sí, ahora se lo traigo.
+          meaning: Yes, I’ll get it for you.
+        - target: No, lo siento, no lo tenemos.
+          meaning: No, sorry, we don’t have it.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: ¿Hay que reservar?
+      english: Do I need to book?
+      responses:
+        - target: Sí, es mejor reservar.
+          meaning: Yes, it’s best to book.
+        - target: No, no hace falta.
+          meaning: No, there’s no need.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: No llevo dinero encima. ¿Puedo pagar más tarde?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Vale, déjeme su nombre y su teléfono.
+          meaning: All right, leave me your name and number.
+        - target: Lo siento, hay que pagar ahora.
+          meaning: Sorry, you have to pay now.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Esto no funciona.
+      english: This isn’t working.
+      responses:
+        - target: Déjeme ver.
+          meaning: Let me see.
+        - target: Sí, lo siento, está averiado.
+          meaning: Yes, I’m afraid it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Perdone, eso es mío.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Disculpe, aquí tiene.
+          meaning: Sorry, here you are.
+        - target: No, creo que es mío.
+          meaning: No, I think it’s mine.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Lo siento, he roto esto sin querer.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: No se preocupe, son cosas que pasan.
+          meaning: Don’t worry, it happens.
+        - target: Lo siento, tendrá que pagarlo.
+          meaning: I’m afraid you’ll have to pay for it.
+    ask-manager:
+      intent: ask_manager
+      target: ¿Puedo hablar con el encargado?
+      english: Could I speak to the manager?
+      responses:
+        - target: Un momento, ahora le aviso.
+          meaning: One moment, I’ll call him.
+        - target: Ahora no está, puede decírmelo a mí.
+          meaning: The manager isn’t in; you can tell me.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: No me haga fotos, por favor.
+      english: Please don’t photograph me.
+      responses:
+        - target: Claro, perdone.
+          meaning: Of course, sorry.
+        - target: Ahora mismo la borro.
+          meaning: I’ll delete it right away.
   Access and family:
     state-wheelchair-user:
       intent: state_wheelchair_user
@@ -529,3 +776,39 @@ sections:
           meaning: Wherever you like.
         - target: En ese rincón estará más tranquila.
           meaning: It will be quieter for you in that corner.
+    decline-assistance:
+      intent: decline_assistance
+      target: Ya puedo yo, gracias.
+      english: I can manage, thank you.
+      responses:
+        - target: Vale, si necesita algo, aquí estoy.
+          meaning: All right, I’m here if you need anything.
+        - target: Claro, perdone.
+          meaning: Of course, sorry.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: No puedo subir ni bajar escaleras.
+      english: I can’t manage stairs.
+      responses:
+        - target: Hay ascensor, por aquí.
+          meaning: There’s a lift, this way.
+        - target: Lo siento, solo hay escaleras.
+          meaning: I’m afraid there are only stairs.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Hábleme directamente a mí, por favor.
+      english: Please speak to me directly.
+      responses:
+        - target: Tiene razón, disculpe.
+          meaning: You’re right, I’m sorry.
+        - target: Claro, dígame.
+          meaning: Of course, go ahead.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: ¿Hay descuento para personas con discapacidad?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Sí, con un documento que la acredite.
+          meaning: Yes, with proof of disability.
+        - target: No, el precio es igual para todos.
+          meaning: No, the price is the same for everyone.

@@ -158,6 +158,7 @@ sections:
         - target: Solo un quiosco de helados.
           meaning: Only an ice-cream kiosk.
     been-stung-jellyfish:
+      intent: report_jellyfish_sting
       target: Me ha picado una medusa.
       english: I’ve been stung by a jellyfish.
       responses:
@@ -183,6 +184,7 @@ sections:
         - target: ¿Dónde se puede nadar?
           meaning: Where can I swim?
     watch-things-moment:
+      intent: ask_watch_belongings
       target: ¿Me vigila las cosas un momento?
       english: Would you watch my things for a moment?
       responses:

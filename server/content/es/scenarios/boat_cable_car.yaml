@@ -210,3 +210,18 @@ sections:
           meaning: At half past six.
         - target: A las ocho, si no hay viento.
           meaning: At eight, if there’s no wind.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: Un forfait para {duration}, por favor.
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration=three_days}
+      responses:
+        - target: ¿A partir de hoy?
+          meaning: Starting today?
+          answers:
+            - target: Sí, a partir de hoy.
+              english: Yes, from today.
+            - target: No, a partir de mañana.
+              english: No, from tomorrow.
+        - target: Aquí tiene. La tarjeta lleva una fianza.
+          meaning: Here you are. There’s a deposit for the card.

@@ -396,6 +396,20 @@ sections:
           meaning: Ham, pork loin or cheese.
         - target: Se lo hago de lo que quiera.
           meaning: I’ll make it with whatever you like.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Un cucurucho de dos bolas, por favor.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: ¿De qué sabores?
+          meaning: Which flavours?
+          answers:
+            - target: Chocolate y fresa.
+              english: Chocolate and strawberry.
+            - target: Este y este.
+              english: This one and this one.
+        - target: Solo tenemos helados envasados.
+          meaning: We only have wrapped ice creams.
   At the table:
     what-wifi-password:
       intent: ask_wifi_password

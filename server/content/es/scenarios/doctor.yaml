@@ -525,6 +525,39 @@ sections:
           meaning: You’ll get them at reception.
         - target: La factura le llegará por correo.
           meaning: The invoice will come by post.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: ¿Puedo acompañar al paciente?
+      english: Can I come with the patient?
+      responses:
+        - target: Sí, pero solo una persona.
+          meaning: Yes, but only one person.
+        - target: No, lo siento, no es posible.
+          meaning: No, I’m sorry, that isn’t possible.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Busco a un familiar al que han traído aquí.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: ¿Cómo se llama el paciente?
+          meaning: What’s the patient’s name?
+          answers:
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+        - target: Espere aquí, voy a preguntar.
+          meaning: Wait here; I’ll go and ask.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: ¿Cuándo me dan el alta?
+      english: When can I leave the hospital?
+      responses:
+        - target: Mañana, si todo va bien.
+          meaning: Tomorrow, if all goes well.
+        - target: Hay que esperar los resultados de las pruebas.
+          meaning: We have to wait for the test results.
   Dentist:
     need-dentist:
       intent: need_dentist
@@ -560,3 +593,13 @@ sections:
               english: No.
             - target: Un poco.
               english: A little.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Mi mascota está enferma. ¿Dónde hay un veterinario?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Hay uno aquí cerca, le apunto la dirección.
+          meaning: There’s one nearby; I’ll write down the address.
+        - target: A esta hora tiene que llamar a uno de urgencias.
+          meaning: At this hour you’ll have to call an emergency vet.

@@ -108,6 +108,24 @@ sections:
           meaning: All right.
         - target: ¿Puede explicarme cómo?
           meaning: Could you explain how?
+    ask-road-open:
+      intent: ask_road_open
+      target: ¿Está abierta la carretera?
+      english: Is the road open?
+      responses:
+        - target: Sí, se puede pasar.
+          meaning: Yes, you can get through.
+        - target: No, está cortada. Siga el desvío.
+          meaning: No, it’s closed. Follow the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: ¿Hacen falta cadenas para la nieve?
+      english: Do I need snow chains?
+      responses:
+        - target: Sí, cadenas o neumáticos de invierno.
+          meaning: Yes, chains or winter tyres.
+        - target: Hoy no, pero llévelas en el coche.
+          meaning: Not today, but keep them in the car.
   Parking:
     ask-park-here:
       intent: ask_park_here
@@ -154,6 +172,15 @@ sections:
           meaning: It’ll be at the council pound.
         - target: Llame a la policía local con la matrícula.
           meaning: Call the local police with the registration.
+    ask-move-car:
+      intent: ask_move_car
+      target: ¿Puede mover el coche? No puedo salir.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Perdone, ahora mismo lo quito.
+          meaning: Sorry, I’ll move it right away.
+        - target: No es mío.
+          meaning: It isn’t mine.
   Breakdowns and accidents:
     report-breakdown:
       intent: report_breakdown
@@ -246,3 +273,17 @@ sections:
           meaning: Yes, they’re in the glove box.
         - target: Prefiero esperar a la policía.
           meaning: I’d rather wait for the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Se me ha cerrado el coche con las llaves dentro.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Llamo a la asistencia en carretera.
+          meaning: I’ll call roadside assistance.
+        - target: ¿Es de alquiler?
+          meaning: Is it a hire car?
+          answers:
+            - target: Sí.
+              english: Yes.
+            - target: No.
+              english: No.

@@ -615,3 +615,45 @@ sections:
               slots: {origin: from_country}
             - target: Aquí tiene mi pasaporte.
               english: Here’s my passport.
+  Danger:
+    shout-warning:
+      intent: shout_warning
+      target: ¡Cuidado!
+      english: Look out!
+      responses:
+        - target: ¡Gracias, no lo había visto!
+          meaning: Thanks, I hadn’t seen it!
+        - target: Todo bien, gracias.
+          meaning: All fine, thanks.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: ¿Está bien? ¿Necesita ayuda?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Estoy bien, gracias.
+          meaning: I’m fine, thanks.
+        - target: Me encuentro mal, llame a una ambulancia.
+          meaning: I feel ill; call an ambulance.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: ¿Tenemos que evacuar? ¿Adónde vamos?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Sí, salgan ahora mismo y síganme.
+          meaning: Yes, leave now and follow me.
+        - target: No, quédense dentro y esperen instrucciones.
+          meaning: No, stay inside and wait for instructions.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: No me siento a salvo. ¿Puedo quedarme aquí con usted?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Claro, quédese aquí.
+          meaning: Of course, stay here.
+        - target: ¿Quiere que llame a la policía?
+          meaning: Do you want me to call the police?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.

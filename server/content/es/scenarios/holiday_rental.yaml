@@ -59,6 +59,15 @@ sections:
           meaning: Here they are.
         - target: Ya he enviado los datos por internet.
           meaning: I’ve already sent the details online.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: ¿Cuándo me devuelven la fianza?
+      english: When do I get the deposit back?
+      responses:
+        - target: Al final, después de revisarlo todo.
+          meaning: At the end, after the inspection.
+        - target: En una semana, en la tarjeta.
+          meaning: Within a week, on your card.
   The flat:
     ask-appliance-use:
       intent: ask_appliance_use
@@ -227,3 +236,39 @@ sections:
           meaning: Yes, thirty-five euros with electricity.
         - target: Solo quedan sin toma de corriente.
           meaning: There are only ones without a hook-up left.
+    ask-showers:
+      intent: ask_showers
+      target: ¿Dónde están las duchas?
+      english: Where are the showers?
+      responses:
+        - target: Al fondo, junto a los baños.
+          meaning: At the far end, next to the toilets.
+        - target: Por allí, pero hace falta una ficha.
+          meaning: That way, but you need a token.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: ¿Podemos hacer una barbacoa aquí?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Solo en la zona habilitada.
+          meaning: Only in the designated area.
+        - target: No, está prohibido por el riesgo de incendio.
+          meaning: No, it’s banned because of the fire risk.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: ¿Dónde puedo vaciar el váter de la autocaravana y cargar agua?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Hay un punto de vaciado junto a la entrada.
+          meaning: There’s a service point by the entrance.
+        - target: Aquí no, tiene que ir a un área de autocaravanas.
+          meaning: Not here; you need to go to a motorhome stopover.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: ¿Podemos pasar la noche aquí con la autocaravana?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Sí, pero sin sacar mesas ni sillas.
+          meaning: Yes, but don’t put out tables or chairs.
+        - target: No, aquí está prohibido.
+          meaning: No, it isn’t allowed here.

@@ -97,6 +97,79 @@ sections:
           meaning: We have one on the ground floor.
         - target: Lo siento, todas las duchas tienen escalón.
           meaning: Sorry, all the showers have a step.
+  Choosing a room:
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: ¿Nos puede dar habitaciones contiguas?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Sí, tengo dos juntas.
+          meaning: Yes, I have two side by side.
+        - target: No, pero están en la misma planta.
+          meaning: No, but they’re on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: ¿Me puede dar una habitación en la planta baja?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Sí, queda una libre.
+          meaning: Yes, there’s one free.
+        - target: No, pero hay ascensor.
+          meaning: No, but there’s a lift.
+    ask-door-width:
+      intent: ask_door_width
+      target: ¿Cuántos centímetros mide la puerta de ancho?
+      english: How wide is the door, in centimetres?
+      responses:
+        - target: Ochenta centímetros.
+          meaning: Eighty centimetres.
+        - target: No lo sé, voy a medirla.
+          meaning: I don’t know; I’ll go and measure it.
+  Changes and payment:
+    state-already-paid:
+      intent: state_already_paid
+      target: Ya he pagado.
+      english: I’ve already paid.
+      responses:
+        - target: Tiene razón, disculpe.
+          meaning: You’re right, I’m sorry.
+        - target: ¿Tiene el justificante?
+          meaning: Do you have the receipt?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+    cancel-booking:
+      intent: cancel_booking
+      target: Quería cancelar mi reserva.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: ¿A nombre de quién?
+          meaning: In what name?
+          answers:
+            - target: A nombre de {surname}.
+              english: In the name of {surname}.
+              slots: {surname: surname}
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+        - target: De acuerdo, pero hay gastos de cancelación.
+          meaning: All right, but there’s a cancellation fee.
+    change-booking:
+      intent: change_booking
+      target: ¿Puedo cambiar mi reserva?
+      english: Can I change my booking?
+      responses:
+        - target: Claro, ¿para cuándo?
+          meaning: Of course, for when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day=tomorrow}
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
+        - target: Lo siento, esta tarifa no admite cambios.
+          meaning: Sorry, this rate doesn’t allow changes.
   Checking in:
     check-in-hotel:
       intent: check_in_hotel
@@ -262,6 +335,42 @@ sections:
           meaning: Yes, we’re just going out.
         - target: Hoy no hace falta.
           meaning: There’s no need today.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: ¿Hasta qué hora está abierta la piscina?
+      english: Until what time is the pool open?
+      responses:
+        - target: Hasta las siete de la tarde.
+          meaning: Until seven in the evening.
+        - target: En esta época está cerrada.
+          meaning: It’s closed at this time of year.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: ¿Dónde puedo dejar la bici en un sitio seguro?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: En el garaje, se cierra con llave.
+          meaning: In the garage; it’s kept locked.
+        - target: Solo fuera, con candado.
+          meaning: Only outside, with a lock.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: ¿Dónde puedo secar la ropa y las botas mojadas?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Abajo hay un cuarto para eso.
+          meaning: There’s a room for that downstairs.
+        - target: Déjemelas, yo me encargo.
+          meaning: Leave them with me; I’ll see to it.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: ¿Pueden hacer menos ruido, por favor?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Perdone, ya bajamos la voz.
+          meaning: Sorry, we’ll be quieter.
+        - target: Ya casi hemos terminado.
+          meaning: We’ve nearly finished.
   Requests:
     ask-wake-up-call:
       intent: ask_wake_up_call
@@ -432,6 +541,24 @@ sections:
           meaning: We’ll move you to another room right away.
         - target: Subo a verlo con usted.
           meaning: I’ll come up and look with you.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: ¿Puede mandar a alguien a mirarlo?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Ahora mismo mando a alguien.
+          meaning: I’ll send someone right away.
+        - target: El técnico viene mañana por la mañana.
+          meaning: The technician is coming tomorrow morning.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: He perdido la llave de la habitación.
+      english: I’ve lost my room key.
+      responses:
+        - target: Ahora mismo le doy otra.
+          meaning: I’ll give you another right away.
+        - target: Necesito un documento de identidad, por favor.
+          meaning: I need some ID, please.
   Leaving:
     what-time-check-out:
       intent: ask_checkout_time

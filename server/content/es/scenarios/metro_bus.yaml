@@ -395,6 +395,7 @@ sections:
           meaning: I’m getting off too.
   Problems:
     barrier-won-let-through:
+      intent: report_ticket_gate_fault
       target: El torno no me deja pasar.
       english: The barrier won’t let me through.
       responses:
@@ -417,6 +418,7 @@ sections:
         - target: Rellene este impreso.
           meaning: Fill in this form.
     missed-stop:
+      intent: report_missed_stop
       target: Me he pasado de parada.
       english: I’ve missed my stop.
       responses:
@@ -472,3 +474,12 @@ sections:
           meaning: Which do I take to carry on?
         - target: ¿Me vale el mismo billete?
           meaning: Can I use the same ticket?
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: ¿Dónde y cómo pago la multa?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Puede pagármela ahora mismo.
+          meaning: You can pay me right now.
+        - target: Las instrucciones vienen en este papel.
+          meaning: The instructions are on the notice.

@@ -198,6 +198,15 @@ sections:
           meaning: On the ground floor.
         - target: En la segunda.
           meaning: On the second.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: ¿Qué incluye el precio?
+      english: What’s included in the price?
+      responses:
+        - target: Está todo incluido.
+          meaning: Everything is included.
+        - target: Solo esto, lo demás se paga aparte.
+          meaning: Only this; the rest is extra.
   The time:
     what-time:
       intent: ask_time
@@ -274,6 +283,33 @@ sections:
           meaning: About twenty minutes.
         - target: Una hora, por lo menos.
           meaning: An hour at least.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: ¿Hay algo más temprano?
+      english: Is there anything earlier?
+      responses:
+        - target: Sí, una hora antes.
+          meaning: Yes, an hour earlier.
+        - target: No, antes no hay nada.
+          meaning: No, there’s nothing earlier.
+    ask-later-time:
+      intent: ask_later_time
+      target: ¿Hay algo más tarde?
+      english: Is there anything later?
+      responses:
+        - target: Sí, una hora después.
+          meaning: Yes, an hour later.
+        - target: No, después no hay nada.
+          meaning: No, there’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      target: ¿A qué hora tenemos que estar de vuelta?
+      english: What time do we need to be back?
+      responses:
+        - target: A las cinco como muy tarde.
+          meaning: By five.
+        - target: Cuando quieran, no hay hora fija.
+          meaning: Whenever you like; there’s no set time.
   Days:
     today-or-tomorrow:
       target: ¿Es hoy o mañana?

@@ -196,6 +196,24 @@ sections:
               english: Yes, one person is hurt.
             - target: No, estamos bien.
               english: No, we’re all right.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: ¿Qué rutas son fáciles?
+      english: Which routes are easy?
+      responses:
+        - target: Estas de aquí, se las señalo en el mapa.
+          meaning: These ones; I’ll show you on the map.
+        - target: Aquí todas son bastante exigentes.
+          meaning: They’re all quite demanding here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Sujete al perro, por favor.
+      english: Please hold on to your dog.
+      responses:
+        - target: Claro, ahora le pongo la correa.
+          meaning: Of course, I’ll put him on the lead.
+        - target: No es mi perro.
+          meaning: It isn’t my dog.
   By the water:
     ask-safe-to-swim:
       intent: ask_safe_to_swim
@@ -216,3 +234,64 @@ sections:
           meaning: They’re six euros each.
         - target: Ya está todo ocupado.
           meaning: Everything is taken.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: ¿Hay socorrista aquí?
+      english: Is there a lifeguard here?
+      responses:
+        - target: Sí, está allí, en la torre.
+          meaning: Yes, over there on the tower.
+        - target: No, aquí no hay vigilancia.
+          meaning: No, nobody is on watch here.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: ¿Puedo alquilar el material aquí?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Sí, por horas o por días.
+          meaning: Yes, by the hour or by the day.
+        - target: No, se alquila en el pueblo.
+          meaning: No, the hire shop is in the village.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: ¿Es apto para principiantes?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Sí, es fácil.
+          meaning: Yes, it’s easy.
+        - target: No, hace falta experiencia.
+          meaning: No, you need experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: ¿Puedo reservar una clase en inglés?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Sí, ¿para cuándo?
+          meaning: Yes, for when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day=tomorrow}
+            - target: Lo antes posible.
+              english: As soon as possible.
+        - target: Lo siento, solo en español.
+          meaning: Sorry, only in Spanish.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Estas botas me aprietan demasiado.
+      english: These boots are too tight.
+      responses:
+        - target: Pruebe con un número más.
+          meaning: Try the next size up.
+        - target: Se las aflojo un poco.
+          meaning: I’ll loosen them a little for you.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Llevo una rueda de la bici pinchada. ¿Tiene una bomba de aire?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Sí, aquí tiene.
+          meaning: Yes, here you are.
+        - target: No, pruebe en la gasolinera.
+          meaning: No, try the petrol station.

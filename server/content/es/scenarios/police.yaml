@@ -105,6 +105,29 @@ sections:
           meaning: Wait, I’ll look.
         - target: No; pregunte en objetos perdidos.
           meaning: No; ask at lost property.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Se me ha escapado el perro. ¿Lo ha visto?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Sí, se ha ido por allí.
+          meaning: Yes, it went that way.
+        - target: No. ¿Tiene una foto?
+          meaning: No. Do you have a photo?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, no tengo ninguna.
+              english: No, I’m afraid not.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: ¿Hay cámaras de seguridad aquí?
+      english: Are there security cameras here?
+      responses:
+        - target: Sí, pero las imágenes tiene que pedirlas la policía.
+          meaning: Yes, but the police have to request the footage.
+        - target: No, aquí no hay.
+          meaning: No, there are none here.
   The report:
     when-and-where:
       speakerRole: staff
@@ -237,6 +260,34 @@ sections:
           meaning: Here it is, stamped.
         - target: Se la doy en cuanto firme.
           meaning: I’ll give it to you as soon as you sign.
+  Next steps:
+    ask-form-help:
+      intent: ask_form_help
+      target: ¿Me ayuda a rellenar este formulario?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Claro, ponga aquí su nombre y apellidos.
+          meaning: Of course, write your full name here.
+        - target: Un momento, aviso a un compañero.
+          meaning: One moment, I’ll call a colleague.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Si aparece, avísenme, por favor.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Claro, déjeme un número de teléfono.
+          meaning: Of course, leave me a phone number.
+        - target: Mejor llame usted dentro de unos días.
+          meaning: It’s best if you call in a few days.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: ¿Dónde puedo hacerme fotos de carné?
+      english: Where can I get passport photos?
+      responses:
+        - target: Hay un fotomatón en la estación.
+          meaning: There’s a booth at the station.
+        - target: En la tienda de fotos, aquí cerca.
+          meaning: At the photo shop nearby.
   Being stopped:
     papers-please:
       speakerRole: staff

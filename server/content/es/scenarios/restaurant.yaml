@@ -357,6 +357,39 @@ sections:
           meaning: Plain pasta or griddled chicken.
         - target: Solo tenemos lo de la carta.
           meaning: We only have what’s on the menu.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Necesitamos unos minutos más.
+      english: We need a few more minutes.
+      responses:
+        - target: Claro, sin prisa.
+          meaning: Of course, take your time.
+        - target: ¿Les traigo agua mientras tanto?
+          meaning: Shall I bring you some water in the meantime?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
+  Special requests:
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: ¿Me puede poner la salsa aparte?
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Claro, se la pongo aparte.
+          meaning: Of course, I’ll serve it separately.
+        - target: Lo siento, ya va cocinado en la salsa.
+          meaning: Sorry, it’s already cooked in the sauce.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Con muy poca sal, por favor.
+      english: With very little salt, please.
+      responses:
+        - target: Vale, lo digo en cocina.
+          meaning: All right, I’ll tell the kitchen.
+        - target: Este plato ya lleva sal, mejor algo a la plancha.
+          meaning: This dish is already salted; something grilled would be better.
   Drinks:
     what-drink:
       speakerRole: staff
@@ -475,6 +508,24 @@ sections:
           meaning: Yes, right away.
         - target: Los tiene dentro de la servilleta.
           meaning: They’re inside your napkin.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: ¿Puede quitar esta silla, por favor?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Claro, ahora mismo la quito.
+          meaning: Of course, I’ll take it away now.
+        - target: Les doy una mesa con más espacio.
+          meaning: I’ll give you a table with more room.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: ¿Me pone un poco de agua para el perro?
+      english: Could I have some water for my dog?
+      responses:
+        - target: Claro, ahora le traigo un cuenco.
+          meaning: Of course, I’ll bring a bowl.
+        - target: Sí, hay un cuenco en la entrada.
+          meaning: Yes, there’s a bowl at the entrance.
   Problems:
     isn-what-ordered:
       intent: report_wrong_order

@@ -72,6 +72,24 @@ sections:
           meaning: Pleased to meet you.
         - target: Bienvenidos.
           meaning: Welcome to you both.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Tengo una cita con esta persona.
+      english: I have an appointment with this person.
+      responses:
+        - target: Siéntese, ahora le aviso.
+          meaning: Take a seat; I’ll let them know.
+        - target: Todavía no está, llega enseguida.
+          meaning: They’re not in yet; they’ll be here shortly.
+    ask-join:
+      intent: ask_join
+      target: ¿Puedo unirme?
+      english: May I join you?
+      responses:
+        - target: ¡Claro que sí!
+          meaning: Of course!
+        - target: Lo sentimos, ya nos vamos.
+          meaning: Sorry, we’re just leaving.
   About you:
     state-origin:
       intent: state_origin
@@ -259,3 +277,26 @@ sections:
           meaning: You too.
         - target: Gracias, y buen viaje.
           meaning: Thanks, and have a good trip.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Invito yo.
+      english: It’s on me.
+      responses:
+        - target: Gracias, la próxima me toca a mí.
+          meaning: Thanks, next time it’s my turn.
+        - target: No, no, pagamos a medias.
+          meaning: No, no, let’s go halves.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: ¿Podemos quedar en otro momento?
+      english: Could we meet at another time?
+      responses:
+        - target: Claro, ¿le viene bien mañana?
+          meaning: Of course, is tomorrow all right?
+          answers:
+            - target: Sí, perfecto.
+              english: Yes, perfect.
+            - target: Mejor otro día.
+              english: Another day would be better.
+        - target: Lo siento, solo puedo a esa hora.
+          meaning: I’m afraid I can only make that time.

@@ -166,6 +166,15 @@ sections:
           meaning: Ask for them at the till.
         - target: No, en la ferretería.
           meaning: No, try the hardware shop.
+    ask-batteries:
+      intent: ask_batteries
+      target: ¿Tienen pilas como esta?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Sí, están junto a la caja.
+          meaning: Yes, they’re by the till.
+        - target: No, pruebe en una ferretería.
+          meaning: No, try a hardware shop.
   Choosing:
     which-oil-best-salad:
       target: ¿Qué aceite es mejor para ensalada?

@@ -422,6 +422,15 @@ sections:
           meaning: Yes, ring me on this number.
         - target: Ya acabo el turno; llame a la central.
           meaning: My shift is ending; ring the office.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Por favor, espere hasta que entre.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Claro, espero aquí.
+          meaning: Of course, I’ll wait here.
+        - target: Aquí no puedo parar, espero en la esquina.
+          meaning: I can’t stop here; I’ll wait at the corner.
   Problems:
     price-doesn-match-meter:
       target: El precio no coincide con el taxímetro.

@@ -115,6 +115,7 @@ sections:
         - target: Esa tarifa no admite cambios.
           meaning: That fare can’t be changed.
     take-bike:
+      intent: ask_bike_on_board
       target: ¿Puedo llevar la bicicleta?
       english: Can I take my bike?
       responses:
@@ -122,6 +123,15 @@ sections:
           meaning: Only folded and in a bag.
         - target: En este tren, sí.
           meaning: On this train, yes.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: ¿Este billete vale aquí?
+      english: Is this ticket valid here?
+      responses:
+        - target: Sí, es válido.
+          meaning: Yes, it’s valid.
+        - target: No, tiene que sacar otro.
+          meaning: No, you need to buy another.
   Times:
     ask-next-train:
       intent: ask_next_train

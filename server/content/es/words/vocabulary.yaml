@@ -471,3 +471,53 @@ hairdresser: peluquería
 playground: parque infantil
 beach: playa
 town_centre: centro
+fruit: fruta
+vegetables: verduras
+ice_cream: helado
+pasta: pasta
+biscuit: galletas
+crisps: patatas fritas de bolsa
+olive_oil: aceite de oliva
+jam: mermelada
+tofu: tofu
+fish_stock: caldo de pescado
+meat_stock: caldo de carne
+ice_cubes: cubitos de hielo
+thumb: pulgar
+shortness_of_breath: dificultad para respirar
+palpitations: palpitaciones
+nosebleed: hemorragia nasal
+conjunctivitis: conjuntivitis
+cough_syrup: jarabe para la tos
+shower_gel: gel de ducha
+after_sun: crema para después del sol
+lip_balm: bálsamo labial
+tweezers: pinzas de depilar
+comb: peine
+baby_bottle: biberón
+laundry_detergent: detergente para la ropa
+incontinence_pads: compresas para la incontinencia
+contact_lenses: lentillas
+helmet: casco
+ski_boots: botas de esquí
+car_key: llave del coche
+water_bottle: botella de agua
+pen: bolígrafo
+crutches: muletas
+skis: esquís
+tent: tienda de campaña
+gas_canister: cartucho de gas
+padlock: candado
+soft_toy: peluche
+warning_light: testigo del salpicadero
+jump_leads: pinzas de arranque
+lift: ascensor
+remote_control: mando a distancia
+corkscrew: sacacorchos
+coffee_machine: cafetera
+restaurant: restaurante
+convenience_store: tienda de alimentación
+swimming_pool: piscina
+repair_garage: taller mecánico
+bike_shop: tienda de bicicletas
+optician: óptica
