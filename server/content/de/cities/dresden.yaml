@@ -57,6 +57,7 @@ venues:
             meaning: Yes, the pale ones are new.
   zwinger:
     name: Zwinger
+    englishName: Zwinger Palace
     kind: Palace
     scenario: museum
     position: [51.053, 13.7338]

@@ -5,6 +5,7 @@ radiusKm: 16
 venues:
   elbphilharmonie:
     name: Elbphilharmonie
+    englishName: Elbe Philharmonic Hall
     kind: Concert Hall
     scenario: attraction
     position: [53.5413, 9.9841]

@@ -56,6 +56,7 @@ venues:
             meaning: The lockers are handed down in families.
   viktualienmarkt:
     name: Viktualienmarkt
+    englishName: Victuals Market
     scenario: market
     position: [48.1351, 11.5763]
     matchRadiusM: 130
@@ -194,6 +195,7 @@ venues:
             meaning: Not again until spring.
   deutsches-museum:
     name: Deutsches Museum
+    englishName: German Museum of Science and Technology
     scenario: museum
     position: [48.1299, 11.5834]
     matchRadiusM: 180

@@ -83,3 +83,15 @@ items:
     label: Iron
     target: das Bügeleisen
     english: the iron
+  lift:
+    label: Lift
+    target: der Aufzug
+    english: the lift
+  remote_control:
+    label: Remote control
+    target: die Fernbedienung
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: die Kaffeemaschine
+    english: the coffee machine

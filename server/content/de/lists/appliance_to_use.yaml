@@ -59,3 +59,11 @@ items:
     label: Iron
     target: das Bügeleisen
     english: the iron
+  remote_control:
+    label: Remote control
+    target: die Fernbedienung
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: die Kaffeemaschine
+    english: the coffee machine

@@ -63,3 +63,7 @@ items:
     label: Watch
     target: meine Armbanduhr
     english: my watch
+  car_key:
+    label: Car key
+    target: mein Autoschlüssel
+    english: my car key

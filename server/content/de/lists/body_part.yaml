@@ -127,3 +127,7 @@ items:
     label: Bladder
     target: meine Blase
     english: my bladder
+  thumb:
+    label: Thumb
+    target: mein Daumen
+    english: my thumb

@@ -95,3 +95,11 @@ items:
     label: Gloves
     target: Handschuhe
     english: gloves
+  helmet:
+    label: Helmet
+    target: einen Helm
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: Skischuhe
+    english: ski boots

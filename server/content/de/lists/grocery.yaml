@@ -390,3 +390,51 @@ items:
   white_wine:
     target: Weißwein
     english: white wine
+  fruit:
+    label: Fruit
+    target: Obst
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: Gemüse
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: Eis
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: Nudeln
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: Kekse
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: Chips
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: Olivenöl
+    english: olive oil
+  jam:
+    label: Jam
+    target: Marmelade
+    english: jam
+  tofu:
+    label: Tofu
+    target: Tofu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: Fischbrühe
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: Fleischbrühe
+    english: meat stock
+  ice_cubes:
+    label: Ice cubes
+    target: Eiswürfel
+    english: ice cubes

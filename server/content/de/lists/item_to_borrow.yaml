@@ -43,3 +43,27 @@ items:
     label: Blanket
     target: eine Decke
     english: a blanket
+  pen:
+    label: Pen
+    target: einen Kugelschreiber
+    english: a pen
+  corkscrew:
+    label: Corkscrew
+    target: einen Korkenzieher
+    english: a corkscrew
+  padlock:
+    label: Padlock
+    target: ein Vorhängeschloss
+    english: a padlock
+  crutches:
+    label: Crutches
+    target: Krücken
+    english: crutches
+  jump_leads:
+    label: Jump leads
+    target: ein Starthilfekabel
+    english: jump leads
+  helmet:
+    label: Helmet
+    target: einen Helm
+    english: a helmet

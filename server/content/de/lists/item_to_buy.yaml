@@ -79,3 +79,43 @@ items:
   stamps:
     target: Briefmarken
     english: stamps
+  water_bottle:
+    label: Water bottle
+    target: eine Trinkflasche
+    english: a water bottle
+  pen:
+    label: Pen
+    target: einen Kugelschreiber
+    english: a pen
+  tent:
+    label: Tent
+    target: ein Zelt
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: eine Gaskartusche
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: ein Vorhängeschloss
+    english: a padlock
+  soft_toy:
+    label: Soft toy
+    target: ein Kuscheltier
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: Krücken
+    english: crutches
+  contact_lenses:
+    label: Contact lenses
+    target: Kontaktlinsen
+    english: contact lenses
+  laundry_detergent:
+    label: Laundry detergent
+    target: Waschmittel
+    english: laundry detergent
+  baby_bottle:
+    label: Baby’s bottle
+    target: eine Babyflasche
+    english: a baby’s bottle

@@ -206,3 +206,7 @@ items:
     label: The contraceptive pill
     target: die Antibabypille
     english: the contraceptive pill
+  cough_syrup:
+    label: Cough syrup
+    target: Hustensaft
+    english: cough syrup

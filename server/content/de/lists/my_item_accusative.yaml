@@ -123,3 +123,35 @@ items:
     label: Bag
     target: meine Tasche
     english: my bag
+  car_key:
+    label: Car key
+    target: meinen Autoschlüssel
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: meine Trinkflasche
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: meine Krücken
+    english: my crutches
+  skis:
+    label: Skis
+    target: meine Skier
+    english: my skis
+  ski_boots:
+    label: Ski boots
+    target: meine Skischuhe
+    english: my ski boots
+  helmet:
+    label: Helmet
+    target: meinen Helm
+    english: my helmet
+  tent:
+    label: Tent
+    target: mein Zelt
+    english: my tent
+  soft_toy:
+    label: Soft toy
+    target: das Kuscheltier meines Kindes
+    english: my child’s soft toy

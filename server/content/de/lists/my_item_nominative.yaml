@@ -119,3 +119,19 @@ items:
     label: Glasses
     target: meine Brille
     english: my pair of glasses
+  car_key:
+    label: Car key
+    target: mein Autoschlüssel
+    english: my car key
+  helmet:
+    label: Helmet
+    target: mein Helm
+    english: my helmet
+  tent:
+    label: Tent
+    target: mein Zelt
+    english: my tent
+  skis:
+    label: Skis
+    target: mein Paar Skier
+    english: my pair of skis

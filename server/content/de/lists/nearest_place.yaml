@@ -90,3 +90,27 @@ items:
     label: Hospital
     target: das nächste Krankenhaus
     english: the nearest hospital
+  restaurant:
+    label: Restaurant
+    target: das nächste Restaurant
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: der nächste Minimarkt
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: das nächste Schwimmbad
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: die nächste Autowerkstatt
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: der nächste Fahrradladen
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: der nächste Optiker
+    english: the nearest optician

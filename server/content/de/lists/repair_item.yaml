@@ -79,3 +79,15 @@ items:
     label: Dress
     target: mein Kleid
     english: my dress
+  skis:
+    label: Skis
+    target: meine Skier
+    english: my skis
+  ski_boots:
+    label: Ski boots
+    target: meine Skischuhe
+    english: my ski boots
+  tent:
+    label: Tent
+    target: mein Zelt
+    english: my tent

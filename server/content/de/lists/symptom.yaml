@@ -98,3 +98,19 @@ items:
   insomnia:
     target: Schlafstörungen
     english: trouble sleeping
+  shortness_of_breath:
+    label: Shortness of breath
+    target: Atemnot
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: Herzklopfen
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: Nasenbluten
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: eine Bindehautentzündung
+    english: conjunctivitis

@@ -62,3 +62,7 @@ items:
     label: Laxatives
     target: Abführmittel
     english: laxatives
+  cough_syrup:
+    label: Cough syrup
+    target: Hustensaft
+    english: cough syrup

@@ -113,3 +113,11 @@ items:
   insect_bite:
     target: Insektenstiche
     english: insect bites
+  nosebleed:
+    label: Nosebleed
+    target: Nasenbluten
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: Bindehautentzündung
+    english: conjunctivitis

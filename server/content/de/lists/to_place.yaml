@@ -113,3 +113,7 @@ items:
     label: Tourist office
     target: zur Touristeninformation
     english: to the tourist office
+  swimming_pool:
+    label: Swimming pool
+    target: zum Schwimmbad
+    english: to the swimming pool

@@ -114,3 +114,39 @@ items:
     label: Face mask
     target: eine Schutzmaske
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: Duschgel
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: After-Sun-Lotion
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: Lippenbalsam
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: eine Pinzette
+    english: tweezers
+  comb:
+    label: Comb
+    target: einen Kamm
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: eine Babyflasche
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: Waschmittel
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: Inkontinenzeinlagen
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: Kontaktlinsen
+    english: contact lenses

@@ -75,3 +75,7 @@ items:
     label: Windscreen wipers
     target: den Scheibenwischern
     english: the windscreen wipers
+  warning_light:
+    label: Warning light
+    target: einer Warnleuchte
+    english: a warning light

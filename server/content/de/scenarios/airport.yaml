@@ -465,6 +465,15 @@ sections:
           meaning: Yes, here are your vouchers.
         - target: Bitte buchen Sie selbst und reichen Sie die Belege ein.
           meaning: Please book it yourself and send in the receipts.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Können Sie mich auf den nächsten Flug umbuchen?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Ja, da ist noch Platz.
+          meaning: Yes, there’s still room on it.
+        - target: Der ist voll. Es geht erst morgen.
+          meaning: That one is full. It won’t be until tomorrow.
   Luggage problems:
     missing:
       intent: report_lost_luggage
@@ -517,3 +526,17 @@ sections:
               english: I don’t know.
         - target: Ich rufe an Bord an.
           meaning: I’ll ring the aircraft.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Mein Rollstuhl wurde beschädigt.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Das tut mir leid. Wir nehmen den Schaden sofort auf.
+          meaning: I’m sorry. We’ll record the damage straight away.
+        - target: Können Sie ihn noch benutzen?
+          meaning: Can you still use it?
+          answers:
+            - target: Ja, aber nur schlecht.
+              english: Yes, but only with difficulty.
+            - target: Nein, ich brauche einen Ersatz.
+              english: No, I need a replacement.

@@ -222,3 +222,12 @@ sections:
           meaning: Next to the main entrance.
         - target: Bleiben Sie hier, ich rufe die Sanitäter.
           meaning: Stay here; I’ll call the first-aiders.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Trägt man hier Badekleidung?
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Ja, hier ist Badekleidung Pflicht.
+          meaning: Yes, swimwear is compulsory here.
+        - target: Nein, hier ist man nackt. Nehmen Sie ein Handtuch mit.
+          meaning: No, people are naked here. Take a towel with you.

@@ -154,6 +154,62 @@ sections:
           meaning: Only your own bank can do that.
         - target: Sie können hier telefonieren.
           meaning: You can phone from here.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Bitte rechnen Sie in der Landeswährung ab.
+      english: Please charge me in the local currency.
+      responses:
+        - target: Ja, mache ich.
+          meaning: Yes, I will.
+        - target: Das wählen Sie selbst am Gerät.
+          meaning: You choose that yourself on the machine.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Ich glaube, das Wechselgeld stimmt nicht.
+      english: I think the change is wrong.
+      responses:
+        - target: Ich zähle noch einmal nach.
+          meaning: I’ll count it again.
+        - target: Sie haben recht, entschuldigen Sie.
+          meaning: You’re right, I apologise.
+    report-double-charge:
+      intent: report_double_charge
+      target: Meine Karte wurde doppelt belastet.
+      english: My card has been charged twice.
+      responses:
+        - target: Wir erstatten Ihnen den zweiten Betrag.
+          meaning: We’ll refund the second amount.
+        - target: Ich sehe nur eine Zahlung. Bitte fragen Sie Ihre Bank.
+          meaning: I can only see one payment. Please ask your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Ich hätte gern mein Geld zurück.
+      english: I’d like my money back.
+      responses:
+        - target: Haben Sie den Beleg noch?
+          meaning: Do you still have the receipt?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
+        - target: Ich kann Ihnen nur einen Gutschein geben.
+          meaning: I can only give you a voucher.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Könnte ich eine Rechnung auf meine Firma bekommen?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Gern. Wie lauten Name und Adresse der Firma?
+          meaning: Gladly. What are the company’s name and address?
+          answers:
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
+        - target: Die schicken wir Ihnen per E-Mail.
+          meaning: We’ll send it to you by email.
   Post:
     parcel-contents:
       speakerRole: staff

@@ -102,6 +102,44 @@ sections:
           meaning: Sleep well!
         - target: Bis morgen!
           meaning: See you tomorrow!
+    informal-hello:
+      target: Hallo!
+      english: Hi!
+      responses:
+        - target: Hallo, wie geht’s?
+          meaning: Hi, how’s it going?
+          answers:
+            - target: Gut, danke.
+              english: Fine, thanks.
+            - target: Es geht so.
+              english: So-so.
+        - target: Guten Tag!
+          meaning: Hello!
+    informal-goodbye:
+      target: Tschüss!
+      english: Bye!
+      responses:
+        - target: Tschüss, schönen Tag noch!
+          meaning: Bye, have a nice day!
+        - target: Bis bald!
+          meaning: See you soon!
+    servus:
+      countryCodes: [DE, AT]
+      target: Servus!
+      english: Hi! or Bye! (informal, in Bavaria and Austria)
+      responses:
+        - target: Servus!
+          meaning: Hi! or Bye!
+        - target: Grüß dich!
+          meaning: Hi there!
+    see-you-later:
+      target: Bis später!
+      english: See you later!
+      responses:
+        - target: Bis dann!
+          meaning: See you then!
+        - target: Ja, bis gleich!
+          meaning: Yes, see you in a bit!
   Courtesy:
     thanks:
       intent: say_thank_you
@@ -216,6 +254,14 @@ sections:
           meaning: No hurry.
         - target: Ich komme gleich wieder.
           meaning: I’ll come back shortly.
+    no-problem:
+      target: Kein Problem.
+      english: No problem.
+      responses:
+        - target: Danke, das ist nett.
+          meaning: Thanks, that’s kind.
+        - target: Dann ist ja gut.
+          meaning: That’s all right, then.
   Understanding:
     english:
       intent: ask_speak_english
@@ -322,6 +368,24 @@ sections:
           meaning: No problem.
         - target: Dann fragen wir jemanden.
           meaning: Then we’ll ask someone.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Könnten Sie das in mein Handy tippen?
+      english: Could you type it into my phone?
+      responses:
+        - target: Ja, geben Sie her.
+          meaning: Yes, pass it here.
+        - target: Ich schreibe es lieber auf Papier.
+          meaning: I’d rather write it on paper.
+    ask-show-how:
+      intent: ask_show_how
+      target: Könnten Sie mir zeigen, wie das geht?
+      english: Could you show me how to do it?
+      responses:
+        - target: 'Gern, schauen Sie: so.'
+          meaning: 'Gladly. Look: like this.'
+        - target: Das weiß ich leider auch nicht.
+          meaning: I’m afraid I don’t know either.
   Getting by:
     toilets:
       intent: ask_toilet
@@ -424,6 +488,128 @@ sections:
           meaning: Yes, it’s drinking water.
         - target: Aus diesem Hahn bitte nicht.
           meaning: Not from this tap, please.
+  Requests:
+    ask-item-available:
+      intent: ask_item_available
+      target: Haben Sie so etwas?
+      english: Do you have this?
+      responses:
+        - target: Ja, ich zeige es Ihnen.
+          meaning: Yes, I’ll show you.
+        - target: Nein, das haben wir leider nicht.
+          meaning: No, I’m afraid we don’t have that.
+    ask-permission:
+      intent: ask_permission
+      target: Darf ich?
+      english: May I?
+      responses:
+        - target: Ja, bitte sehr.
+          meaning: Yes, go ahead.
+        - target: Lieber nicht.
+          meaning: I’d rather you didn’t.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Muss ich reservieren?
+      english: Do I need to book?
+      responses:
+        - target: Ja, das ist besser.
+          meaning: Yes, it’s best to.
+        - target: Nein, kommen Sie einfach vorbei.
+          meaning: No, just come along.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Könnten Sie dort für mich anrufen?
+      english: Could you phone them for me?
+      responses:
+        - target: Gern. Haben Sie die Nummer?
+          meaning: Gladly. Do you have the number?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
+        - target: Das geht gerade leider nicht.
+          meaning: I’m afraid I can’t just now.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: Könnten Sie kurz auf meine Sachen aufpassen?
+      english: Could you watch my things for a moment?
+      responses:
+        - target: Ja, mache ich.
+          meaning: Yes, I will.
+        - target: Tut mir leid, ich muss gleich gehen.
+          meaning: Sorry, I have to go in a moment.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Könnten Sie mir beim Tragen helfen?
+      english: Could you help me carry this?
+      responses:
+        - target: Natürlich, gern.
+          meaning: Of course, gladly.
+        - target: Ich darf leider nicht schwer heben.
+          meaning: I’m afraid I mustn’t lift anything heavy.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Brauche ich für die Toilette einen Schlüssel oder einen Code?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Ja, hier ist der Schlüssel.
+          meaning: Yes, here’s the key.
+        - target: Der Code steht auf dem Kassenbon.
+          meaning: The code is on the receipt.
+        - target: Nein, die ist offen.
+          meaning: No, it’s open.
+  Waiting:
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Kann ich hier warten?
+      english: Can I wait here?
+      responses:
+        - target: Ja, nehmen Sie ruhig Platz.
+          meaning: Yes, do take a seat.
+        - target: Bitte warten Sie draußen.
+          meaning: Please wait outside.
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Ich warte auf jemanden.
+      english: I’m waiting for someone.
+      responses:
+        - target: Alles klar.
+          meaning: All right.
+        - target: Möchten Sie sich so lange setzen?
+          meaning: Would you like to sit down in the meantime?
+          answers:
+            - target: Ja, gern.
+              english: Yes, I’d like that.
+            - target: Nein, danke.
+              english: No, thank you.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Ich bin gleich wieder da.
+      english: I’ll be right back.
+      responses:
+        - target: Gut, ich warte.
+          meaning: Fine, I’ll wait.
+        - target: Wir schließen aber bald.
+          meaning: We’re closing soon, though.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Ich habe es eilig.
+      english: I’m in a hurry.
+      responses:
+        - target: Es geht ganz schnell.
+          meaning: It’ll be very quick.
+        - target: Es dauert leider noch etwas.
+          meaning: I’m afraid it’ll take a little longer.
+    ask-more-time:
+      intent: ask_more_time
+      target: Ich brauche noch etwas Zeit.
+      english: I need a little more time.
+      responses:
+        - target: Lassen Sie sich Zeit.
+          meaning: Take your time.
+        - target: Sagen Sie einfach Bescheid.
+          meaning: Just let me know.
   Paying:
     price:
       intent: ask_price
@@ -480,6 +666,89 @@ sections:
               english: Yes, that will do.
             - target: Nein, ich brauche eine Rechnung.
               english: No, I need an invoice.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Ich habe kein Geld dabei. Kann ich später bezahlen?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Ja, lassen Sie mir bitte Ihren Namen und Ihre Nummer da.
+          meaning: Yes, please leave me your name and number.
+        - target: Nein, das geht leider nicht.
+          meaning: No, I’m afraid that isn’t possible.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Gibt es eine Ermäßigung für Menschen mit Behinderung?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Ja. Haben Sie einen Nachweis dabei?
+          meaning: Yes. Do you have proof with you?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
+        - target: Nein, leider nicht.
+          meaning: No, I’m afraid not.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Das funktioniert nicht.
+      english: This isn’t working.
+      responses:
+        - target: Ich schaue es mir an.
+          meaning: I’ll take a look.
+        - target: Ja, das ist leider kaputt.
+          meaning: Yes, I’m afraid it’s broken.
+    claim-belonging:
+      intent: claim_belonging
+      target: Entschuldigung, das gehört mir.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Oh, Verzeihung!
+          meaning: Oh, sorry!
+        - target: Sind Sie sicher?
+          meaning: Are you sure?
+          answers:
+            - target: Ja, ganz sicher.
+              english: Yes, quite sure.
+            - target: Ich schaue noch einmal nach.
+              english: I’ll check again.
+    ask-manager:
+      intent: ask_manager
+      target: Könnte ich mit der Chefin oder dem Chef sprechen?
+      english: Could I speak to the manager?
+      responses:
+        - target: Einen Moment, ich frage nach.
+          meaning: One moment, I’ll ask.
+        - target: Von der Leitung ist gerade niemand da.
+          meaning: Nobody from management is in at the moment.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Entschuldigung, das wusste ich nicht.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Schon gut, jetzt wissen Sie es.
+          meaning: That’s all right; now you know.
+        - target: Die Regel gilt leider trotzdem.
+          meaning: I’m afraid the rule still applies.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Tut mir leid, das habe ich aus Versehen kaputt gemacht.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Nicht schlimm, das kann passieren.
+          meaning: Never mind, these things happen.
+        - target: Das müssen wir Ihnen leider berechnen.
+          meaning: I’m afraid we’ll have to charge you for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Bitte fotografieren Sie mich nicht.
+      english: Please don’t photograph me.
+      responses:
+        - target: Entschuldigung, ich höre auf.
+          meaning: Sorry, I’ll stop.
+        - target: Ich lösche das Foto.
+          meaning: I’ll delete the photo.
   Access and babies:
     ask-accessible-toilet:
       intent: ask_accessible_toilet
@@ -563,3 +832,79 @@ sections:
           meaning: Of course, wherever you like.
         - target: Hinten ist eine ruhige Ecke.
           meaning: There’s a quiet corner at the back.
+    decline-assistance:
+      intent: decline_assistance
+      target: Danke, ich komme zurecht.
+      english: I can manage, thank you.
+      responses:
+        - target: In Ordnung.
+          meaning: All right.
+        - target: Sagen Sie Bescheid, wenn Sie Hilfe brauchen.
+          meaning: Let me know if you need help.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Ich kann keine Treppen steigen.
+      english: I can’t manage stairs.
+      responses:
+        - target: Dort drüben ist ein Aufzug.
+          meaning: There’s a lift over there.
+        - target: Hier gibt es leider nur die Treppe.
+          meaning: I’m afraid there are only the stairs here.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Bitte sprechen Sie direkt mit mir.
+      english: Please speak to me directly.
+      responses:
+        - target: Natürlich, entschuldigen Sie.
+          meaning: Of course, I apologise.
+        - target: Sie haben recht.
+          meaning: You’re right.
+  Good wishes:
+    enjoy-your-meal:
+      target: Guten Appetit!
+      english: Enjoy your meal!
+      responses:
+        - target: Danke, gleichfalls!
+          meaning: Thanks, you too!
+        - target: Danke schön!
+          meaning: Thank you!
+    same-to-you:
+      target: Danke, gleichfalls!
+      english: Thanks, you too!
+      responses:
+        - target: Danke!
+          meaning: Thanks!
+        - target: Tschüss!
+          meaning: Bye!
+    bless-you:
+      target: Gesundheit!
+      english: Bless you! (after a sneeze)
+      responses:
+        - target: Danke!
+          meaning: Thanks!
+        - target: Danke, ich bin erkältet.
+          meaning: Thanks, I have a cold.
+    good-weekend:
+      target: Schönes Wochenende!
+      english: Have a good weekend!
+      responses:
+        - target: Danke, Ihnen auch!
+          meaning: Thanks, you too!
+        - target: Bis Montag!
+          meaning: See you on Monday!
+    good-journey:
+      target: Gute Reise!
+      english: Have a good journey!
+      responses:
+        - target: Vielen Dank!
+          meaning: Thank you very much!
+        - target: Danke, Ihnen auch!
+          meaning: Thanks, you too!
+    get-well-soon:
+      target: Gute Besserung!
+      english: Get well soon!
+      responses:
+        - target: Danke, das ist nett.
+          meaning: Thanks, that’s kind.
+        - target: Es geht schon besser.
+          meaning: I’m already feeling better.

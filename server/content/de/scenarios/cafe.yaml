@@ -416,6 +416,20 @@ sections:
           meaning: That’ll take five minutes.
         - target: Wir machen nur Rührei.
           meaning: We only do scrambled eggs.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Zwei Kugeln in der Waffel, bitte.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Welche Sorten?
+          meaning: Which flavours?
+          answers:
+            - target: Vanille und Schokolade, bitte.
+              english: Vanilla and chocolate, please.
+            - target: Was empfehlen Sie?
+              english: What do you recommend?
+        - target: Wir haben leider nur noch Becher.
+          meaning: I’m afraid we only have tubs left.
   At the table:
     wifi:
       intent: ask_wifi_password

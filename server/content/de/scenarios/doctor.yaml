@@ -620,3 +620,46 @@ sections:
               english: No, thank you.
         - target: Ich mache Ihnen eine neue.
           meaning: I’ll give you a new one.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Darf ich als Begleitperson mitkommen?
+      english: Can I come with the patient?
+      responses:
+        - target: Ja, eine Person darf mit.
+          meaning: Yes, one person may come.
+        - target: Nein, das geht leider nicht.
+          meaning: No, I’m afraid that isn’t possible.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Ich suche jemanden aus meiner Familie, der hier eingeliefert wurde.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Wie ist der Name?
+          meaning: What’s the name?
+          answers:
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
+        - target: Bitte fragen Sie in der Notaufnahme.
+          meaning: Please ask at the emergency department.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Wann kann ich das Krankenhaus verlassen?
+      english: When can I leave the hospital?
+      responses:
+        - target: Wahrscheinlich morgen.
+          meaning: Probably tomorrow.
+        - target: Wir müssen erst die Ergebnisse abwarten.
+          meaning: We have to wait for the results first.
+  The vet:
+    need-vet:
+      intent: need_vet
+      target: Mein Haustier ist krank. Wo finde ich einen Tierarzt?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Ich schreibe Ihnen die Adresse auf.
+          meaning: I’ll write down the address for you.
+        - target: Um diese Zeit hat nur die Tierklinik geöffnet.
+          meaning: Only the animal hospital is open at this hour.

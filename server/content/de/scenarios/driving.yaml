@@ -191,6 +191,24 @@ sections:
           meaning: Yes, but only with snow chains.
         - target: Nein, der ist gesperrt.
           meaning: No, it’s closed.
+    ask-road-open:
+      intent: ask_road_open
+      target: Ist die Straße offen?
+      english: Is the road open?
+      responses:
+        - target: Ja, Sie kommen durch.
+          meaning: Yes, you can get through.
+        - target: Nein, sie ist gesperrt. Folgen Sie der Umleitung.
+          meaning: No, it’s closed. Follow the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Brauche ich Schneeketten?
+      english: Do I need snow chains?
+      responses:
+        - target: Ja, die sind dort heute Pflicht.
+          meaning: Yes, they’re compulsory there today.
+        - target: Nein, Winterreifen reichen.
+          meaning: No, winter tyres are enough.
   Breakdowns and accidents:
     where-is-car:
       speakerRole: staff
@@ -287,3 +305,26 @@ sections:
               english: It’s on the key.
         - target: Die Polizei kann Ihnen sagen, wo es steht.
           meaning: The police can tell you where it is.
+    ask-move-car:
+      intent: ask_move_car
+      target: Könnten Sie Ihr Auto wegfahren? Ich komme nicht raus.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Entschuldigung, ich fahre sofort weg.
+          meaning: Sorry, I’ll move right away.
+        - target: Das ist nicht mein Auto.
+          meaning: That isn’t my car.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Ich habe den Schlüssel im Auto eingeschlossen.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Ich rufe den Pannendienst.
+          meaning: I’ll call the breakdown service.
+        - target: Ist ein Kind oder ein Tier im Auto?
+          meaning: Is there a child or an animal in the car?
+          answers:
+            - target: Ja, bitte schnell!
+              english: Yes, please hurry!
+            - target: Nein, niemand.
+              english: No, nobody.

@@ -430,6 +430,15 @@ sections:
               english: I’m bleeding.
             - target: Nein, aber starke Schmerzen.
               english: No, but I’m in severe pain.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Ist alles in Ordnung? Brauchen Sie Hilfe?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Danke, mir geht es gut.
+          meaning: Thanks, I’m fine.
+        - target: Bitte rufen Sie einen Krankenwagen.
+          meaning: Please call an ambulance.
   In danger:
     say-leave-me-alone:
       intent: say_leave_me_alone
@@ -535,6 +544,38 @@ sections:
           meaning: He ran that way!
         - target: Ich rufe die Polizei.
           meaning: I’ll call the police.
+    shout-warning:
+      intent: shout_warning
+      target: Vorsicht!
+      english: Look out!
+      responses:
+        - target: Danke, das war knapp!
+          meaning: Thanks, that was close!
+        - target: Nichts passiert!
+          meaning: No harm done!
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Müssen wir uns in Sicherheit bringen? Wohin sollen wir gehen?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Ja, sofort. Kommen Sie mit!
+          meaning: Yes, right now. Come with me!
+        - target: Nein, bleiben Sie, wo Sie sind.
+          meaning: No, stay where you are.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Ich fühle mich nicht sicher. Kann ich hier bei Ihnen bleiben?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Natürlich, bleiben Sie hier.
+          meaning: Of course, stay here.
+        - target: Soll ich die Polizei rufen?
+          meaning: Shall I call the police?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, noch nicht.
+              english: No, not yet.
   Police and losses:
     stolen:
       intent: report_stolen_item

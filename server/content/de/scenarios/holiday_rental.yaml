@@ -71,6 +71,15 @@ sections:
           meaning: Yes, it’s all included in the price.
         - target: Die Endreinigung kommt noch dazu.
           meaning: Final cleaning is extra.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Wann bekomme ich die Kaution zurück?
+      english: When do I get the deposit back?
+      responses:
+        - target: Bei der Rückgabe, wenn alles in Ordnung ist.
+          meaning: At the handover, if everything is in order.
+        - target: Wir überweisen sie in den nächsten Tagen.
+          meaning: We’ll transfer it in the next few days.
   In the flat:
     ask-appliance-use:
       intent: ask_appliance_use
@@ -237,3 +246,39 @@ sections:
           meaning: Yes; electricity is charged separately.
         - target: Nur noch ohne Strom.
           meaning: Only without electricity now.
+    ask-showers:
+      intent: ask_showers
+      target: Wo sind die Duschen?
+      english: Where are the showers?
+      responses:
+        - target: Dort hinten, neben den Toiletten.
+          meaning: Back there, next to the toilets.
+        - target: Gleich links. Sie brauchen dafür Münzen.
+          meaning: Just on the left. You need coins for them.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Dürfen wir hier grillen?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Ja, aber nur auf dem Grillplatz.
+          meaning: Yes, but only in the barbecue area.
+        - target: Nein, wegen der Brandgefahr ist das verboten.
+          meaning: No, it’s forbidden because of the fire risk.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Wo kann ich die Toilette vom Wohnmobil leeren und Wasser auffüllen?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: An der Station neben der Einfahrt.
+          meaning: At the service point next to the entrance.
+        - target: Das geht bei uns leider nicht.
+          meaning: I’m afraid you can’t do that here.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Dürfen wir hier im Wohnmobil übernachten?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Ja, für eine Nacht geht das.
+          meaning: Yes, that’s fine for one night.
+        - target: Nein, nur auf dem Campingplatz.
+          meaning: No, only at the campsite.

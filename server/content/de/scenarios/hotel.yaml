@@ -110,6 +110,81 @@ sections:
           meaning: In our underground car park.
         - target: Im Parkhaus gegenüber.
           meaning: In the multi-storey opposite.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: Ich habe schon bezahlt.
+      english: I’ve already paid.
+      responses:
+        - target: Stimmt, entschuldigen Sie bitte.
+          meaning: That’s right, I do apologise.
+        - target: Haben Sie einen Beleg?
+          meaning: Do you have a receipt?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
+    cancel-booking:
+      intent: cancel_booking
+      target: Ich möchte meine Buchung stornieren.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Auf welchen Namen?
+          meaning: In what name?
+          answers:
+            - target: Auf den Namen {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+        - target: Dafür fällt leider eine Gebühr an.
+          meaning: I’m afraid there’s a charge for that.
+    change-booking:
+      intent: change_booking
+      target: Kann ich meine Buchung ändern?
+      english: Can I change my booking?
+      responses:
+        - target: Ja, für wann denn?
+          meaning: Yes, for when?
+          answers:
+            - target: Für {day}.
+              english: For {day}.
+              slots: {day: bare_day}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+        - target: Bei diesem Tarif geht das leider nicht.
+          meaning: I’m afraid that isn’t possible at this rate.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Könnten wir Zimmer nebeneinander bekommen?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Ja, das lässt sich machen.
+          meaning: Yes, that can be arranged.
+        - target: Leider nicht, aber auf derselben Etage.
+          meaning: I’m afraid not, but you can be on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Könnte ich ein Zimmer im Erdgeschoss bekommen?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Ja, da ist noch eins frei.
+          meaning: Yes, there’s still one free.
+        - target: Im Erdgeschoss haben wir keine Zimmer.
+          meaning: We have no rooms on the ground floor.
+    ask-door-width:
+      intent: ask_door_width
+      answerInput: number
+      target: Wie breit ist die Tür?
+      english: How wide is the door?
+      responses:
+        - target: Neunzig Zentimeter.
+          meaning: Ninety centimetres.
+        - target: Ich messe kurz nach.
+          meaning: I’ll just measure it.
   Choosing a room:
     vacancy:
       target: Haben Sie für heute Nacht ein Zimmer frei?
@@ -345,6 +420,34 @@ sections:
           meaning: Certainly, that’s noted.
         - target: Um die Zeit ist leider niemand da.
           meaning: Nobody’s here at that time, sorry.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      answerInput: time
+      target: Bis wann ist der Pool geöffnet?
+      english: Until what time is the pool open?
+      responses:
+        - target: Bis neun Uhr abends.
+          meaning: Until nine in the evening.
+        - target: Der Pool ist heute leider geschlossen.
+          meaning: I’m afraid the pool is closed today.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Wo kann ich mein Fahrrad sicher abstellen?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: Im Keller, der ist abgeschlossen.
+          meaning: In the cellar; it’s kept locked.
+        - target: Nur im Hof. Bitte schließen Sie es an.
+          meaning: Only in the yard. Please lock it up.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Wo kann ich nasse Kleidung und Schuhe trocknen?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Im Keller gibt es einen Trockenraum.
+          meaning: There’s a drying room in the cellar.
+        - target: Leider nur im Bad.
+          meaning: Only in the bathroom, I’m afraid.
   Problems:
     key:
       intent: report_key_fault
@@ -455,6 +558,41 @@ sections:
               english: Yes, come with me.
             - target: Hier ist ein Foto.
               english: Here’s a photo.
+  Getting help:
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Könnten Sie jemanden schicken, der sich das ansieht?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Es kommt gleich jemand.
+          meaning: Someone will come shortly.
+        - target: Das geht leider erst morgen.
+          meaning: I’m afraid it can’t be done until tomorrow.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Könnten Sie bitte etwas leiser sein?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Oh, Entschuldigung, natürlich.
+          meaning: Oh, sorry, of course.
+        - target: Wir hören gleich auf.
+          meaning: We’ll stop in a moment.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Ich habe meinen Zimmerschlüssel verloren.
+      english: I’ve lost my room key.
+      responses:
+        - target: Welche Zimmernummer haben Sie?
+          meaning: What’s your room number?
+          answers:
+            - target: Zimmer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Mein Name ist {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+        - target: Ich gebe Ihnen einen neuen.
+          meaning: I’ll give you a new one.
   Checking out:
     extend:
       intent: ask_extra_night

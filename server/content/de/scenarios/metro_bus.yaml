@@ -261,6 +261,15 @@ sections:
           meaning: The number twelve.
         - target: Von hier fährt keiner direkt.
           meaning: None goes there direct from here.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: Ich habe meine Haltestelle verpasst. Wie komme ich zurück?
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: Steigen Sie an der nächsten aus und fahren Sie in die Gegenrichtung.
+          meaning: Get off at the next one and travel in the opposite direction.
+        - target: Das Stück können Sie zu Fuß gehen.
+          meaning: You can walk that distance.
   Times:
     ask-next-bus:
       intent: ask_next_bus
@@ -508,3 +517,21 @@ sections:
           meaning: At the main station.
         - target: Melden Sie den Verlust am besten online.
           meaning: It’s best to report the loss online.
+    report-ticket-gate-fault:
+      intent: report_ticket_gate_fault
+      target: Die Sperre geht mit meinem Ticket nicht auf.
+      english: My ticket won’t open the gate.
+      responses:
+        - target: Moment, ich lasse Sie durch.
+          meaning: One moment, I’ll let you through.
+        - target: Das Ticket ist nicht mehr gültig.
+          meaning: The ticket is no longer valid.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Wo und wie bezahle ich die Strafe?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Sie können gleich bei mir bezahlen.
+          meaning: You can pay me now.
+        - target: Per Überweisung, die Daten stehen auf dem Zettel.
+          meaning: By bank transfer; the details are on the slip.

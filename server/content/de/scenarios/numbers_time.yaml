@@ -208,6 +208,15 @@ sections:
           meaning: Yes, exactly.
         - target: Nein, ich schreibe es Ihnen auf.
           meaning: No, I’ll write it down for you.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Was ist im Preis enthalten?
+      english: What’s included in the price?
+      responses:
+        - target: Es ist alles inklusive.
+          meaning: Everything is included.
+        - target: Nur das, was hier steht. Der Rest kostet extra.
+          meaning: Only what’s listed here. The rest costs extra.
   Time:
     time:
       intent: ask_time
@@ -288,6 +297,36 @@ sections:
           meaning: About twenty minutes.
         - target: Das kann ich schwer sagen.
           meaning: It’s hard to say.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      answerInput: time
+      target: Geht es auch früher?
+      english: Is there anything earlier?
+      responses:
+        - target: Ja, eine Stunde früher.
+          meaning: Yes, an hour earlier.
+        - target: Nein, früher geht es nicht.
+          meaning: No, there’s nothing earlier.
+    ask-later-time:
+      intent: ask_later_time
+      answerInput: time
+      target: Geht es auch später?
+      english: Is there anything later?
+      responses:
+        - target: Ja, eine Stunde später.
+          meaning: Yes, an hour later.
+        - target: Nein, später geht es nicht.
+          meaning: No, there’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      answerInput: time
+      target: Um wie viel Uhr müssen wir zurück sein?
+      english: What time do we need to be back?
+      responses:
+        - target: Spätestens um fünf Uhr nachmittags.
+          meaning: By five in the afternoon at the latest.
+        - target: Es gibt keine feste Zeit.
+          meaning: There’s no fixed time.
   Days:
     today:
       target: Heute oder morgen?

@@ -157,6 +157,24 @@ sections:
               english: No, nobody.
         - target: Bleiben Sie, wo Sie sind, und lassen Sie das Handy an.
           meaning: Stay where you are and keep your phone on.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Welche Strecken sind leicht?
+      english: Which routes are easy?
+      responses:
+        - target: Ich zeige sie Ihnen auf der Karte.
+          meaning: I’ll show you them on the map.
+        - target: Hier sind alle ziemlich anspruchsvoll.
+          meaning: They’re all quite demanding here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Bitte halten Sie Ihren Hund fest.
+      english: Please hold on to your dog.
+      responses:
+        - target: Natürlich, ich nehme ihn an die Leine.
+          meaning: Of course, I’ll put him on the lead.
+        - target: Ich habe ihn, Sie können vorbei.
+          meaning: I’ve got him; you can come past.
   Taking a break:
     ask-refill-water:
       intent: ask_refill_water
@@ -228,3 +246,62 @@ sections:
               slots: {duration: hour_duration}
         - target: Die sind leider alle vergeben.
           meaning: They’re all taken, I’m afraid.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      answerInput: price
+      target: Kann ich die Ausrüstung hier leihen?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Ja. Für wie lange?
+          meaning: Yes. For how long?
+          answers:
+            - target: Für {duration}.
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Das weiß ich noch nicht.
+              english: I don’t know yet.
+        - target: Nein, der Verleih ist im Ort.
+          meaning: No, the hire shop is in the village.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Ist das für Anfänger geeignet?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Ja, das ist ganz leicht.
+          meaning: Yes, it’s very easy.
+        - target: Nein, dafür braucht man Erfahrung.
+          meaning: No, you need experience for that.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Kann ich eine Stunde auf Englisch buchen?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Ja. Für wann?
+          meaning: Yes. For when?
+          answers:
+            - target: Für {day}.
+              english: For {day}.
+              slots: {day: bare_day}
+            - target: Das weiß ich noch nicht.
+              english: I don’t know yet.
+        - target: Wir unterrichten leider nur auf Deutsch.
+          meaning: I’m afraid we only teach in German.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Mein Fahrrad hat einen Platten. Haben Sie eine Luftpumpe?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Ja, ich hole sie.
+          meaning: Yes, I’ll fetch it.
+        - target: Leider nicht. Versuchen Sie es im Fahrradladen.
+          meaning: I’m afraid not. Try the bike shop.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: Gibt es hier Rettungsschwimmer?
+      english: Is there a lifeguard here?
+      responses:
+        - target: Ja, aber nur tagsüber.
+          meaning: Yes, but only during the day.
+        - target: Nein, hier badet man auf eigene Gefahr.
+          meaning: No, you swim here at your own risk.

@@ -369,6 +369,20 @@ sections:
               english: No.
         - target: Das sollte sich ein Arzt ansehen.
           meaning: A doctor should look at that.
+    report-jellyfish-sting:
+      intent: report_jellyfish_sting
+      target: Ich habe mich an einer Qualle verbrannt.
+      english: I’ve been stung by a jellyfish.
+      responses:
+        - target: Zeigen Sie mir bitte die Stelle.
+          meaning: Please show me the spot.
+        - target: Bekommen Sie schlecht Luft?
+          meaning: Are you having trouble breathing?
+          answers:
+            - target: Ja, ich bekomme schlecht Luft.
+              english: Yes, I’m having trouble breathing.
+            - target: Nein, es brennt nur.
+              english: No, it just stings.
   Prescriptions:
     prescription:
       intent: ask_prescription_needed

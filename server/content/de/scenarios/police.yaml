@@ -126,6 +126,31 @@ sections:
           meaning: I’ll have a look.
         - target: Bei uns nicht, fragen Sie im Fundbüro.
           meaning: Not here; ask at lost property.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Mein Hund ist weggelaufen. Haben Sie ihn gesehen?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Wie sieht er aus?
+          meaning: What does it look like?
+          answers:
+            - target: Hier ist ein Foto.
+              english: Here’s a photo.
+            - target: Er ist klein.
+              english: It’s small.
+            - target: Er ist groß.
+              english: It’s big.
+        - target: Leider nicht. Fragen Sie im Tierheim nach.
+          meaning: I’m afraid not. Ask at the animal shelter.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Gibt es hier Überwachungskameras?
+      english: Are there security cameras here?
+      responses:
+        - target: Ja, die Polizei kann die Aufnahmen anfordern.
+          meaning: Yes, the police can request the footage.
+        - target: Nein, hier nicht.
+          meaning: No, not here.
   Details:
     witnesses:
       speakerRole: staff
@@ -281,6 +306,39 @@ sections:
           meaning: You’ll get a confirmation with the case number.
         - target: Wir schicken sie Ihnen zu.
           meaning: We’ll send it to you.
+  Paperwork:
+    ask-form-help:
+      intent: ask_form_help
+      target: Könnten Sie mir helfen, dieses Formular auszufüllen?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Ja, wir machen das zusammen.
+          meaning: Yes, we’ll do it together.
+        - target: Einen Moment, ich hole jemanden, der Englisch spricht.
+          meaning: One moment, I’ll fetch someone who speaks English.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Bitte melden Sie sich bei mir, wenn es gefunden wird.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Wie können wir Sie erreichen?
+          meaning: How can we reach you?
+          answers:
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
+        - target: Ja, wir melden uns dann.
+          meaning: Yes, we’ll be in touch if so.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Wo kann ich Passfotos machen lassen?
+      english: Where can I get passport photos?
+      responses:
+        - target: Am Bahnhof gibt es einen Automaten.
+          meaning: There’s a booth at the station.
+        - target: Beim Fotografen um die Ecke.
+          meaning: At the photographer’s round the corner.
   Being stopped:
     papers:
       speakerRole: staff

@@ -389,6 +389,57 @@ sections:
           meaning: I’ll bring a second plate.
         - target: Für zwei ist das etwas wenig.
           meaning: It’s a bit small for two.
+  Special requests:
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Wir brauchen noch ein paar Minuten.
+      english: We need a few more minutes.
+      responses:
+        - target: Kein Problem, ich komme gleich wieder.
+          meaning: No problem, I’ll be back shortly.
+        - target: Darf es schon etwas zu trinken sein?
+          meaning: Would you like something to drink in the meantime?
+          answers:
+            - target: Ein Wasser, bitte.
+              english: A water, please.
+            - target: Nein, noch nicht.
+              english: No, not yet.
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: Könnte ich die Soße extra bekommen?
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Ja, die bringe ich Ihnen extra.
+          meaning: Yes, I’ll bring it separately.
+        - target: Das geht bei diesem Gericht leider nicht.
+          meaning: I’m afraid that isn’t possible with this dish.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Mit ganz wenig Salz, bitte.
+      english: With very little salt, please.
+      responses:
+        - target: Ich sage es der Küche.
+          meaning: I’ll tell the kitchen.
+        - target: Das ist leider schon fertig gewürzt.
+          meaning: I’m afraid it’s already seasoned.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Könnten Sie bitte diesen Stuhl wegnehmen?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Natürlich, sofort.
+          meaning: Of course, right away.
+        - target: An dem Tisch dort haben Sie mehr Platz.
+          meaning: You’ll have more room at that table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Könnte mein Hund etwas Wasser bekommen?
+      english: Could my dog have some water?
+      responses:
+        - target: Klar, ich bringe einen Napf.
+          meaning: Sure, I’ll bring a bowl.
+        - target: Am Eingang steht ein Napf.
+          meaning: There’s a bowl at the entrance.
   During the meal:
     bread:
       intent: ask_more_bread

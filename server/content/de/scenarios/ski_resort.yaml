@@ -4,6 +4,7 @@ note: >-
 sections:
   Lift passes:
     pass:
+      intent: buy_ski_pass
       isKeyPhrase: true
       isWidgetEligible: true
       answerInput: price
@@ -95,6 +96,7 @@ sections:
         - target: Haben Sie eine Waage?
           meaning: Do you have scales?
     boots:
+      intent: ask_bigger_boots
       target: Die Skischuhe drücken.
       english: The ski boots pinch.
       responses:

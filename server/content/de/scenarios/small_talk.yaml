@@ -79,6 +79,30 @@ sections:
           meaning: Likewise.
         - target: Freut mich auch.
           meaning: Nice to meet you too.
+    ask-join:
+      intent: ask_join
+      target: Darf ich mich dazusetzen?
+      english: May I join you? (at a table)
+      responses:
+        - target: Ja, gern!
+          meaning: Yes, please do!
+        - target: Tut mir leid, wir warten noch auf jemanden.
+          meaning: Sorry, we’re still waiting for someone.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Ich habe einen Termin mit dieser Person.
+      english: I have an appointment with this person.
+      responses:
+        - target: Wie ist Ihr Name, bitte?
+          meaning: What’s your name, please?
+          answers:
+            - target: Mein Name ist {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+        - target: Nehmen Sie Platz, ich sage Bescheid.
+          meaning: Take a seat; I’ll let them know.
   About you:
     state-origin:
       intent: state_origin
@@ -258,3 +282,27 @@ sections:
           meaning: Thanks, you too!
         - target: Ihnen auch!
           meaning: And you!
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Das geht auf mich.
+      english: It’s on me.
+      responses:
+        - target: Danke, das ist sehr nett!
+          meaning: Thanks, that’s very kind!
+        - target: Gut, aber das nächste Mal zahle ich.
+          meaning: All right, but I’m paying next time.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Könnten wir uns zu einer anderen Zeit treffen?
+      english: Could we meet at another time?
+      responses:
+        - target: Klar, wann passt es Ihnen?
+          meaning: Sure, when suits you?
+          answers:
+            - target: Um {time}.
+              english: At {time}.
+              slots: {time: clock}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+        - target: Sonst habe ich leider keine Zeit.
+          meaning: I’m afraid I’m not free at any other time.

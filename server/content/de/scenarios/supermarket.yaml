@@ -162,6 +162,15 @@ sections:
           meaning: Right at the back, by the shampoo.
         - target: Die bekommen Sie nebenan.
           meaning: You can get those next door.
+    ask-batteries:
+      intent: ask_batteries
+      target: Haben Sie solche Batterien?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Ja, vorne an der Kasse.
+          meaning: Yes, at the front by the till.
+        - target: Diese Größe haben wir leider nicht.
+          meaning: I’m afraid we don’t have that size.
   About a product:
     ask-water-still:
       intent: ask_water_still

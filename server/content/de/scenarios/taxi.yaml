@@ -416,6 +416,15 @@ sections:
           meaning: Sure, you go on ahead.
         - target: Ich kann den Wagen hier nicht stehen lassen.
           meaning: I can’t leave the car here.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Bitte warten Sie, bis ich im Haus bin.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Natürlich, ich warte.
+          meaning: Of course, I’ll wait.
+        - target: Hier kann ich nur kurz halten.
+          meaning: I can only stop here briefly.
   Paying:
     fare:
       answerInput: price

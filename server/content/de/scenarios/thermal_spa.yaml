@@ -51,6 +51,7 @@ sections:
         - target: Bei uns erst ab sechzehn.
           meaning: Only from sixteen here.
     changing:
+      intent: ask_changing_rooms
       isKeyPhrase: true
       isWidgetEligible: true
       target: Wo sind die Umkleiden?

@@ -147,6 +147,15 @@ sections:
           meaning: Yes, please fill in this form.
         - target: Bei diesem Sparticket leider nicht.
           meaning: Not with this saver ticket, I’m afraid.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Gilt diese Fahrkarte hier?
+      english: Is this ticket valid here?
+      responses:
+        - target: Ja, die gilt hier.
+          meaning: Yes, it’s valid here.
+        - target: Nein, Sie brauchen eine andere Fahrkarte.
+          meaning: No, you need a different ticket.
   Fares and passes:
     railcard:
       speakerRole: staff
@@ -198,6 +207,7 @@ sections:
         - target: Unter sechs fährt es gratis.
           meaning: Under-sixes travel free.
     bike:
+      intent: ask_bike_on_board
       target: Kann ich mein Fahrrad mitnehmen?
       english: Can I take my bike?
       responses:
