@@ -673,6 +673,7 @@ venues:
             meaning: Go to Mealhada and take a taxi.
   conimbriga:
     name: Conímbriga
+    englishName: Conímbriga Roman Ruins
     kind: Roman Ruins
     scenario: museum
     position: [40.0992, -8.493]

@@ -563,6 +563,7 @@ venues:
             meaning: Check the destination country’s rules.
   cabo-girao:
     name: Cabo Girão
+    englishName: Cabo Girão Skywalk
     kind: Viewpoint
     scenario: outdoor_sight
     position: [32.6566, -17.0045]

@@ -642,6 +642,7 @@ venues:
             meaning: The first, at the entrance.
   maat:
     name: MAAT
+    englishName: Museum of Art, Architecture and Technology
     scenario: museum
     position: [38.6958, -9.1945]
     matchRadiusM: 150

@@ -58,6 +58,7 @@ venues:
             meaning: Half man, half fish.
   quinta-da-regaleira:
     name: Quinta da Regaleira
+    englishName: Regaleira Palace and Gardens
     kind: Estate
     scenario: museum
     position: [38.7963, -9.396]

@@ -112,3 +112,11 @@ items:
     label: Sunburn
     target: as queimaduras solares
     english: sunburn
+  nosebleed:
+    label: Nosebleed
+    target: a hemorragia nasal
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: a conjuntivite
+    english: conjunctivitis

@@ -55,3 +55,7 @@ items:
     label: Coffee machine
     target: a máquina de café
     english: the coffee machine
+  remote_control:
+    label: Remote control
+    target: o comando
+    english: the remote control

@@ -123,3 +123,23 @@ items:
     label: Medicines
     target: os medicamentos
     english: my medicines
+  car_key:
+    label: Car key
+    target: a chave do carro
+    english: my car key
+  crutches:
+    label: Crutches
+    target: as canadianas
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: o capacete
+    english: my helmet
+  skis:
+    label: Skis
+    target: os esquis
+    english: my skis
+  tent:
+    label: Tent
+    target: a tenda
+    english: my tent

@@ -127,3 +127,7 @@ items:
     label: Genitals
     target: nos órgãos genitais
     english: in my genitals
+  thumb:
+    label: Thumb
+    target: no polegar
+    english: in my thumb

@@ -55,3 +55,23 @@ items:
     label: Pair of scissors
     target: uma tesoura
     english: a pair of scissors
+  pen:
+    label: Pen
+    target: uma caneta
+    english: a pen
+  padlock:
+    label: Padlock
+    target: um cadeado
+    english: a padlock
+  crutches:
+    label: Crutches
+    target: umas canadianas
+    english: some crutches
+  jump_leads:
+    label: Jump leads
+    target: uns cabos de bateria
+    english: some jump leads
+  helmet:
+    label: Helmet
+    target: um capacete
+    english: a helmet

@@ -74,3 +74,7 @@ items:
     label: Seat belt
     target: o cinto de segurança
     english: the seat belt
+  warning_light:
+    label: Warning light
+    target: uma luz de aviso
+    english: a warning light

@@ -95,3 +95,11 @@ items:
     label: Belt
     target: um cinto
     english: a belt
+  helmet:
+    label: Helmet
+    target: um capacete
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: botas de esqui
+    english: ski boots

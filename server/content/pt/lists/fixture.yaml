@@ -94,3 +94,11 @@ items:
     label: Water heater
     target: o esquentador
     english: the water heater
+  remote_control:
+    label: Remote control
+    target: o comando
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: a máquina de café
+    english: the coffee machine

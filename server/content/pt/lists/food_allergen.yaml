@@ -393,3 +393,23 @@ items:
   msg:
     target: ao glutamato monossódico
     english: MSG
+  fruit:
+    label: Fruit
+    target: à fruta
+    english: fruit
+  olive_oil:
+    label: Olive oil
+    target: ao azeite
+    english: olive oil
+  tofu:
+    label: Tofu
+    target: ao tofu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: ao caldo de peixe
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: ao caldo de carne
+    english: meat stock

@@ -411,3 +411,51 @@ items:
   white_wine:
     target: vinho branco
     english: white wine
+  fruit:
+    label: Fruit
+    target: fruta
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: legumes
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: gelados
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: massa
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: bolachas
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: batatas fritas de pacote
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: azeite
+    english: olive oil
+  jam:
+    label: Jam
+    target: compota
+    english: jam
+  tofu:
+    label: Tofu
+    target: tofu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: caldo de peixe
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: caldo de carne
+    english: meat stock
+  ice_cubes:
+    label: Ice cubes
+    target: cubos de gelo
+    english: ice cubes

@@ -210,3 +210,7 @@ items:
     label: Steroid inhalers
     target: inaladores de corticoides
     english: steroid inhalers
+  cough_syrup:
+    label: Cough syrup
+    target: xarope para a tosse
+    english: cough syrup

@@ -87,3 +87,27 @@ items:
     label: Post office
     target: a estação de correios mais próxima
     english: the nearest post office
+  restaurant:
+    label: Restaurant
+    target: o restaurante mais próximo
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: a loja de conveniência mais próxima
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: a piscina mais próxima
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: a oficina de automóveis mais próxima
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: a loja de bicicletas mais próxima
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: a ótica mais próxima
+    english: the nearest optician

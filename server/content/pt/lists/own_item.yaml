@@ -87,3 +87,23 @@ items:
     label: Hearing aid
     target: o meu aparelho auditivo
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: a chave do meu carro
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: a minha garrafa de água
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: as minhas canadianas
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: o meu capacete
+    english: my helmet
+  soft_toy:
+    label: Soft toy
+    target: um peluche
+    english: a soft toy

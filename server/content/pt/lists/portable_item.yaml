@@ -91,3 +91,7 @@ items:
     label: Medicines
     target: os medicamentos
     english: my medicines
+  car_key:
+    label: Car key
+    target: a chave do carro
+    english: my car key

@@ -214,3 +214,7 @@ items:
     label: Inhaled steroids
     target: corticoides inalados
     english: inhaled steroids
+  cough_syrup:
+    label: Cough syrup
+    target: xarope para a tosse
+    english: cough syrup

@@ -63,3 +63,7 @@ items:
     label: Bicycle
     target: a minha bicicleta
     english: my bicycle
+  tent:
+    label: Tent
+    target: a minha tenda
+    english: my tent

@@ -98,3 +98,47 @@ items:
     label: Stamps
     target: selos
     english: stamps
+  water_bottle:
+    label: Water bottle
+    target: uma garrafa de água
+    english: a water bottle
+  pen:
+    label: Pen
+    target: uma caneta
+    english: a pen
+  tent:
+    label: Tent
+    target: uma tenda
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: um cartucho de gás
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: um cadeado
+    english: a padlock
+  soft_toy:
+    label: Soft toy
+    target: um peluche
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: canadianas
+    english: crutches
+  helmet:
+    label: Helmet
+    target: um capacete
+    english: a helmet
+  contact_lenses:
+    label: Contact lenses
+    target: lentes de contacto
+    english: contact lenses
+  laundry_detergent:
+    label: Laundry detergent
+    target: detergente para a roupa
+    english: laundry detergent
+  baby_bottle:
+    label: Baby’s bottle
+    target: um biberão
+    english: a baby’s bottle

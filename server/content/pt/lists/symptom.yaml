@@ -104,3 +104,19 @@ items:
     label: Thrush
     target: candidíase
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: falta de ar
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: palpitações
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: uma hemorragia nasal
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: conjuntivite
+    english: conjunctivitis

@@ -98,3 +98,7 @@ items:
     label: This hotel
     target: para este hotel
     english: to this hotel
+  swimming_pool:
+    label: Swimming pool
+    target: para a piscina
+    english: to the swimming pool

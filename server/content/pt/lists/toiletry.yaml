@@ -114,3 +114,39 @@ items:
     label: Face mask
     target: uma máscara
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: gel de banho
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: loção pós-solar
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: um batom do cieiro
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: uma pinça
+    english: tweezers
+  comb:
+    label: Comb
+    target: um pente
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: um biberão
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: detergente para a roupa
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: pensos para a incontinência
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: lentes de contacto
+    english: contact lenses

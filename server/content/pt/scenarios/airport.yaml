@@ -158,6 +158,20 @@ sections:
               english: I can, slowly.
             - target: Não consigo.
               english: I can’t.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: A minha cadeira de rodas ficou danificada.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Lamento. Vamos já registar a ocorrência.
+          meaning: I’m sorry. We’ll file a report right away.
+        - target: Ainda a consegue usar?
+          meaning: Can you still use it?
+          answers:
+            - target: Sim, mas com dificuldade.
+              english: Yes, but with difficulty.
+            - target: Não, preciso de outra.
+              english: No, I need another one.
   Security and boarding:
     take-out-liquids:
       target: Tenho de tirar os líquidos?
@@ -427,19 +441,6 @@ sections:
           meaning: We’ll book another.
         - target: Vá ao balcão da companhia.
           meaning: Go to the airline’s desk.
-    missed-connecting-flight:
-      target: Perdi o voo de ligação.
-      english: I’ve missed my connecting flight.
-      responses:
-        - target: Há outro às seis.
-          meaning: There’s another at six.
-        - target: É tudo na mesma reserva?
-          meaning: Is it all on one booking?
-          answers:
-            - target: Sim, na mesma.
-              english: Yes, on one booking.
-            - target: São reservas separadas.
-              english: They’re separate bookings.
     entitled-meal-hotel:
       intent: ask_delay_vouchers
       target: Temos direito a refeição e hotel?
@@ -497,3 +498,26 @@ sections:
           meaning: I’ll see if there’s a seat on the next one.
         - target: Tem de comprar um bilhete novo.
           meaning: You’ll have to buy a new ticket.
+  Rebooking:
+    missed-connecting-flight:
+      target: Perdi o voo de ligação.
+      english: I’ve missed my connecting flight.
+      responses:
+        - target: Há outro às seis.
+          meaning: There’s another at six.
+        - target: É tudo na mesma reserva?
+          meaning: Is it all on one booking?
+          answers:
+            - target: Sim, na mesma.
+              english: Yes, on one booking.
+            - target: São reservas separadas.
+              english: They’re separate bookings.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Pode pôr-me no próximo voo?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Posso, ainda há lugar.
+          meaning: I can; there’s still room.
+        - target: Está cheio, só amanhã.
+          meaning: It’s full; not until tomorrow.

@@ -217,3 +217,21 @@ sections:
           meaning: By the entrance; I’ll go with you.
         - target: Fique aqui, eu chamo alguém.
           meaning: Stay here; I’ll call someone.
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Onde são os balneários?
+      english: Where are the changing rooms?
+      responses:
+        - target: Logo à entrada, à direita.
+          meaning: Just by the entrance, on the right.
+        - target: No piso de baixo.
+          meaning: On the floor below.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Aqui usa-se fato de banho?
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Sim, é obrigatório.
+          meaning: Yes, it’s compulsory.
+        - target: Sim, e também é preciso touca.
+          meaning: Yes, and you need a swimming cap too.

@@ -140,6 +140,44 @@ sections:
           meaning: Only your bank can do that.
         - target: Pode ligar deste telefone.
           meaning: You can call from this phone.
+  Payments and refunds:
+    report-double-charge:
+      intent: report_double_charge
+      target: Cobraram-me duas vezes no cartão.
+      english: My card has been charged twice.
+      responses:
+        - target: Vamos devolver um dos pagamentos.
+          meaning: We’ll refund one of the payments.
+        - target: Só vejo um pagamento. Fale com o seu banco.
+          meaning: I can only see one payment. Speak to your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Queria o meu dinheiro de volta.
+      english: I’d like my money back.
+      responses:
+        - target: Tem o talão?
+          meaning: Do you have the receipt?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
+        - target: Só posso dar-lhe um vale.
+          meaning: I can only give you a voucher.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Pode passar a fatura em nome da minha empresa?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Qual é o número de contribuinte da empresa?
+          meaning: What’s the company’s tax number?
+          answers:
+            - target: Vou escrever.
+              english: I’ll write it down.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+        - target: Sim, enviamos por e-mail.
+          meaning: Yes, we’ll send it by email.
   Post:
     ask-post-office:
       intent: ask_post_office

@@ -91,6 +91,30 @@ sections:
           meaning: You too.
         - target: Até amanhã.
           meaning: See you tomorrow.
+    informal-goodbye:
+      target: Tchau!
+      english: Bye!
+      responses:
+        - target: Tchau, até à próxima!
+          meaning: Bye, see you next time!
+        - target: Adeus!
+          meaning: Goodbye!
+    see-you-later:
+      target: Até logo!
+      english: See you later!
+      responses:
+        - target: Até logo!
+          meaning: See you later!
+        - target: Até já!
+          meaning: See you in a moment!
+    see-you-tomorrow:
+      target: Até amanhã!
+      english: See you tomorrow!
+      responses:
+        - target: Até amanhã!
+          meaning: See you tomorrow!
+        - target: Bom descanso!
+          meaning: Have a good rest!
   Courtesy:
     thank-you:
       intent: say_thank_you
@@ -209,6 +233,14 @@ sections:
           meaning: There’s no hurry.
         - target: Atendo outra pessoa entretanto.
           meaning: I’ll serve someone else meanwhile.
+    never-mind:
+      target: Não faz mal.
+      english: It doesn’t matter.
+      responses:
+        - target: Ainda bem.
+          meaning: That’s a relief.
+        - target: Mais uma vez, desculpe.
+          meaning: Sorry again.
   Understanding:
     speak-english:
       intent: ask_speak_english
@@ -315,6 +347,24 @@ sections:
           meaning: Never mind.
         - target: Eu pergunto a outra pessoa.
           meaning: I’ll ask someone else.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Pode escrever no meu telemóvel?
+      english: Could you type it into my phone?
+      responses:
+        - target: Posso, dê cá.
+          meaning: Yes, pass it here.
+        - target: Prefiro escrever num papel.
+          meaning: I’d rather write it on paper.
+    ask-show-how:
+      intent: ask_show_how
+      target: Pode mostrar-me como se faz?
+      english: Could you show me how to do it?
+      responses:
+        - target: Claro, é assim.
+          meaning: Of course, like this.
+        - target: Também não sei.
+          meaning: I don’t know either.
   Getting by:
     where-toilet:
       intent: ask_toilet
@@ -416,6 +466,120 @@ sections:
           meaning: Yes, it’s drinking water.
         - target: Aqui não, é de um furo.
           meaning: Not here; it’s from a borehole.
+  Requests:
+    ask-item-available:
+      intent: ask_item_available
+      target: Tem isto?
+      english: Do you have this?
+      responses:
+        - target: Temos, vou buscar.
+          meaning: We do; I’ll fetch it.
+        - target: Não, não temos.
+          meaning: No, we don’t.
+    ask-permission:
+      intent: ask_permission
+      target: Posso?
+      english: May I?
+      responses:
+        - target: Pode, à vontade.
+          meaning: Yes, go ahead.
+        - target: Desculpe, mas não.
+          meaning: Sorry, but no.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: É preciso reservar?
+      english: Do I need to book?
+      responses:
+        - target: Sim, é melhor.
+          meaning: Yes, it’s best to.
+        - target: Não, basta aparecer.
+          meaning: No, just turn up.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Pode ligar para lá por mim?
+      english: Could you phone them for me?
+      responses:
+        - target: Posso. Tem o número?
+          meaning: I can. Do you have the number?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
+        - target: Agora não posso, desculpe.
+          meaning: I can’t just now, sorry.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Pode ajudar-me a levar isto?
+      english: Could you help me carry this?
+      responses:
+        - target: Claro, eu ajudo.
+          meaning: Of course, I’ll help.
+        - target: Desculpe, não posso fazer força.
+          meaning: Sorry, I can’t lift things.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: É preciso chave ou código para a casa de banho?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Sim, aqui tem a chave.
+          meaning: Yes, here’s the key.
+        - target: O código está no talão.
+          meaning: The code is on the receipt.
+        - target: Não, está aberta.
+          meaning: No, it’s open.
+  Waiting:
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Posso esperar aqui?
+      english: Can I wait here?
+      responses:
+        - target: Pode, sente-se.
+          meaning: You can; take a seat.
+        - target: Tem de esperar lá fora.
+          meaning: You’ll have to wait outside.
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Estou à espera de uma pessoa.
+      english: I’m waiting for someone.
+      responses:
+        - target: Muito bem, esteja à vontade.
+          meaning: That’s fine; make yourself comfortable.
+        - target: Quer sentar-se entretanto?
+          meaning: Would you like to sit down in the meantime?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Volto já.
+      english: I’ll be right back.
+      responses:
+        - target: Está bem, eu espero.
+          meaning: All right, I’ll wait.
+        - target: Olhe que estamos quase a fechar.
+          meaning: Bear in mind that we’re about to close.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Estou com pressa.
+      english: I’m in a hurry.
+      responses:
+        - target: É rápido.
+          meaning: It’ll be quick.
+        - target: Ainda vai demorar um pouco.
+          meaning: It’ll take a little longer.
+    ask-more-time:
+      intent: ask_more_time
+      target: Preciso de um pouco mais de tempo.
+      english: I need a little more time.
+      responses:
+        - target: Com calma, não há pressa.
+          meaning: Take your time; there’s no hurry.
+        - target: Quando quiser, diga.
+          meaning: Tell me when you’re ready.
   Paying:
     how-much:
       intent: ask_price
@@ -459,6 +623,89 @@ sections:
               english: No, thank you.
             - target: Sim, vou escrever o número.
               english: Yes, I’ll write the number down.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Não tenho dinheiro comigo. Posso pagar mais tarde?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Pode, deixe-me o seu nome e contacto.
+          meaning: You can; leave me your name and contact details.
+        - target: Lamento, tem de ser agora.
+          meaning: I’m sorry, it has to be now.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Há desconto para pessoas com deficiência?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Há, sim. Tem um comprovativo?
+          meaning: Yes, there is. Do you have proof?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
+        - target: Não, o preço é igual.
+          meaning: No, the price is the same.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Isto não funciona.
+      english: This isn’t working.
+      responses:
+        - target: Deixe-me ver.
+          meaning: Let me see.
+        - target: Pois, está avariado.
+          meaning: Yes, it’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Desculpe, isso é meu.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Peço desculpa, foi engano.
+          meaning: I’m sorry, it was a mistake.
+        - target: Tem a certeza?
+          meaning: Are you sure?
+          answers:
+            - target: Tenho, sim.
+              english: Yes, I am.
+            - target: Um momento, vou ver.
+              english: One moment, I’ll check.
+    ask-manager:
+      intent: ask_manager
+      target: Posso falar com o responsável?
+      english: Could I speak to the manager?
+      responses:
+        - target: Um momento, vou chamar.
+          meaning: One moment, I’ll fetch them.
+        - target: Neste momento não está.
+          meaning: They’re not in at the moment.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Desculpe, não sabia.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Não faz mal, fica a saber.
+          meaning: Never mind; now you know.
+        - target: Compreendo, mas são as regras.
+          meaning: I understand, but those are the rules.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Peço desculpa, estraguei isto sem querer.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Não se preocupe, acontece.
+          meaning: Don’t worry, it happens.
+        - target: Vamos ter de cobrar.
+          meaning: We’ll have to charge for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Não me tire fotografias, por favor.
+      english: Please don’t photograph me.
+      responses:
+        - target: Desculpe, não tiro mais.
+          meaning: Sorry, I won’t take any more.
+        - target: Vou já apagar.
+          meaning: I’ll delete it right away.
   Access and children:
     ask-accessible-toilet:
       intent: ask_accessible_toilet
@@ -543,3 +790,73 @@ sections:
           meaning: Wherever you like, feel free.
         - target: Ali ao fundo é mais sossegado.
           meaning: It’s quieter at the back there.
+    decline-assistance:
+      intent: decline_assistance
+      target: Eu consigo, obrigado.
+      feminineForm: Eu consigo, obrigada.
+      english: I can manage, thank you.
+      responses:
+        - target: Está bem.
+          meaning: All right.
+        - target: Se precisar, é só dizer.
+          meaning: If you need anything, just say.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Não consigo subir nem descer escadas.
+      english: I can’t manage stairs.
+      responses:
+        - target: Há um elevador ali.
+          meaning: There’s a lift over there.
+        - target: Infelizmente, só há escadas.
+          meaning: Unfortunately, there are only stairs.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Fale diretamente comigo, por favor.
+      english: Please speak to me directly.
+      responses:
+        - target: Claro, peço desculpa.
+          meaning: Of course, I apologise.
+        - target: Tem toda a razão.
+          meaning: You’re quite right.
+  Good wishes:
+    enjoy-your-meal:
+      target: Bom apetite!
+      english: Enjoy your meal!
+      responses:
+        - target: Igualmente!
+          meaning: You too!
+        - target: Bom proveito!
+          meaning: Enjoy!
+    same-to-you:
+      target: Obrigado, igualmente!
+      feminineForm: Obrigada, igualmente!
+      english: Thanks, you too!
+      responses:
+        - target: Até à próxima!
+          meaning: See you next time!
+        - target: Tudo de bom!
+          meaning: All the best!
+    good-weekend:
+      target: Bom fim de semana!
+      english: Have a good weekend!
+      responses:
+        - target: Igualmente!
+          meaning: You too!
+        - target: Para si também!
+          meaning: The same to you!
+    good-journey:
+      target: Boa viagem!
+      english: Have a good journey!
+      responses:
+        - target: Igualmente!
+          meaning: You too!
+        - target: Até à próxima!
+          meaning: See you next time!
+    get-well-soon:
+      target: As melhoras!
+      english: Get well soon!
+      responses:
+        - target: É muito amável.
+          meaning: That’s very kind of you.
+        - target: Já estou melhor.
+          meaning: I’m already better.

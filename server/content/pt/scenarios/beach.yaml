@@ -66,6 +66,7 @@ sections:
           meaning: Only in July and August.
   In the water:
     beach-lifeguards:
+      intent: ask_lifeguard
       isKeyPhrase: true
       isWidgetEligible: true
       target: A praia é vigiada?
@@ -172,6 +173,7 @@ sections:
         - target: Só para os pés.
           meaning: Only for feet.
     watch-things-minute:
+      intent: ask_watch_belongings
       target: Pode olhar pelas minhas coisas um minuto?
       english: Would you watch my things for a minute?
       responses:
@@ -194,6 +196,7 @@ sections:
             - target: Acho que não.
               english: I don’t think so.
     jellyfish-stung:
+      intent: report_jellyfish_sting
       target: Uma alforreca picou-me.
       english: A jellyfish stung me.
       responses:

@@ -220,3 +220,20 @@ sections:
           meaning: Could you slow it down, please?
         - target: Esperamos pela próxima.
           meaning: We’ll wait for the next one.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      answerInput: price
+      target: Um forfait de esqui para {duration}, por favor.
+      english: A ski pass for {duration}, please.
+      slots: {duration: ski_duration}
+      responses:
+        - target: Quer com seguro?
+          meaning: Would you like it with insurance?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+        - target: As pistas estão fechadas, não há neve.
+          meaning: The slopes are closed; there’s no snow.

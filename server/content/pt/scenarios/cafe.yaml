@@ -391,6 +391,20 @@ sections:
           meaning: I’ll pop it in the oven.
         - target: Ainda está quente.
           meaning: It’s still warm.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Um cone com duas bolas, por favor.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: De que sabores?
+          meaning: Which flavours?
+          answers:
+            - target: Baunilha e chocolate.
+              english: Vanilla and chocolate.
+            - target: O que aconselha?
+              english: What do you suggest?
+        - target: Já não há cones, só copos.
+          meaning: We’re out of cones; there are only tubs.
   At the table:
     what-wi-fi-password:
       intent: ask_wifi_password

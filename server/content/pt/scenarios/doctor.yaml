@@ -608,3 +608,46 @@ sections:
             - target: Não, obrigado.
               feminineForm: Não, obrigada.
               english: No, thank you.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Posso acompanhar o doente?
+      english: Can I come with the patient?
+      responses:
+        - target: Pode, mas só uma pessoa.
+          meaning: Yes, but only one person.
+        - target: Agora não é possível.
+          meaning: That isn’t possible right now.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Procuro um familiar que foi trazido para aqui.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Como se chama o seu familiar?
+          meaning: What’s your relative’s name?
+          answers:
+            - target: Vou escrever.
+              english: I’ll write it down.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+        - target: Pergunte no balcão das urgências.
+          meaning: Ask at the emergency department desk.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Quando posso ter alta?
+      english: When can I leave the hospital?
+      responses:
+        - target: Em princípio, amanhã.
+          meaning: Tomorrow, all being well.
+        - target: Temos de esperar pelos resultados.
+          meaning: We have to wait for the results.
+  The vet:
+    need-vet:
+      intent: need_vet
+      target: O meu animal está doente. Onde há um veterinário?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Vou escrever-lhe a morada.
+          meaning: I’ll write down the address for you.
+        - target: A esta hora, só no hospital veterinário.
+          meaning: At this hour, only at the animal hospital.

@@ -163,6 +163,33 @@ sections:
               english: I’ll write it down.
             - target: Está aqui na chave.
               english: It’s here on the key.
+    ask-road-open:
+      intent: ask_road_open
+      target: A estrada está aberta?
+      english: Is the road open?
+      responses:
+        - target: Está, pode passar.
+          meaning: It is; you can get through.
+        - target: Não, está cortada. Siga o desvio.
+          meaning: No, it’s closed. Follow the diversion.
+    ask-move-car:
+      intent: ask_move_car
+      target: Pode tirar o seu carro? Não consigo sair.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Desculpe, tiro já.
+          meaning: Sorry, I’ll move it right away.
+        - target: O carro não é meu.
+          meaning: It isn’t my car.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Preciso de correntes de neve?
+      english: Do I need snow chains?
+      responses:
+        - target: Para subir a serra, hoje precisa.
+          meaning: To go up the mountain, today you do.
+        - target: Não, a estrada está limpa.
+          meaning: No, the road is clear.
   Breakdowns and accidents:
     where-is-vehicle:
       speakerRole: staff
@@ -262,3 +289,17 @@ sections:
           meaning: They’re here; take a photo.
         - target: Vamos esperar pela polícia.
           meaning: Let’s wait for the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Tranquei o carro com as chaves lá dentro.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Ligue para a assistência em viagem.
+          meaning: Call roadside assistance.
+        - target: Está alguma criança ou animal lá dentro?
+          meaning: Is there a child or an animal inside?
+          answers:
+            - target: Sim, depressa!
+              english: Yes, quickly!
+            - target: Não, ninguém.
+              english: No, nobody.

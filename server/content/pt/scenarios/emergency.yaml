@@ -589,6 +589,47 @@ sections:
               english: That way!
             - target: Não vi.
               english: I didn’t see.
+    shout-warning:
+      intent: shout_warning
+      target: Cuidado!
+      english: Look out!
+      responses:
+        - target: Foi por pouco!
+          meaning: That was close!
+        - target: Já vi, está tudo bem.
+          meaning: I’ve seen it; it’s all right.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Está bem? Precisa de ajuda?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Estou bem, não foi nada.
+          meaning: I’m fine, it was nothing.
+        - target: Chame uma ambulância, por favor.
+          meaning: Please call an ambulance.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Temos de sair daqui? Para onde devemos ir?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Sim, já! Venham comigo.
+          meaning: Yes, now! Come with me.
+        - target: Não, fiquem onde estão.
+          meaning: No, stay where you are.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Não me sinto em segurança. Posso ficar aqui consigo?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Claro, fique aqui.
+          meaning: Of course, stay here.
+        - target: Quer que chame a polícia?
+          meaning: Shall I call the police?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Ainda não.
+              english: Not yet.
   Police:
     wallet-has-been-stolen:
       intent: report_stolen_item

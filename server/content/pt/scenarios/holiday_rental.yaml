@@ -60,6 +60,15 @@ sections:
           meaning: Here are the passports.
         - target: Já enviei o formulário.
           meaning: I’ve already sent the form.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Quando me devolvem a caução?
+      english: When do I get the deposit back?
+      responses:
+        - target: No fim, se estiver tudo em ordem.
+          meaning: At the end, if everything is in order.
+        - target: Fazemos a transferência dentro de uns dias.
+          meaning: We’ll make the transfer within a few days.
   In the flat:
     ask-appliance-use:
       intent: ask_appliance_use
@@ -246,3 +255,39 @@ sections:
           meaning: We do; electricity is extra.
         - target: O parque está cheio.
           meaning: The site is full.
+    ask-showers:
+      intent: ask_showers
+      target: Onde são os chuveiros?
+      english: Where are the showers?
+      responses:
+        - target: Ao lado das casas de banho.
+          meaning: Next to the toilets.
+        - target: Lá ao fundo, à esquerda.
+          meaning: Down at the end, on the left.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Podemos fazer um churrasco aqui?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Só na zona dos grelhadores.
+          meaning: Only in the barbecue area.
+        - target: Não, é proibido por causa do risco de incêndio.
+          meaning: No, it’s forbidden because of the fire risk.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Onde posso despejar a sanita da autocaravana e abastecer de água?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Na área de serviço, junto à entrada.
+          meaning: At the service point, by the entrance.
+        - target: Aqui não temos onde fazer isso.
+          meaning: We have nowhere to do that here.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Podemos passar aqui a noite na autocaravana?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Podem, sim.
+          meaning: Yes, you can.
+        - target: Aqui é proibido, só no parque de campismo.
+          meaning: It’s forbidden here; only at the campsite.

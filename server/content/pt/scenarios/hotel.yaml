@@ -97,6 +97,24 @@ sections:
           meaning: We have one on the ground floor.
         - target: Lamento, só temos quartos com banheira.
           meaning: I’m sorry, we only have rooms with a bath.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Podemos ficar em quartos ao lado um do outro?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Podem, sim.
+          meaning: Yes, you can.
+        - target: Ao lado não tenho, mas ficam no mesmo piso.
+          meaning: I have none side by side, but you’ll be on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Pode dar-me um quarto no rés do chão?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Sim, ainda tenho um livre.
+          meaning: Yes, I still have one free.
+        - target: Não temos quartos no rés do chão.
+          meaning: We have no rooms on the ground floor.
   Checking in:
     booking-three-nights:
       target: Tenho uma reserva para {nights}.
@@ -187,6 +205,53 @@ sections:
               english: It’s on my phone.
             - target: Um momento, vou ver.
               english: One moment, I’ll check.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: Já paguei.
+      english: I’ve already paid.
+      responses:
+        - target: Tem razão, peço desculpa.
+          meaning: You’re right, I apologise.
+        - target: Tem o comprovativo?
+          meaning: Do you have proof of payment?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+            - target: Não tenho.
+              english: I don’t have one.
+    cancel-booking:
+      intent: cancel_booking
+      target: Queria cancelar a minha reserva.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Em que nome está?
+          meaning: What name is it in?
+          answers:
+            - target: Em nome de {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Vou escrever.
+              english: I’ll write it down.
+        - target: Há uma taxa de cancelamento.
+          meaning: There’s a cancellation fee.
+    change-booking:
+      intent: change_booking
+      target: Posso alterar a minha reserva?
+      english: Can I change my booking?
+      responses:
+        - target: Pode. Para quando?
+          meaning: You can. For when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day}
+            - target: Vou escrever.
+              english: I’ll write it down.
+        - target: Esta tarifa não permite alterações.
+          meaning: This rate doesn’t allow changes.
   During your stay:
     breakfast-included:
       intent: ask_breakfast_included
@@ -256,6 +321,44 @@ sections:
           meaning: Later, please.
         - target: Hoje não é preciso.
           meaning: No need today.
+    ask-door-width:
+      intent: ask_door_width
+      answerInput: number
+      target: Qual é a largura da porta?
+      english: How wide is the door?
+      responses:
+        - target: Oitenta centímetros.
+          meaning: Eighty centimetres.
+        - target: Vou medir e já lhe digo.
+          meaning: I’ll measure it and let you know.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      answerInput: time
+      target: Até que horas está aberta a piscina?
+      english: Until what time is the pool open?
+      responses:
+        - target: Até às oito da noite.
+          meaning: Until eight in the evening.
+        - target: Nesta altura do ano está fechada.
+          meaning: It’s closed at this time of year.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Onde posso guardar a bicicleta em segurança?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: Na garagem, que fica fechada.
+          meaning: In the garage, which is kept locked.
+        - target: Só no pátio, com cadeado.
+          meaning: Only in the yard, with a lock.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Onde posso secar roupa e botas molhadas?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Há um estendal lá atrás.
+          meaning: There’s a clothes line at the back.
+        - target: Deixe connosco, nós secamos.
+          meaning: Leave them with us; we’ll dry them.
   Requests:
     need-more-towels:
       intent: ask_more_towels
@@ -339,6 +442,15 @@ sections:
           meaning: It’s booked; we’ll ring the room.
         - target: Lamento, não temos serviço de despertar.
           meaning: I’m sorry, we have no wake-up service.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Pode mandar alguém ver o que se passa?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Vai já alguém.
+          meaning: Someone’s on the way.
+        - target: Só amanhã de manhã.
+          meaning: Not until tomorrow morning.
   Problems:
     no-hot-water:
       intent: report_no_hot_water
@@ -430,6 +542,30 @@ sections:
               english: I have a photo.
             - target: Venha ver.
               english: Come and see.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Podem fazer menos barulho, por favor?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Claro, desculpe.
+          meaning: Of course, sorry.
+        - target: Estamos quase a acabar.
+          meaning: We’ve nearly finished.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Perdi a chave do quarto.
+      english: I’ve lost my room key.
+      responses:
+        - target: Qual é o número do quarto?
+          meaning: What’s the room number?
+          answers:
+            - target: É o quarto {room}.
+              english: It’s room {room}.
+              slots: {room: room_number}
+            - target: Não me lembro.
+              english: I can’t remember.
+        - target: Vou dar-lhe outra.
+          meaning: I’ll give you another.
   Leaving:
     what-time-must-check:
       intent: ask_checkout_time

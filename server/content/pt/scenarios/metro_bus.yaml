@@ -395,6 +395,7 @@ sections:
           meaning: Go up these stairs.
   Problems:
     gate-wont-open:
+      intent: report_ticket_gate_fault
       target: A cancela não abre.
       english: The gate won’t open.
       responses:
@@ -471,3 +472,21 @@ sections:
               slots: {amount: small_euro_amount}
             - target: Paguei com cartão.
               english: I paid by card.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Onde e como pago a multa?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: As instruções estão neste papel.
+          meaning: The instructions are on this slip.
+        - target: No balcão de apoio ao cliente.
+          meaning: At the customer service desk.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: Já passei a minha paragem. Como volto para trás?
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: Saia na próxima e apanhe o do sentido contrário.
+          meaning: Get off at the next one and take one going the other way.
+        - target: Daqui é perto, pode ir a pé.
+          meaning: It’s close to here; you can walk.

@@ -181,6 +181,15 @@ sections:
           meaning: Yes, per person.
         - target: Não, é o total.
           meaning: No, it’s the total.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: O que está incluído no preço?
+      english: What’s included in the price?
+      responses:
+        - target: Está tudo incluído.
+          meaning: Everything is included.
+        - target: Só o que está aqui escrito, o resto é à parte.
+          meaning: Only what’s written here; the rest is extra.
   Time:
     what-time:
       intent: ask_time
@@ -264,6 +273,36 @@ sections:
           meaning: About twenty minutes.
         - target: Conte com uma hora.
           meaning: Allow an hour.
+    ask-earlier-time:
+      intent: ask_earlier_time
+      answerInput: time
+      target: Há alguma coisa mais cedo?
+      english: Is there anything earlier?
+      responses:
+        - target: Há, uma hora antes.
+          meaning: Yes, an hour earlier.
+        - target: Mais cedo não há nada.
+          meaning: There’s nothing earlier.
+    ask-later-time:
+      intent: ask_later_time
+      answerInput: time
+      target: Há alguma coisa mais tarde?
+      english: Is there anything later?
+      responses:
+        - target: Há, uma hora depois.
+          meaning: Yes, an hour later.
+        - target: Mais tarde não há nada.
+          meaning: There’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      answerInput: time
+      target: A que horas temos de estar de volta?
+      english: What time do we need to be back?
+      responses:
+        - target: Às cinco da tarde, o mais tardar.
+          meaning: By five in the afternoon at the latest.
+        - target: Não há hora marcada.
+          meaning: There’s no set time.
   Days:
     today-tomorrow:
       target: É hoje ou amanhã?

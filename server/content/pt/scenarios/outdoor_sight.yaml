@@ -161,6 +161,24 @@ sections:
               english: Yes, one person is hurt.
             - target: Ninguém está ferido.
               english: Nobody is hurt.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Quais são os percursos fáceis?
+      english: Which routes are easy?
+      responses:
+        - target: Vou mostrar-lhe no mapa.
+          meaning: I’ll show you on the map.
+        - target: Aqui são todos exigentes.
+          meaning: They’re all demanding here.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Segure o seu cão, por favor.
+      english: Please hold on to your dog.
+      responses:
+        - target: Claro, vou pôr-lhe a trela.
+          meaning: Of course, I’ll put him on the lead.
+        - target: Já o agarrei, pode passar.
+          meaning: I’ve got him; you can come past.
   Resting:
     ask-refill-water:
       intent: ask_refill_water
@@ -222,3 +240,61 @@ sections:
               english: Just half a day.
         - target: Está tudo ocupado.
           meaning: Everything is taken.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      answerInput: price
+      target: Posso alugar o equipamento aqui?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Pode. Por quanto tempo?
+          meaning: You can. For how long?
+          answers:
+            - target: Uma hora.
+              english: One hour.
+            - target: O dia todo.
+              english: All day.
+        - target: Aqui não alugamos.
+          meaning: We don’t hire it out here.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: É adequado para principiantes?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Sim, é muito fácil.
+          meaning: Yes, it’s very easy.
+        - target: Não, é preciso ter experiência.
+          meaning: No, you need experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Posso marcar uma aula em inglês?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Pode. Para quando?
+          meaning: You can. For when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day}
+            - target: Não tenho a certeza.
+              english: I’m not sure.
+        - target: Só damos aulas em português.
+          meaning: We only give lessons in Portuguese.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: A minha bicicleta tem um pneu furado. Tem uma bomba de ar?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Tenho, vou buscar.
+          meaning: I do; I’ll fetch it.
+        - target: Não tenho. Tente na loja de bicicletas.
+          meaning: I don’t. Try the bike shop.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Estas botas estão muito apertadas.
+      english: These boots are too tight.
+      responses:
+        - target: Experimente o número acima.
+          meaning: Try the next size up.
+        - target: Não temos maiores.
+          meaning: We have none bigger.

@@ -119,6 +119,31 @@ sections:
           meaning: I’ll check lost property.
         - target: Ainda não, deixe um contacto.
           meaning: Not yet; leave a contact number.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: O meu cão fugiu. Viu-o?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Como é o cão?
+          meaning: What does the dog look like?
+          answers:
+            - target: Tenho aqui uma fotografia.
+              english: I have a photo here.
+            - target: É pequeno.
+              english: It’s small.
+            - target: É grande.
+              english: It’s big.
+        - target: Não vi. Pergunte no canil municipal.
+          meaning: I haven’t. Ask at the council kennels.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Há câmaras de vigilância aqui?
+      english: Are there security cameras here?
+      responses:
+        - target: Há, a polícia pode pedir as imagens.
+          meaning: Yes, the police can request the footage.
+        - target: Aqui não há.
+          meaning: There are none here.
   Details:
     when-and-where:
       speakerRole: staff
@@ -256,6 +281,39 @@ sections:
           meaning: I’ll issue you a certificate now.
         - target: Pode levantar amanhã.
           meaning: You can collect it tomorrow.
+  Paperwork:
+    ask-form-help:
+      intent: ask_form_help
+      target: Pode ajudar-me a preencher este formulário?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Claro, eu ajudo.
+          meaning: Of course, I’ll help.
+        - target: Vou chamar alguém que fale inglês.
+          meaning: I’ll fetch someone who speaks English.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Se aparecer, entrem em contacto comigo, por favor.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Qual é o seu contacto?
+          meaning: What are your contact details?
+          answers:
+            - target: Vou escrever.
+              english: I’ll write it down.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+        - target: Sim, nós avisamos.
+          meaning: Yes, we’ll let you know.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Onde posso tirar fotografias tipo passe?
+      english: Where can I get passport photos?
+      responses:
+        - target: Há um fotógrafo aqui perto.
+          meaning: There’s a photographer near here.
+        - target: Tente no centro comercial.
+          meaning: Try the shopping centre.
   Being stopped:
     documents-please:
       speakerRole: staff

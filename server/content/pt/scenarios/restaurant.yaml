@@ -320,6 +320,57 @@ sections:
           meaning: I’ll bring two plates.
         - target: Olhe que a dose é pequena.
           meaning: Mind, the portion is small.
+  Special requests:
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Precisamos de mais uns minutos.
+      english: We need a few more minutes.
+      responses:
+        - target: Com certeza, já volto.
+          meaning: Certainly, I’ll be right back.
+        - target: Querem pedir já as bebidas?
+          meaning: Would you like to order drinks now?
+          answers:
+            - target: Uma água, por favor.
+              english: A water, please.
+            - target: Ainda não.
+              english: Not yet.
+    ask-sauce-on-side:
+      intent: ask_sauce_on_side
+      target: Pode trazer o molho à parte?
+      english: Could I have the sauce on the side?
+      responses:
+        - target: Com certeza.
+          meaning: Certainly.
+        - target: Neste prato não dá, já é feito no molho.
+          meaning: Not with this dish; it’s cooked in the sauce.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Com muito pouco sal, por favor.
+      english: With very little salt, please.
+      responses:
+        - target: Vou avisar a cozinha.
+          meaning: I’ll tell the kitchen.
+        - target: Esse prato já está temperado.
+          meaning: That dish is already seasoned.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Pode tirar esta cadeira, por favor?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Claro, tiro já.
+          meaning: Of course, I’ll move it right away.
+        - target: Naquela mesa tem mais espaço.
+          meaning: You’ll have more room at that table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Pode trazer um pouco de água para o meu cão?
+      english: Could my dog have some water?
+      responses:
+        - target: Trago já.
+          meaning: I’ll bring it right away.
+        - target: Há uma taça com água à entrada.
+          meaning: There’s a bowl of water at the entrance.
   Drinks:
     and-to-drink:
       speakerRole: staff

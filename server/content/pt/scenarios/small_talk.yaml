@@ -85,6 +85,30 @@ sections:
           meaning: I’m from right here.
         - target: De uma aldeia do norte.
           meaning: From a village in the north.
+    ask-join:
+      intent: ask_join
+      target: Posso juntar-me a vocês?
+      english: May I join you?
+      responses:
+        - target: Claro, com muito prazer!
+          meaning: Of course, with pleasure!
+        - target: Desculpe, estamos à espera de uns amigos.
+          meaning: Sorry, we’re waiting for some friends.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Tenho uma reunião marcada com esta pessoa.
+      english: I have an appointment with this person.
+      responses:
+        - target: Qual é o seu nome?
+          meaning: What’s your name?
+          answers:
+            - target: Chamo-me {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Vou escrever.
+              english: I’ll write it down.
+        - target: Aguarde um momento, vou avisar.
+          meaning: Wait a moment; I’ll let them know.
   About you:
     what-do-you-do:
       speakerRole: staff
@@ -274,3 +298,27 @@ sections:
           meaning: You too.
         - target: Continuação de boas férias.
           meaning: Enjoy the rest of your holiday.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Pago eu.
+      english: It’s on me.
+      responses:
+        - target: É muito amável!
+          meaning: That’s very kind of you!
+        - target: Está bem, mas para a próxima pago eu.
+          meaning: All right, but I’m paying next time.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Podemos combinar para outra hora?
+      english: Could we meet at another time?
+      responses:
+        - target: Claro, a que horas lhe dá jeito?
+          meaning: Of course, what time suits you?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: Tanto faz.
+              english: I don’t mind.
+        - target: A outra hora não posso.
+          meaning: I can’t make any other time.

@@ -107,6 +107,15 @@ sections:
           meaning: In the aisle next to the shampoo.
         - target: Aqui só temos fraldas.
           meaning: We only have nappies here.
+    ask-batteries:
+      intent: ask_batteries
+      target: Tem pilhas como esta?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Temos, junto às caixas.
+          meaning: We do, by the tills.
+        - target: Desse tamanho não temos.
+          meaning: We don’t have that size.
   Choosing:
     fresh-milk:
       target: Tem leite fresco?
@@ -353,6 +362,7 @@ sections:
         - target: Enganei-me, posso repetir?
           meaning: I made a mistake; can I try again?
     want-pay-euros-without:
+      intent: ask_local_currency
       target: Quero pagar em euros, sem conversão.
       english: I want to pay in euros, without conversion.
       responses:
@@ -449,6 +459,7 @@ sections:
         - target: É por causa do vinho.
           meaning: It’s because of the wine.
     think-change-wrong:
+      intent: report_wrong_change
       target: Acho que o troco está errado.
       english: I think the change is wrong.
       responses:

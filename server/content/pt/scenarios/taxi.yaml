@@ -451,6 +451,15 @@ sections:
           meaning: I’ll just pull in.
         - target: Aqui é proibido, paro mais à frente.
           meaning: It’s not allowed here; I’ll stop further on.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Espere até eu entrar, por favor.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Claro, eu espero.
+          meaning: Of course, I’ll wait.
+        - target: Aqui só posso parar um instante.
+          meaning: I can only stop here for a moment.
   Problems:
     dont-think-way:
       target: Acho que não é este o caminho.

@@ -126,6 +126,15 @@ sections:
               english: I don’t know yet.
         - target: Aqui tem, guarde o talão.
           meaning: Here you are; keep the receipt.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Este bilhete é válido aqui?
+      english: Is this ticket valid here?
+      responses:
+        - target: É válido, sim.
+          meaning: Yes, it’s valid.
+        - target: Não, tem de comprar outro.
+          meaning: No, you have to buy another.
   Seats and changes:
     window-aisle:
       speakerRole: staff
@@ -161,6 +170,7 @@ sections:
         - target: Esse está esgotado.
           meaning: That one is sold out.
     take-bicycle:
+      intent: ask_bike_on_board
       target: Posso levar a bicicleta?
       english: Can I take my bicycle?
       responses:

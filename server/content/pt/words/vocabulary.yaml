@@ -468,3 +468,53 @@ hairdresser: cabeleireiro
 playground: parque infantil
 beach: praia
 town_centre: centro da cidade
+fruit: fruta
+vegetables: legumes
+ice_cream: gelado
+pasta: massa
+biscuit: bolachas
+crisps: batatas fritas de pacote
+olive_oil: azeite
+jam: compota
+tofu: tofu
+fish_stock: caldo de peixe
+meat_stock: caldo de carne
+ice_cubes: cubos de gelo
+thumb: polegar
+shortness_of_breath: falta de ar
+palpitations: palpitações
+nosebleed: hemorragia nasal
+conjunctivitis: conjuntivite
+cough_syrup: xarope para a tosse
+shower_gel: gel de banho
+after_sun: loção pós-solar
+lip_balm: batom do cieiro
+tweezers: pinça
+comb: pente
+baby_bottle: biberão
+laundry_detergent: detergente para a roupa
+incontinence_pads: pensos para a incontinência
+contact_lenses: lentes de contacto
+helmet: capacete
+ski_boots: botas de esqui
+car_key: chave do carro
+water_bottle: garrafa de água
+pen: caneta
+crutches: canadianas
+skis: esquis
+tent: tenda
+gas_canister: cartucho de gás
+padlock: cadeado
+soft_toy: peluche
+warning_light: luz de aviso
+jump_leads: cabos de bateria
+lift: elevador
+remote_control: comando
+corkscrew: saca-rolhas
+coffee_machine: máquina de café
+restaurant: restaurante
+convenience_store: loja de conveniência
+swimming_pool: piscina
+repair_garage: oficina de automóveis
+bike_shop: loja de bicicletas
+optician: ótica
