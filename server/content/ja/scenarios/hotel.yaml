@@ -190,6 +190,7 @@ sections:
       intent: ask_ground_floor_room
       target: 一階の部屋にできますか？
       pronunciation: ikkai no heya ni dekimasu ka
+      audioText: いっかいの部屋にできますか？
       english: Could I have a room on the ground floor?
       responses:
         - target: かしこまりました。
@@ -197,6 +198,7 @@ sections:
           meaning: Certainly.
         - target: 一階には客室がありません。
           pronunciation: ikkai ni wa kyakushitsu ga arimasen
+          audioText: いっかいには客室がありません。
           meaning: There are no guest rooms on the ground floor.
   Checking in:
     check-in:
@@ -573,6 +575,7 @@ sections:
       responses:
         - target: 夜九時までです。
           pronunciation: yoru kuji made desu
+          audioText: 夜くじまでです。
           meaning: Until nine at night.
         - target: 本日はお休みです。
           pronunciation: honjitsu wa oyasumi desu

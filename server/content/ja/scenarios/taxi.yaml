@@ -625,7 +625,7 @@ sections:
       intent: ask_wait_until_inside
       target: 私が中に入るまで待っていてください。
       pronunciation: watashi ga naka ni hairu made matte ite kudasai
-      audioText: わたしがなかにはいるまで待っていてください。
+      audioText: わたしがなかに、はいるまで待っていてください。
       english: Please wait until I’m inside.
       responses:
         - target: はい、分かりました。
