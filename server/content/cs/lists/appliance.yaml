@@ -59,3 +59,11 @@ items:
     label: Safe
     target: trezor
     english: the safe
+  remote_control:
+    label: Remote control
+    target: dálkový ovladač
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: kávovar
+    english: the coffee machine

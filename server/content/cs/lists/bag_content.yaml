@@ -91,3 +91,7 @@ items:
     label: Hearing aid
     target: naslouchátko
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: klíč od auta
+    english: my car key

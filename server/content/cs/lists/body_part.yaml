@@ -143,3 +143,7 @@ items:
     label: Genitals
     target: v oblasti genitálií
     english: genital area
+  thumb:
+    label: Thumb
+    target: palec na ruce
+    english: thumb

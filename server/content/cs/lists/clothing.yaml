@@ -95,3 +95,11 @@ items:
     label: Belt
     target: pásek
     english: a belt
+  helmet:
+    label: Helmet
+    target: helmu
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: lyžařské boty
+    english: ski boots

@@ -83,3 +83,15 @@ items:
     label: Safe
     target: trezor
     english: the safe
+  lift:
+    label: Lift
+    target: výtah
+    english: the lift
+  remote_control:
+    label: Remote control
+    target: dálkový ovladač
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: kávovar
+    english: the coffee machine

@@ -517,3 +517,39 @@ items:
   msg:
     target: glutaman sodný
     english: MSG
+  fruit:
+    label: Fruit
+    target: ovoce
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: zeleninu
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: zmrzlinu
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: těstoviny
+    english: pasta
+  olive_oil:
+    label: Olive oil
+    target: olivový olej
+    english: olive oil
+  jam:
+    label: Jam
+    target: džem
+    english: jam
+  tofu:
+    label: Tofu
+    target: tofu
+    english: tofu
+  fish_stock:
+    label: Fish stock
+    target: rybí vývar
+    english: fish stock
+  meat_stock:
+    label: Meat stock
+    target: masový vývar
+    english: meat stock

@@ -115,3 +115,11 @@ items:
     label: Thrush
     target: na kvasinkovou infekci
     english: for thrush
+  conjunctivitis:
+    label: Conjunctivitis
+    target: na zánět spojivek
+    english: for conjunctivitis
+  nosebleed:
+    label: Nosebleed
+    target: na krvácení z nosu
+    english: for a nosebleed

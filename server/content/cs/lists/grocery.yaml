@@ -534,3 +534,43 @@ items:
     label: White wine
     target: bílé víno
     english: white wine
+  fruit:
+    label: Fruit
+    target: ovoce
+    english: fruit
+  vegetables:
+    label: Vegetables
+    target: zeleninu
+    english: vegetables
+  ice_cream:
+    label: Ice cream
+    target: zmrzlinu
+    english: ice cream
+  pasta:
+    label: Pasta
+    target: těstoviny
+    english: pasta
+  biscuit:
+    label: Biscuits
+    target: sušenky
+    english: biscuits
+  crisps:
+    label: Crisps
+    target: brambůrky
+    english: crisps
+  olive_oil:
+    label: Olive oil
+    target: olivový olej
+    english: olive oil
+  jam:
+    label: Jam
+    target: džem
+    english: jam
+  tofu:
+    label: Tofu
+    target: tofu
+    english: tofu
+  ice_cubes:
+    label: Ice cubes
+    target: kostky ledu
+    english: ice cubes

@@ -55,3 +55,27 @@ items:
     label: Some scissors
     target: nůžky
     english: some scissors
+  tweezers:
+    label: Tweezers
+    target: pinzetu
+    english: tweezers
+  helmet:
+    label: Helmet
+    target: helmu
+    english: a helmet
+  pen:
+    label: Pen
+    target: propisku
+    english: a pen
+  crutches:
+    label: Crutches
+    target: berle
+    english: crutches
+  padlock:
+    label: Padlock
+    target: visací zámek
+    english: a padlock
+  jump_leads:
+    label: Jump leads
+    target: startovací kabely
+    english: jump leads

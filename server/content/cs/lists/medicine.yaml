@@ -205,3 +205,7 @@ items:
     label: Contraceptive pill
     target: antikoncepční pilulky
     english: the contraceptive pill
+  cough_syrup:
+    label: Cough syrup
+    target: sirup proti kašli
+    english: cough syrup

@@ -87,3 +87,27 @@ items:
     label: Beach
     target: pláž
     english: beach
+  restaurant:
+    label: Restaurant
+    target: restaurace
+    english: restaurant
+  convenience_store:
+    label: Convenience store
+    target: večerka
+    english: convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: bazén
+    english: swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: autoservis
+    english: car repair garage
+  bike_shop:
+    label: Bike shop
+    target: prodejna kol
+    english: bike shop
+  optician:
+    label: Optician
+    target: oční optika
+    english: optician

@@ -71,3 +71,11 @@ items:
     label: Bicycle
     target: kolo
     english: my bicycle
+  skis:
+    label: Skis
+    target: lyže
+    english: my skis
+  tent:
+    label: Tent
+    target: stan
+    english: my tent

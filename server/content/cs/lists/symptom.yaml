@@ -115,3 +115,19 @@ items:
     label: Thrush
     target: kvasinková infekce
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: dušnost
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: bušení srdce
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: krvácení z nosu
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: zánět spojivek
+    english: conjunctivitis

@@ -119,3 +119,23 @@ items:
     label: Bag
     target: tašku
     english: my bag
+  car_key:
+    label: Car key
+    target: klíč od auta
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: láhev na vodu
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: berle
+    english: my crutches
+  skis:
+    label: Skis
+    target: lyže
+    english: my skis
+  soft_toy:
+    label: Soft toy
+    target: plyšáka
+    english: my soft toy

@@ -519,3 +519,27 @@ items:
     label: MSG
     target: na glutaman sodný
     english: to MSG
+  fruit:
+    label: Fruit
+    target: na ovoce
+    english: to fruit
+  vegetables:
+    label: Vegetables
+    target: na zeleninu
+    english: to vegetables
+  olive_oil:
+    label: Olive oil
+    target: na olivový olej
+    english: to olive oil
+  tofu:
+    label: Tofu
+    target: na tofu
+    english: to tofu
+  fish_stock:
+    label: Fish stock
+    target: na rybí vývar
+    english: to fish stock
+  meat_stock:
+    label: Meat stock
+    target: na masový vývar
+    english: to meat stock

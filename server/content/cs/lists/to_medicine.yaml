@@ -231,3 +231,7 @@ items:
     label: Iodinated contrast
     target: na jodovou kontrastní látku
     english: to iodinated contrast
+  cough_syrup:
+    label: Cough syrup
+    target: na sirup proti kašli
+    english: to cough syrup

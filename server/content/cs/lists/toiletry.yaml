@@ -111,3 +111,39 @@ items:
     label: Face mask
     target: roušku
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: sprchový gel
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: mléko po opalování
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: balzám na rty
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: pinzetu
+    english: tweezers
+  comb:
+    label: Comb
+    target: hřeben
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: kojeneckou láhev
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: prací prostředek
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: inkontinenční vložky
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: kontaktní čočky
+    english: contact lenses

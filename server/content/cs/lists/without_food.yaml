@@ -167,3 +167,15 @@ items:
     label: Ketchup
     target: bez kečupu
     english: without ketchup
+  vegetables:
+    label: Vegetables
+    target: bez zeleniny
+    english: without vegetables
+  fruit:
+    label: Fruit
+    target: bez ovoce
+    english: without fruit
+  ice_cream:
+    label: Ice cream
+    target: bez zmrzliny
+    english: without ice cream

@@ -159,6 +159,15 @@ sections:
           meaning: Yes, I’ll put a tag on it.
         - target: Jen skládací.
           meaning: Only a folding one.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Můj invalidní vozík je poškozený.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: Sepíšeme o tom protokol.
+          meaning: We’ll make out a report.
+        - target: Půjčíme vám náhradní.
+          meaning: We’ll lend you a replacement.
   Security and passports:
     need-take-out-liquids:
       target: Musím vyndat tekutiny?
@@ -334,6 +343,15 @@ sections:
           meaning: Yes, here are the vouchers.
         - target: Zatím jen občerstvení.
           meaning: Only refreshments for now.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Můžete mi dát místo na nejbližší let?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Moment, podívám se.
+          meaning: One moment, I’ll check.
+        - target: Volné místo je až zítra.
+          meaning: There’s no free seat until tomorrow.
   Border:
     which-queue-british-passports:
       target: Která fronta je pro britské pasy?

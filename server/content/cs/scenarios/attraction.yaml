@@ -223,3 +223,12 @@ sections:
           meaning: By the main entrance.
         - target: Zůstaňte tady, zavolám zdravotníka.
           meaning: Stay here. I’ll call a first-aider.
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Kde se můžu převléknout?
+      english: Where can I get changed?
+      responses:
+        - target: Šatny jsou vzadu vpravo.
+          meaning: The changing rooms are at the back, on the right.
+        - target: V kabinkách u vchodu.
+          meaning: In the cubicles by the entrance.

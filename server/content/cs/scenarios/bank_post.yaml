@@ -234,3 +234,41 @@ sections:
           meaning: At the copy shop round the corner.
         - target: Zkuste knihovnu.
           meaning: Try the library.
+  Payments and refunds:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Chci platit v korunách, prosím.
+      english: Please charge me in crowns.
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Měnu si vyberte na terminálu.
+          meaning: Choose the currency on the card machine.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Myslím, že jste mi špatně vrátili peníze.
+      english: I think the change is wrong.
+      responses:
+        - target: Promiňte, přepočítám to.
+          meaning: Sorry, I’ll count it again.
+        - target: Ukažte mi prosím účtenku.
+          meaning: Please show me the receipt.
+    report-double-charge:
+      intent: report_double_charge
+      target: Platba se mi z karty strhla dvakrát.
+      english: My card has been charged twice.
+      responses:
+        - target: Jednu platbu vám vrátíme.
+          meaning: We’ll refund one payment.
+        - target: Obraťte se na svou banku.
+          meaning: Contact your bank.
+    ask-money-back:
+      intent: ask_money_back
+      target: Chtěl bych zpátky své peníze.
+      feminineForm: Chtěla bych zpátky své peníze.
+      english: I’d like my money back.
+      responses:
+        - target: Ukažte mi prosím účtenku.
+          meaning: Please show me the receipt.
+        - target: To bohužel nejde.
+          meaning: I’m afraid that isn’t possible.

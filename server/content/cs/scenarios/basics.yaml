@@ -95,6 +95,27 @@ sections:
           slots: {country: from_country}
         - target: Z Irska.
           meaning: From Ireland.
+    informal-hello:
+      target: Ahoj!
+      english: Hi, said to a friend.
+      responses:
+        - target: Ahoj, jak se máš?
+          meaning: Hi, how are you?
+          answers:
+            - target: Dobře, a ty?
+              english: Fine, and you?
+            - target: Ujde to.
+              english: Not bad.
+        - target: Čau!
+          meaning: Hi!
+    informal-goodbye:
+      target: Čau, měj se!
+      english: Bye, take care, said to a friend.
+      responses:
+        - target: Ty taky, ahoj!
+          meaning: You too, bye!
+        - target: Tak zatím!
+          meaning: See you!
   Courtesy:
     thank-very-much:
       intent: say_thank_you
@@ -199,6 +220,14 @@ sections:
           meaning: Take your time.
         - target: Zatím vezmu dalšího.
           meaning: I’ll serve the next person meanwhile.
+    informal-thanks:
+      target: Díky!
+      english: Thanks!
+      responses:
+        - target: Není zač.
+          meaning: You’re welcome.
+        - target: Za málo.
+          meaning: No problem.
   Understanding:
     speak-english:
       intent: ask_speak_english
@@ -515,3 +544,236 @@ sections:
           meaning: Anywhere. Here is fine.
         - target: Vzadu je klidný koutek.
           meaning: There’s a quiet corner at the back.
+    decline-assistance:
+      intent: decline_assistance
+      target: Děkuji, zvládnu to.
+      english: I can manage, thank you.
+      responses:
+        - target: Dobře.
+          meaning: All right.
+        - target: Kdyby něco, řekněte.
+          meaning: Just say if you need anything.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Nemůžu chodit po schodech.
+      english: I can’t manage stairs.
+      responses:
+        - target: Výtah je tamhle.
+          meaning: The lift is over there.
+        - target: Výtah tu bohužel není.
+          meaning: I’m afraid there’s no lift here.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Mluvte prosím přímo se mnou.
+      english: Please speak to me directly.
+      responses:
+        - target: Promiňte, omlouvám se.
+          meaning: Oh, I’m sorry.
+        - target: Samozřejmě.
+          meaning: Of course.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      isWidgetEligible: false
+      target: Máte slevu pro osoby s postižením?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Ano, ukažte mi prosím průkaz.
+          meaning: Yes, please show me your card.
+        - target: Jen s českým průkazem.
+          meaning: Only with a Czech disability card.
+  Asking:
+    ask-item-available:
+      intent: ask_item_available
+      target: Máte tohle?
+      english: Do you have this?
+      responses:
+        - target: Ano, máme.
+          meaning: Yes, we do.
+        - target: Bohužel nemáme.
+          meaning: I’m afraid not.
+    ask-permission:
+      intent: ask_permission
+      target: Můžu?
+      english: May I?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Raději ne.
+          meaning: I’d rather you didn’t.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Potřebuji rezervaci?
+      english: Do I need to book?
+      responses:
+        - target: Ano, bez rezervace to nejde.
+          meaning: Yes, you have to book.
+        - target: Ne, stačí přijít.
+          meaning: No, just turn up.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Potřebuji na toaletu klíč nebo kód?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Kód je na účtence.
+          meaning: The code is on the receipt.
+        - target: Ne, je otevřeno.
+          meaning: No, it’s open.
+    ask-pay-later:
+      intent: ask_pay_later
+      isWidgetEligible: false
+      target: Nemám u sebe peníze. Můžu zaplatit později?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Dobře, nechte mi na sebe kontakt.
+          meaning: All right, leave me your contact details.
+        - target: To bohužel nejde.
+          meaning: I’m afraid that isn’t possible.
+  Favours:
+    ask-show-how:
+      intent: ask_show_how
+      target: Ukážete mi, jak se to dělá?
+      english: Could you show me how to do it?
+      responses:
+        - target: Jistě, takhle.
+          meaning: Certainly, like this.
+        - target: To bohužel nevím.
+          meaning: I’m afraid I don’t know.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Můžete tam za mě zavolat?
+      english: Could you phone them for me?
+      responses:
+        - target: Ano, ukažte mi číslo.
+          meaning: Yes, show me the number.
+        - target: Teď bohužel nemůžu.
+          meaning: I’m afraid I can’t right now.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Můžete mi to napsat do mobilu?
+      english: Could you type it into my phone?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Raději to napíšu na papír.
+          meaning: I’d rather write it on paper.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: Pohlídáte mi na chvíli věci?
+      english: Could you watch my things for a moment?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Bohužel už odcházím.
+          meaning: I’m afraid I’m just leaving.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Pomůžete mi to odnést?
+      english: Could you help me carry this?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Někoho vám zavolám.
+          meaning: I’ll call someone for you.
+  Waiting:
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Můžu počkat tady?
+      english: Can I wait here?
+      responses:
+        - target: Ano, posaďte se.
+          meaning: Yes, take a seat.
+        - target: Počkejte prosím venku.
+          meaning: Please wait outside.
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Na někoho čekám.
+      english: I’m waiting for someone.
+      responses:
+        - target: Dobře.
+          meaning: All right.
+        - target: Tak přijdu později.
+          meaning: I’ll come back later, then.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Hned se vrátím.
+      english: I’ll be right back.
+      responses:
+        - target: Dobře, počkám.
+          meaning: All right, I’ll wait.
+        - target: Věci si vezměte s sebou.
+          meaning: Take your things with you.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Spěchám.
+      english: I’m in a hurry.
+      responses:
+        - target: Hned to bude.
+          meaning: It won’t be a moment.
+        - target: Rychleji to bohužel nejde.
+          meaning: I’m afraid it can’t be done any faster.
+    ask-more-time:
+      intent: ask_more_time
+      target: Potřebuji ještě trochu času.
+      english: I need a little more time.
+      responses:
+        - target: Nespěchejte.
+          meaning: Take your time.
+        - target: Ale jen chvilku.
+          meaning: Only a moment, though.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Tohle nefunguje.
+      english: This isn’t working.
+      responses:
+        - target: Moment, podívám se.
+          meaning: One moment, I’ll check.
+        - target: Je to mimo provoz.
+          meaning: It’s out of order.
+    claim-belonging:
+      intent: claim_belonging
+      target: Promiňte, to je moje.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Promiňte, omlouvám se.
+          meaning: Oh, I’m sorry.
+        - target: Ne, tohle je moje.
+          meaning: No, this one’s mine.
+    ask-manager:
+      intent: ask_manager
+      target: Můžu mluvit s vedoucím?
+      english: Could I speak to the manager?
+      responses:
+        - target: Hned ho zavolám.
+          meaning: I’ll call him right away.
+        - target: Dnes tu není.
+          meaning: He isn’t in today.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Promiňte, to jsem nevěděl.
+      feminineForm: Promiňte, to jsem nevěděla.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Nic se nestalo.
+          meaning: No harm done.
+        - target: Příště si dejte pozor.
+          meaning: Be careful next time.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Omlouvám se, omylem jsem to rozbil.
+      feminineForm: Omlouvám se, omylem jsem to rozbila.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: To se stane.
+          meaning: These things happen.
+        - target: Budete to muset zaplatit.
+          meaning: You’ll have to pay for it.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Nefoťte mě, prosím.
+      english: Please don’t photograph me.
+      responses:
+        - target: Promiňte, omlouvám se.
+          meaning: Oh, I’m sorry.
+        - target: Hned to smažu.
+          meaning: I’ll delete it right away.

@@ -206,3 +206,13 @@ sections:
           meaning: At six.
         - target: Ve čtyři, potom už jen pěšky.
           meaning: At four. After that you have to walk.
+    buy-ski-pass:
+      intent: buy_ski_pass
+      target: Skipas {period}, prosím.
+      english: A ski pass {period}, please.
+      slots: {period: ski_pass}
+      responses:
+        - target: K tomu je vratná záloha na kartu.
+          meaning: There’s also a refundable deposit for the card.
+        - target: Dnes je areál bohužel zavřený.
+          meaning: I’m afraid the ski area is closed today.

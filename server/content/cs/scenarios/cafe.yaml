@@ -413,6 +413,20 @@ sections:
               english: Yes, please.
             - target: Ne, děkuji.
               english: No, thank you.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Dva kopečky do kornoutu, prosím.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Jakou si dáte?
+          meaning: Which flavour would you like?
+          answers:
+            - target: Vanilkovou a čokoládovou.
+              english: Vanilla and chocolate.
+            - target: Jahodovou a citronovou.
+              english: Strawberry and lemon.
+        - target: Máme jen kelímky.
+          meaning: We only have tubs.
   At the table:
     may-clear-away:
       speakerRole: staff

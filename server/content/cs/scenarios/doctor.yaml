@@ -555,3 +555,41 @@ sections:
               english: Yes, please.
             - target: Ne, děkuji.
               english: No, thank you.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Můžu pacienta doprovodit?
+      english: Can I come with the patient?
+      responses:
+        - target: Ano, pojďte s námi.
+          meaning: Yes, come with us.
+        - target: Ne, musíte přijít zvlášť.
+          meaning: No, you’ll have to come separately.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Hledám příbuzného, kterého sem přivezli.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Napište mi jméno a datum narození.
+          meaning: Write down their name and date of birth.
+        - target: Moment, podívám se.
+          meaning: One moment, I’ll check.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Kdy mě pustíte z nemocnice?
+      english: When can I leave the hospital?
+      responses:
+        - target: Asi zítra.
+          meaning: Probably tomorrow.
+        - target: Záleží na výsledcích.
+          meaning: It depends on the results.
+  Pets:
+    need-vet:
+      intent: need_vet
+      target: Mám nemocné zvíře. Kde najdu veterináře?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Veterina je kousek odsud.
+          meaning: There’s a vet’s close by.
+        - target: Najdu vám číslo na pohotovost.
+          meaning: I’ll find you the out-of-hours number.

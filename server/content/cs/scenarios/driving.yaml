@@ -131,6 +131,24 @@ sections:
           meaning: All right.
         - target: Ukážete mi jak?
           meaning: Could you show me how?
+    ask-road-open:
+      intent: ask_road_open
+      target: Je ta silnice průjezdná?
+      english: Is the road open?
+      responses:
+        - target: Ano, projedete.
+          meaning: Yes, you’ll get through.
+        - target: Ne, musíte po objížďce.
+          meaning: No, you have to take the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Potřebuji sněhové řetězy?
+      english: Do I need snow chains?
+      responses:
+        - target: Nahoře ano.
+          meaning: Higher up, yes.
+        - target: Stačí zimní pneumatiky.
+          meaning: Winter tyres are enough.
   Parking:
     ask-park-here:
       intent: ask_park_here
@@ -181,6 +199,15 @@ sections:
           meaning: Ring the number on the slip under the wiper.
         - target: Strážníci ji přijedou sundat.
           meaning: The municipal officers will come and remove it.
+    ask-move-car:
+      intent: ask_move_car
+      target: Můžete přeparkovat? Nemůžu vyjet.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Promiňte, hned odjedu.
+          meaning: Sorry, I’ll move right away.
+        - target: To není moje auto.
+          meaning: That isn’t my car.
   Breakdowns and accidents:
     is-car-driveable:
       speakerRole: staff
@@ -268,3 +295,13 @@ sections:
           meaning: Yes, here’s my green card.
         - target: Radši zavoláme policii.
           meaning: We’d better call the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: Zabouchl jsem si klíče v autě.
+      feminineForm: Zabouchla jsem si klíče v autě.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Zavolám vám zámečníka.
+          meaning: I’ll call you a locksmith.
+        - target: Zavolejte asistenční službu.
+          meaning: Call the breakdown service.

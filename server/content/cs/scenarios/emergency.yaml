@@ -467,6 +467,15 @@ sections:
               english: My waters have broken.
             - target: Mám silné bolesti.
               english: I’m in severe pain.
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Jste v pořádku? Potřebujete pomoc?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Nic mi není, děkuji.
+          meaning: I’m fine, thank you.
+        - target: Zavolejte sanitku.
+          meaning: Call an ambulance.
   Danger:
     leave-alone:
       intent: say_leave_me_alone
@@ -577,6 +586,33 @@ sections:
               english: I’ll show you a photo.
         - target: Necháme ji vyhlásit a zavoláme policii.
           meaning: We’ll put out an announcement for her and call the police.
+    shout-warning:
+      intent: shout_warning
+      target: Pozor!
+      english: Look out!
+      responses:
+        - target: Díky, to bylo o fous!
+          meaning: Thanks, that was close!
+        - target: Všichni zpátky!
+          meaning: Everyone, get back!
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Musíme se evakuovat? Kam máme jít?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Ano, pojďte za mnou.
+          meaning: Yes, follow me.
+        - target: Ne, zůstaňte uvnitř.
+          meaning: No, stay inside.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Necítím se bezpečně. Můžu zůstat tady s vámi?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Samozřejmě, zůstaňte tady.
+          meaning: Of course, stay here.
+        - target: Zavolám policii.
+          meaning: I’ll call the police.
   Police and loss:
     wallet-has-been-stolen:
       intent: report_stolen_item

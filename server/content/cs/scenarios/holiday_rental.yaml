@@ -116,6 +116,15 @@ sections:
           meaning: On the table, and pull the door shut.
         - target: Vraťte je do schránky.
           meaning: Put them back in the box.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Kdy dostanu zpátky kauci?
+      english: When do I get the deposit back?
+      responses:
+        - target: Při odjezdu.
+          meaning: When you leave.
+        - target: Do týdne vám přijde na účet.
+          meaning: It will reach your account within a week.
   Problems:
     report-power-cut:
       intent: report_power_cut
@@ -235,3 +244,39 @@ sections:
           meaning: Only in the fire pit.
         - target: Teď ne, je sucho.
           meaning: Not now. It’s too dry.
+    ask-showers:
+      intent: ask_showers
+      target: Kde jsou sprchy?
+      english: Where are the showers?
+      responses:
+        - target: Vedle toalet.
+          meaning: Next to the toilets.
+        - target: Za recepcí. Jsou na žetony.
+          meaning: Behind reception. They take tokens.
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Můžeme tady grilovat?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Ano, ale jen u ohniště.
+          meaning: Yes, but only by the fire pit.
+        - target: Ne, teď je zákaz.
+          meaning: No, there’s a ban at the moment.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Kde můžu vylít chemický záchod a doplnit vodu?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Výlevka i voda jsou u vjezdu.
+          meaning: The disposal point and water are by the entrance.
+        - target: Máme tu jen vodu.
+          meaning: We only have water here.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Můžeme tady přespat v obytném autě?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Ano, na jednu noc.
+          meaning: Yes, for one night.
+        - target: Ne, musíte do kempu.
+          meaning: No, you have to go to a campsite.

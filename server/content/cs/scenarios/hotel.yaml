@@ -95,6 +95,50 @@ sections:
           meaning: Yes, it’s a buffet.
         - target: Ne, platí se zvlášť.
           meaning: No, it’s charged separately.
+  Changing a booking:
+    change-booking:
+      intent: change_booking
+      target: Můžu změnit rezervaci?
+      english: Can I change my booking?
+      responses:
+        - target: Na kdy?
+          meaning: To when?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day}
+            - target: Na příští týden.
+              english: To next week.
+        - target: Tuhle rezervaci bohužel změnit nejde.
+          meaning: I’m afraid this booking can’t be changed.
+    cancel-booking:
+      intent: cancel_booking
+      target: Chtěl bych zrušit rezervaci.
+      feminineForm: Chtěla bych zrušit rezervaci.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Dobře, zruším ji.
+          meaning: All right, I’ll cancel it.
+        - target: Budeme účtovat storno poplatek.
+          meaning: We’ll charge a cancellation fee.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Můžeme dostat pokoje vedle sebe?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Jen na stejném patře.
+          meaning: Only on the same floor.
+    ask-ground-floor-room:
+      intent: ask_ground_floor_room
+      target: Můžu dostat pokoj v přízemí?
+      english: Could I have a room on the ground floor?
+      responses:
+        - target: Moment, podívám se.
+          meaning: One moment, I’ll check.
+        - target: V přízemí pokoje nemáme.
+          meaning: We have no rooms on the ground floor.
   Checking in:
     check-in-hotel:
       intent: check_in_hotel
@@ -184,6 +228,15 @@ sections:
           meaning: In our garage.
         - target: Na ulici, ale ne v modré zóně.
           meaning: In the street, but not in the blue zone.
+    state-already-paid:
+      intent: state_already_paid
+      target: Už mám zaplaceno.
+      english: I’ve already paid.
+      responses:
+        - target: Máte pravdu, omlouvám se.
+          meaning: You’re right, I’m sorry.
+        - target: Zbývá jen poplatek z pobytu.
+          meaning: There’s only the tourist tax left.
   During your stay:
     when-breakfast-served:
       intent: ask_breakfast_time
@@ -251,6 +304,43 @@ sections:
           meaning: In the cellar. Here’s the key.
         - target: Jen na dvůr.
           meaning: Only in the yard.
+  Facilities:
+    ask-door-width:
+      intent: ask_door_width
+      target: Jak široké jsou dveře?
+      english: How wide is the door?
+      responses:
+        - target: Osmdesát centimetrů.
+          meaning: Eighty centimetres.
+        - target: Změřím vám to.
+          meaning: I’ll measure it for you.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: Do kolika je otevřený bazén?
+      english: Until what time is the pool open?
+      responses:
+        - target: Do devíti večer.
+          meaning: Until nine in the evening.
+        - target: Dnes je zavřený.
+          meaning: It’s closed today.
+    ask-bike-storage:
+      intent: ask_bike_storage
+      target: Kde můžu bezpečně nechat kolo?
+      english: Where can I leave my bike safely?
+      responses:
+        - target: Máme zamykatelnou kolárnu.
+          meaning: We have a lockable bike room.
+        - target: Jen na dvoře.
+          meaning: Only in the yard.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Kde si můžu usušit mokré oblečení a boty?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Sušárna je ve sklepě.
+          meaning: The drying room is in the basement.
+        - target: Jen na topení v pokoji.
+          meaning: Only on the radiator in your room.
   Requests:
     one-more-towel:
       intent: ask_more_towels
@@ -323,6 +413,24 @@ sections:
           meaning: Certainly, write your name on it.
         - target: Lednici máte na pokoji.
           meaning: There’s a fridge in your room.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Můžete poslat někoho, aby se na to podíval?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Hned tam někoho pošlu.
+          meaning: I’ll send someone right away.
+        - target: Údržbář přijde až ráno.
+          meaning: The maintenance man won’t be in until morning.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Můžete se prosím trochu ztišit?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Promiňte, omlouvám se.
+          meaning: Oh, I’m sorry.
+        - target: To není od nás.
+          meaning: It isn’t coming from us.
   Problems:
     key-card-doesn-work:
       intent: report_key_fault
@@ -439,6 +547,16 @@ sections:
           meaning: Yes, I’ll give you one facing the courtyard.
         - target: Až zítra, dnes máme plno.
           meaning: Not until tomorrow. We’re full today.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Ztratil jsem klíč od pokoje.
+      feminineForm: Ztratila jsem klíč od pokoje.
+      english: I’ve lost my room key.
+      responses:
+        - target: Dám vám náhradní.
+          meaning: I’ll give you a spare.
+        - target: Za ztrátu účtujeme poplatek.
+          meaning: We charge a fee for a lost key.
   Checking out:
     when-must-vacate-room:
       intent: ask_checkout_time
@@ -515,6 +633,7 @@ sections:
         - target: Bohužel na ně nemáme místo.
           meaning: I’m afraid we have no room for it.
     need-invoice-made-out:
+      intent: ask_company_invoice
       target: Potřebuji fakturu na firmu.
       english: I need an invoice made out to my company.
       responses:

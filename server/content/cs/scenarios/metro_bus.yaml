@@ -244,6 +244,16 @@ sections:
           meaning: Number twelve.
         - target: Odsud žádný, musíte přestoupit.
           meaning: None from here. You have to change.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: Přejel jsem zastávku. Jak se dostanu zpátky?
+      feminineForm: Přejela jsem zastávku. Jak se dostanu zpátky?
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: Na příští vystupte a jeďte opačným směrem.
+          meaning: Get off at the next stop and go the other way.
+        - target: Z příští zastávky je to kousek pěšky.
+          meaning: It’s a short walk from the next stop.
   Times:
     ask-next-bus:
       intent: ask_next_bus
@@ -491,3 +501,21 @@ sections:
           meaning: Ring the number on the machine.
         - target: Peníze vám vrátí v infocentru.
           meaning: The information centre will refund you.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Kde a jak můžu zaplatit pokutu?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: Na místě, hotově nebo kartou.
+          meaning: On the spot, in cash or by card.
+        - target: Na doplatkové pokladně nebo převodem.
+          meaning: At the penalty fares office or by bank transfer.
+    report-ticket-gate-fault:
+      intent: report_ticket_gate_fault
+      target: Turniket mi nebere jízdenku.
+      english: My ticket won’t open the gate.
+      responses:
+        - target: Zkuste to ještě jednou.
+          meaning: Try it again.
+        - target: Pojďte tudy, pustím vás.
+          meaning: Come this way, I’ll let you through.

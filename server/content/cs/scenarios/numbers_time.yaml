@@ -171,6 +171,15 @@ sections:
           meaning: It’s slightly over.
         - target: Tolik už nemám.
           meaning: I haven’t that much left.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Co všechno je v ceně?
+      english: What’s included in the price?
+      responses:
+        - target: Všechno, nic se nedoplácí.
+          meaning: Everything; there’s nothing extra to pay.
+        - target: Jen tohle, zbytek se platí zvlášť.
+          meaning: Only this; the rest is extra.
   Time:
     what-time:
       intent: ask_time
@@ -274,6 +283,34 @@ sections:
           meaning: About twenty minutes.
         - target: Můžete hned.
           meaning: You can go straight away.
+  Earlier and later:
+    ask-earlier-time:
+      intent: ask_earlier_time
+      target: Máte něco dřív?
+      english: Is there anything earlier?
+      responses:
+        - target: Ano, v deset hodin.
+          meaning: Yes, at ten o’clock.
+        - target: Dřív bohužel nic není.
+          meaning: I’m afraid there’s nothing earlier.
+    ask-later-time:
+      intent: ask_later_time
+      target: Máte něco později?
+      english: Is there anything later?
+      responses:
+        - target: Ano, v pět odpoledne.
+          meaning: Yes, at five in the afternoon.
+        - target: Později už nic není.
+          meaning: There’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      target: V kolik musíme být zpátky?
+      english: What time do we need to be back?
+      responses:
+        - target: Nejpozději ve čtyři.
+          meaning: By four at the latest.
+        - target: Kdykoli.
+          meaning: Any time.
   Days and dates:
     what-date-today:
       answerInput: number

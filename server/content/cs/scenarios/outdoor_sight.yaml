@@ -221,3 +221,77 @@ sections:
               english: No, nobody.
         - target: Zůstaňte na místě a pošlete nám polohu.
           meaning: Stay where you are and send us your location.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: Je tady plavčík?
+      english: Is there a lifeguard here?
+      responses:
+        - target: Ano, do šesti.
+          meaning: Yes, until six.
+        - target: Ne, koupání je na vlastní nebezpečí.
+          meaning: No, you swim at your own risk.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Držte si prosím psa.
+      english: Please hold on to your dog.
+      responses:
+        - target: Promiňte, dám ho na vodítko.
+          meaning: Sorry, I’ll put him on the lead.
+        - target: Nebojte se, držím ho.
+          meaning: Don’t worry, I’ve got him.
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: Můžu si tady půjčit vybavení?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Ano, za pět set korun na den.
+          meaning: Yes, for five hundred crowns a day.
+        - target: Půjčovnu tu nemáme.
+          meaning: We have no hire shop here.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Je to vhodné pro začátečníky?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Ano, je to lehké.
+          meaning: Yes, it’s easy.
+        - target: Ne, jen pro pokročilé.
+          meaning: No, it’s only for people with experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Můžu si objednat lekci v angličtině?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Ano, instruktor mluví anglicky.
+          meaning: Yes, the instructor speaks English.
+        - target: Bohužel jen česky nebo německy.
+          meaning: Only in Czech or German, I’m afraid.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Které trasy jsou lehké?
+      english: Which routes are easy?
+      responses:
+        - target: Ukážu vám je na mapě.
+          meaning: I’ll show you them on the map.
+        - target: Tady jsou všechny dost těžké.
+          meaning: They’re all quite hard here.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Tyhle boty mě tlačí.
+      english: These boots are too tight.
+      responses:
+        - target: Zkuste o číslo větší.
+          meaning: Try the next size up.
+        - target: Větší bohužel nemáme.
+          meaning: I’m afraid we have none bigger.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Píchl jsem kolo. Nemáte pumpičku?
+      feminineForm: Píchla jsem kolo. Nemáte pumpičku?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Mám, tady je.
+          meaning: Yes, here it is.
+        - target: Nemám, ale kousek odsud je servis.
+          meaning: No, but there’s a repair shop close by.

@@ -403,6 +403,15 @@ sections:
               english: Yes, normally.
             - target: Ne, špatně se mi dýchá.
               english: No, I’m finding it hard to breathe.
+    report-jellyfish-sting:
+      intent: report_jellyfish_sting
+      target: Žahla mě medúza.
+      english: I’ve been stung by a jellyfish.
+      responses:
+        - target: Ukažte mi to, prosím.
+          meaning: Show me, please.
+        - target: S tím raději běžte k lékaři.
+          meaning: You’d better see a doctor with that.
   Taking medicine:
     how-often-should-take:
       answerInput: dose

@@ -118,6 +118,15 @@ sections:
           meaning: We have something like that. Describe it to me.
         - target: Ne, zkuste ztráty a nálezy.
           meaning: No, try the lost property office.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Utekl mi pes. Neviděli jste ho?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Běžel tamhle.
+          meaning: It ran over there.
+        - target: Ne. Zkuste městskou policii nebo útulek.
+          meaning: No. Try the municipal police or the animal shelter.
   Details:
     when-and-where:
       speakerRole: staff
@@ -236,6 +245,15 @@ sections:
           meaning: I’ll record that the offender is unknown.
         - target: Možná to zachytila kamera.
           meaning: A camera may have caught it.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Jsou tady bezpečnostní kamery?
+      english: Are there security cameras here?
+      responses:
+        - target: Ano, podíváme se na záznam.
+          meaning: Yes, we’ll look at the footage.
+        - target: Tady žádné nejsou.
+          meaning: There are none here.
   The report:
     read-and-sign:
       speakerRole: staff
@@ -264,6 +282,33 @@ sections:
           meaning: It’s at the top of the confirmation.
         - target: Ještě nebylo přiděleno.
           meaning: It hasn’t been assigned yet.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Ozvěte se mi prosím, kdyby se to našlo.
+      english: Please contact me if it’s found.
+      responses:
+        - target: Nechte nám na sebe kontakt.
+          meaning: Leave us your contact details.
+        - target: Dáme vám vědět.
+          meaning: We’ll let you know.
+    ask-form-help:
+      intent: ask_form_help
+      target: Pomůžete mi vyplnit tenhle formulář?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Ano, vyplníme ho spolu.
+          meaning: Yes, we’ll do it together.
+        - target: Počkáme na tlumočníka.
+          meaning: We’ll wait for the interpreter.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Kde se můžu vyfotit na pas?
+      english: Where can I get passport photos?
+      responses:
+        - target: Za rohem je fotograf.
+          meaning: There’s a photographer round the corner.
+        - target: Zkuste obchodní centrum.
+          meaning: Try the shopping centre.
   Being stopped:
     your-documents:
       speakerRole: staff

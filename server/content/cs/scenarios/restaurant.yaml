@@ -202,6 +202,15 @@ sections:
           meaning: The goulash, that’s ready now.
         - target: Všechno trvá tak půl hodiny.
           meaning: Everything takes about half an hour.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: Ještě chvilku, prosím.
+      english: We need a few more minutes, please.
+      responses:
+        - target: Jistě, přijdu za chvíli.
+          meaning: Certainly, I’ll come back in a bit.
+        - target: Kuchyně ale brzy zavírá.
+          meaning: The kitchen closes soon, though.
   Ordering:
     what-drink:
       speakerRole: staff
@@ -350,6 +359,7 @@ sections:
         - target: To nejde, už je to hotové.
           meaning: We can’t. It’s already made.
     sauce-side:
+      intent: ask_sauce_on_side
       target: Omáčku prosím zvlášť.
       english: Sauce on the side, please.
       responses:
@@ -393,6 +403,33 @@ sections:
           meaning: I’ll bring an extra plate.
         - target: Dám to doprostřed stolu.
           meaning: I’ll put it in the middle of the table.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Jen s trochou soli, prosím.
+      english: With very little salt, please.
+      responses:
+        - target: Řeknu to v kuchyni.
+          meaning: I’ll tell the kitchen.
+        - target: Tohle už je bohužel osolené.
+          meaning: I’m afraid this is already salted.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Můžete prosím dát tuhle židli pryč?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: U vedlejšího stolu je víc místa.
+          meaning: There’s more room at the next table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Můžu poprosit o vodu pro psa?
+      english: Could my dog have some water?
+      responses:
+        - target: Hned přinesu misku.
+          meaning: I’ll bring a bowl right away.
+        - target: Miska je u dveří.
+          meaning: There’s a bowl by the door.
   During the meal:
     did-enjoy:
       speakerRole: staff

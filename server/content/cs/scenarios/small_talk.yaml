@@ -85,6 +85,24 @@ sections:
           meaning: Very pleased to meet you.
         - target: Sluší vám to spolu.
           meaning: You make a lovely couple.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Mám schůzku s touto osobou.
+      english: I have an appointment with this person.
+      responses:
+        - target: Posaďte se, hned přijde.
+          meaning: Take a seat, they’ll be right with you.
+        - target: Moment, podívám se.
+          meaning: One moment, I’ll check.
+    ask-join:
+      intent: ask_join
+      target: Můžu se k vám přidat?
+      english: May I join you?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Promiňte, na někoho čekáme.
+          meaning: Sorry, we’re waiting for someone.
   About you:
     state-origin:
       intent: state_origin
@@ -279,3 +297,27 @@ sections:
           meaning: You too.
         - target: Děkuji, šťastnou cestu.
           meaning: Thank you, have a good trip.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: To platím já.
+      english: It’s on me.
+      responses:
+        - target: Díky, příště já.
+          meaning: Thanks, next time it’s on me.
+        - target: Ne, rozdělíme se.
+          meaning: No, we’ll split it.
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Můžeme se sejít jindy?
+      english: Could we meet at another time?
+      responses:
+        - target: Jasně, kdy se vám to hodí?
+          meaning: Sure, when suits you?
+          answers:
+            - target: '{day} {time}.'
+              english: '{day} {time}.'
+              slots: {day: on_day, time: at_time}
+            - target: Ještě se ozvu.
+              english: I’ll let you know.
+        - target: Jindy bohužel nemůžu.
+          meaning: I’m afraid I can’t do another time.

@@ -103,6 +103,7 @@ sections:
         - target: Dostanete jen prostěradlo.
           meaning: You just get a sheet.
     people-wear-swimwear-sauna:
+      intent: ask_bath_rules
       target: Chodí se do sauny v plavkách?
       english: Do people wear swimwear in the sauna?
       responses:

@@ -149,6 +149,15 @@ sections:
           meaning: In the toiletries aisle.
         - target: Máme jen přesnídávky.
           meaning: We only have fruit purées.
+    ask-batteries:
+      intent: ask_batteries
+      target: Máte takové baterie?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Ano, u pokladny.
+          meaning: Yes, by the till.
+        - target: Takové bohužel nemáme.
+          meaning: I’m afraid we don’t have that kind.
   Fresh food:
     hundred-grams-ham:
       intent: order_deli_weight

@@ -473,3 +473,12 @@ sections:
           meaning: Thank you, have a good trip.
         - target: Díky, pomůžu vám s taškami.
           meaning: Thanks, I’ll help with your bags.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Počkejte prosím, než budu uvnitř.
+      english: Please wait until I’m inside.
+      responses:
+        - target: Jasně, počkám.
+          meaning: Sure, I’ll wait.
+        - target: Tady nemůžu dlouho stát.
+          meaning: I can’t stop here for long.

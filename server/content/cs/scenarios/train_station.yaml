@@ -179,6 +179,7 @@ sections:
         - target: Jsou už jen do uličky.
           meaning: There are only aisle seats left.
     take-bike:
+      intent: ask_bike_on_board
       target: Můžu s sebou vzít kolo?
       english: Can I take a bike with me?
       responses:
@@ -211,6 +212,15 @@ sections:
           meaning: There’ll be a fee.
         - target: Tahle se vrátit nedá.
           meaning: This one isn’t refundable.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Platí tady tahle jízdenka?
+      english: Is this ticket valid here?
+      responses:
+        - target: Ano, platí.
+          meaning: Yes, it is.
+        - target: Ne, ta je od jiného dopravce.
+          meaning: No, that’s for a different operator.
   Finding the train:
     when-next-train-olomouc:
       intent: ask_next_train

@@ -468,3 +468,53 @@ hairdresser: kadeřnictví
 playground: dětské hřiště
 beach: pláž
 town_centre: centrum města
+fruit: ovoce
+vegetables: zelenina
+ice_cream: zmrzlina
+pasta: těstoviny
+biscuit: sušenky
+crisps: brambůrky
+olive_oil: olivový olej
+jam: džem
+tofu: tofu
+fish_stock: rybí vývar
+meat_stock: masový vývar
+ice_cubes: kostky ledu
+thumb: palec na ruce
+shortness_of_breath: dušnost
+palpitations: bušení srdce
+nosebleed: krvácení z nosu
+conjunctivitis: zánět spojivek
+cough_syrup: sirup proti kašli
+shower_gel: sprchový gel
+after_sun: mléko po opalování
+lip_balm: balzám na rty
+tweezers: pinzeta
+comb: hřeben
+baby_bottle: kojenecká láhev
+laundry_detergent: prací prostředek
+incontinence_pads: inkontinenční vložky
+contact_lenses: kontaktní čočky
+helmet: helma
+ski_boots: lyžařské boty
+car_key: klíč od auta
+water_bottle: láhev na vodu
+pen: propiska
+crutches: berle
+skis: lyže
+tent: stan
+gas_canister: plynová kartuše
+padlock: visací zámek
+soft_toy: plyšák
+warning_light: kontrolka
+jump_leads: startovací kabely
+lift: výtah
+remote_control: dálkový ovladač
+corkscrew: vývrtka
+coffee_machine: kávovar
+restaurant: restaurace
+convenience_store: večerka
+swimming_pool: bazén
+repair_garage: autoservis
+bike_shop: prodejna kol
+optician: oční optika
