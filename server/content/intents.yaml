@@ -15,6 +15,7 @@ cafe:
   ask_charge_phone: { gloss: 'May I charge my phone here?', keywords: [socket, outlet, plug in, battery dead] }
   ask_warm_baby_bottle: { gloss: 'Could you warm up my baby’s bottle?', keywords: [heat milk, formula, feeding, infant, microwave] }
   ask_amount_owed: { gloss: 'How much do I owe you?', keywords: [pay, bill, check, total], isKeyPhrase: true, answerInput: price }
+  order_ice_cream: { gloss: 'Two scoops in a cone, please.', keywords: [ice cream, gelato, cornet, flavour] }
 
 restaurant:
   book_table: { gloss: 'I’d like to book a table for [two] [tomorrow] at [eight o’clock].', keywords: [reserve, reservation, dinner, lunch, tonight, make a reservation], isFillIn: true }
@@ -48,6 +49,16 @@ restaurant:
   ask_split_bill: { gloss: 'Can we pay separately?', keywords: [split the bill, separate checks, go dutch, divide, split the check, pay individually], isWidgetEligible: true }
   ask_service_included: { gloss: 'Is service included?', keywords: [tip, gratuity, tipping, cover charge, service charge, should i tip], isWidgetEligible: true }
   report_bill_error: { gloss: 'I think there’s a mistake in the bill.', keywords: [check wrong, overcharged, error, too much, charged twice, wrong bill] }
+  ask_more_time_to_order: { gloss: 'We need a few more minutes.', keywords: [not ready, still deciding, not decided, come back later] }
+  ask_sauce_on_side: { gloss: 'Could I have the sauce on the side?', keywords: [dressing, separately, separate, gravy] }
+  ask_little_salt: { gloss: 'With very little salt, please.', keywords: [low sodium, no salt, unsalted, less salt] }
+  ask_move_chair: { gloss: 'Could you take this chair away, please?', keywords: [move, remove, space, wheelchair, pushchair] }
+  ask_dog_water: { gloss: 'Could my dog have some water?', keywords: [bowl, pet, drink] }
+  order_plain_pasta: { gloss: 'Plain pasta or rice, with no sauce, please.', keywords: [picky, fussy, buttered noodles, bland] }
+  ask_salad_instead: { gloss: 'Could I have salad instead of the side dish?', keywords: [swap, substitute, potatoes, fries, chips] }
+  apologise_for_mess: { gloss: 'Sorry about the mess.', keywords: [spilled, spilt, dropped, crumbs] }
+  state_dining_alone: { gloss: 'It’s just me.', keywords: [one person, alone, solo, table for one] }
+  ask_contains_sugar: { gloss: 'Is there sugar in this?', keywords: [sweetened, sugar free, carbs, unsweetened] }
 
 bakery:
   ask_last_in_queue: { gloss: 'Who’s last in the queue?', keywords: [line, turn, waiting, next] }
@@ -105,6 +116,19 @@ hotel:
   ask_late_checkout: { gloss: 'Can we check out later?', keywords: [late checkout, keep the room, afternoon], isWidgetEligible: true }
   check_out_hotel: { gloss: 'I’d like to check out.', keywords: [checkout, leaving, settle bill, pay, invoice], isKeyPhrase: true, isWidgetEligible: true }
   ask_leave_luggage: { gloss: 'Can we leave our luggage here until [five o’clock]?', keywords: [leave bags, store, suitcases, hold, baggage storage, luggage storage, keep bags], isKeyPhrase: true, isFillIn: true }
+  state_already_paid: { gloss: 'I’ve already paid.', keywords: [prepaid, paid online, paid in advance, settled, pay again] }
+  cancel_booking: { gloss: 'I’d like to cancel my booking.', keywords: [reservation, cancellation, cannot come, call off, table, tour] }
+  change_booking: { gloss: 'Can I change my booking?', keywords: [reservation, reschedule, different date, another time, postpone, rebook] }
+  ask_adjacent_rooms: { gloss: 'Could we have rooms next to each other?', keywords: [adjoining, connecting, next door, same floor, family] }
+  ask_send_someone: { gloss: 'Could you send someone to look at it?', keywords: [fix, repair, maintenance, plumber, technician, mechanic] }
+  ask_keep_noise_down: { gloss: 'Could you keep the noise down, please?', keywords: [quiet, too loud, music, neighbours, sleeping, baby asleep] }
+  ask_ground_floor_room: { gloss: 'Could I have a room on the ground floor?', keywords: [no stairs, first floor, downstairs, low floor] }
+  ask_door_width: { gloss: 'How wide is the door?', keywords: [width, doorway, wheelchair, centimetres], answerInput: number }
+  report_lost_room_key: { gloss: 'I’ve lost my room key.', keywords: [key card, keycard, replacement, spare key] }
+  ask_pool_hours: { gloss: 'Until what time is the pool open?', keywords: [swimming, swim, opening hours], answerInput: time }
+  ask_bike_storage: { gloss: 'Where can I leave my bike safely?', keywords: [bicycle, cycle, parking, storage, lock up] }
+  ask_dry_clothes: { gloss: 'Where can I dry wet clothes and boots?', keywords: [drying room, gear, soaked, dryer] }
+  ask_walk_in_shower: { gloss: 'Do you have a room with a walk-in shower?', keywords: [no bathtub, level access, step free] }
 
 train_station:
   ask_ticket_office: { gloss: 'Where’s the ticket office?', keywords: [counter, booth, desk, buy] }
@@ -128,6 +152,11 @@ train_station:
   report_missed_connection: { gloss: 'I’ve missed my connection. Is my ticket still valid?', keywords: [missed train, transfer, late, next one] }
   ask_train_refund: { gloss: 'Can I get a refund for this ticket?', keywords: [money back, compensation, reimburse] }
   report_left_on_train: { gloss: 'I left [my bag] on the train.', keywords: [lost property, forgot, lost and found], isFillIn: true }
+  ask_ticket_valid: { gloss: 'Is this ticket valid here?', keywords: [rail pass, interrail, travel card, right ticket, covered, accepted] }
+  ask_bike_on_board: { gloss: 'Can I take a bike on board?', keywords: [bicycle, cycle, train, bus, ferry, bike ticket] }
+  ask_aisle_seat: { gloss: 'An aisle seat, please.', keywords: [reserve, gangway, corridor] }
+  ask_window_seat: { gloss: 'A window seat, please.', keywords: [reserve, view] }
+  ask_lockers: { gloss: 'Where are the lockers?', keywords: [coin locker, storage, store bags] }
 
 metro_bus:
   ask_where_buy_ticket: { gloss: 'Where can I buy a ticket?', keywords: [machine, kiosk, subway, bus fare, metro], isKeyPhrase: true, isWidgetEligible: true }
@@ -148,6 +177,9 @@ metro_bus:
   ask_priority_seat: { gloss: 'May I sit down? I find it hard to stand.', keywords: [priority seat, pregnant, disabled, elderly] }
   report_ticket_machine: { gloss: 'The machine took my money but gave no ticket.', keywords: [broken, swallowed, not working, didnt print] }
   ask_lost_property: { gloss: 'Where’s the lost property office?', keywords: [lost and found, left behind, forgot] }
+  report_ticket_gate_fault: { gloss: 'My ticket won’t open the gate.', keywords: [barrier, turnstile, pass not working, scan, stuck, let me through] }
+  report_missed_stop: { gloss: 'I’ve missed my stop. How do I get back?', keywords: [gone too far, wrong bus, wrong train, wrong direction, fell asleep] }
+  ask_where_pay_fine: { gloss: 'Where and how do I pay the fine?', keywords: [penalty, inspector, penalty fare] }
 
 airport:
   ask_check_in_desk: { gloss: 'Where do I check in?', keywords: [desk, counter, bag drop, flight], isKeyPhrase: true, isWidgetEligible: true }
@@ -173,6 +205,9 @@ airport:
   report_damaged_luggage: { gloss: 'My suitcase has been damaged.', keywords: [broken bag, luggage, baggage, claim] }
   ask_luggage_delivery: { gloss: 'Can you deliver it to my hotel?', keywords: [send luggage, bag, forward, address] }
   ask_way_into_town: { gloss: 'How do I get into town?', keywords: [city centre, downtown, shuttle, transfer, bus to the city, train to the city], isKeyPhrase: true, isWidgetEligible: true }
+  report_wheelchair_damage: { gloss: 'My wheelchair has been damaged.', keywords: [broken, mobility aid, scooter, claim] }
+  ask_rebooking: { gloss: 'Can you put me on the next flight?', keywords: [rebook, cancelled, reschedule, alternative] }
+  report_missing_pushchair: { gloss: 'Our pushchair hasn’t arrived.', keywords: [stroller, buggy, pram, missing, lost] }
 
 museum:
   buy_museum_tickets: { gloss: '[Two] adults, please.', keywords: [tickets, admission, entry, entrance, museum tickets, entrance ticket], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
@@ -217,6 +252,10 @@ pharmacy:
   ask_drug_interaction: { gloss: 'Can I take this with [warfarin]?', keywords: [interaction, mix, together, other medication], isFillIn: true }
   ask_safe_in_pregnancy: { gloss: 'Can I take this while pregnant?', keywords: [pregnancy, expecting, safe] }
   ask_safe_breastfeeding: { gloss: 'Can I take this while breastfeeding?', keywords: [nursing, breast milk, safe] }
+  report_jellyfish_sting: { gloss: 'I’ve been stung by a jellyfish.', keywords: [sting, sea, beach, swimming, lifeguard] }
+  state_diabetes: { gloss: 'I have diabetes.', keywords: [diabetic, blood sugar] }
+  report_daughter_fever: { gloss: 'My daughter has a fever.', keywords: [girl, temperature, child] }
+  report_mild_allergic_reaction: { gloss: 'I think I’m having an allergic reaction.', keywords: [hives, swelling, itchy, rash, reaction] }
 
 supermarket:
   ask_find_food: { gloss: 'Where can I find [milk]?', keywords: [aisle, shelf, looking for, groceries], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
@@ -231,6 +270,7 @@ supermarket:
   decline_carrier_bag: { gloss: 'I don’t need a bag.', keywords: [no bag, own bag, brought], isKeyPhrase: true, isWidgetEligible: true }
   ask_self_checkout_help: { gloss: 'Could you help me with the self-checkout?', keywords: [machine, scanner, frozen, error] }
   report_wrong_price: { gloss: 'The price on the shelf was different.', keywords: [overcharged, offer, discount, mistake] }
+  ask_batteries: { gloss: 'Do you have batteries like this one?', keywords: [battery, hearing aid, button cell, aa] }
 
 taxi:
   ask_taxi_rank: { gloss: 'Where can I get a taxi?', keywords: [cab, rank, stand, uber, find a taxi, catch a cab, need a taxi], isKeyPhrase: true, isWidgetEligible: true }
@@ -250,6 +290,7 @@ taxi:
   dispute_taxi_fare: { gloss: 'That’s more than we agreed.', keywords: [overcharged, rip off, scam, fare] }
   leave_tip: { gloss: 'Keep the change.', keywords: [tip, gratuity, round up], isWidgetEligible: true }
   report_left_in_taxi: { gloss: 'I left [my phone] in the taxi.', keywords: [forgot, lost, cab, lost property], isFillIn: true }
+  ask_wait_until_inside: { gloss: 'Please wait until I’m inside.', keywords: [safe, door, night, watch me] }
 
 basics:
   say_hello: { gloss: 'Hello!', keywords: [hi, hey, greeting, good day, good afternoon], isKeyPhrase: true, isWidgetEligible: true }
@@ -290,6 +331,34 @@ basics:
   state_hard_of_hearing: { gloss: 'I’m deaf or hard of hearing. Please write it down.', keywords: [hearing aid, cant hear, lip read, impaired] }
   state_visual_impairment: { gloss: 'I can’t see well. Could you read this to me?', keywords: [blind, visually impaired, low vision, partially sighted] }
   state_assistance_dog: { gloss: 'This is my assistance dog.', keywords: [guide dog, service animal, seeing eye] }
+  ask_item_available: { gloss: 'Do you have this?', keywords: [sell, in stock, like this, show picture, looking for, got any] }
+  ask_permission: { gloss: 'May I?', keywords: [allowed, permitted, is it ok, do you mind, can i use this, can i take this] }
+  report_not_working: { gloss: 'This isn’t working.', keywords: [broken, out of order, faulty, does not work, lift, machine] }
+  ask_show_how: { gloss: 'Could you show me how to do it?', keywords: [how does it work, how to use, demonstrate, instructions, explain] }
+  ask_booking_needed: { gloss: 'Do I need to book?', keywords: [reserve, reservation, in advance, appointment, walk in] }
+  ask_call_for_me: { gloss: 'Could you phone them for me?', keywords: [call this number, ring, telephone, on my behalf, contact] }
+  ask_type_in_phone: { gloss: 'Could you type it into my phone?', keywords: [translate, translator, translation app, enter, text] }
+  ask_watch_belongings: { gloss: 'Could you watch my things for a moment?', keywords: [keep an eye, look after, mind my bag, luggage, save my seat] }
+  ask_help_carrying: { gloss: 'Could you help me carry this?', keywords: [heavy, lift, suitcase, luggage, pushchair, stairs] }
+  ask_wait_here: { gloss: 'Can I wait here?', keywords: [stay here, stay inside, shelter, sit down, rest, feel unsafe] }
+  state_waiting_for_someone: { gloss: 'I’m waiting for someone.', keywords: [friend is coming, meeting someone, seat taken, expecting, not alone] }
+  state_returning_shortly: { gloss: 'I’ll be right back.', keywords: [back soon, come back, back in a minute, return, get cash] }
+  claim_belonging: { gloss: 'Excuse me, that’s mine.', keywords: [my bag, belongs to me, ours, took by mistake, give it back] }
+  decline_assistance: { gloss: 'I can manage, thank you.', keywords: [no help needed, do it myself, on my own, do not push, wheelchair] }
+  state_stairs_limitation: { gloss: 'I can’t manage stairs.', keywords: [steps, climb, mobility, ground floor, bad knees, crutches] }
+  ask_manager: { gloss: 'Could I speak to the manager?', keywords: [complain, complaint, supervisor, person in charge, boss, owner] }
+  apologise_for_rule_breach: { gloss: 'Sorry, I didn’t know.', keywords: [not aware, did not realise, my mistake, rule, not allowed, inspector] }
+  report_accidental_damage: { gloss: 'I’m sorry, I broke this by accident.', keywords: [broken, damaged, dropped, my fault, smashed] }
+  state_in_hurry: { gloss: 'I’m in a hurry.', keywords: [rush, quick, no time, late, urgent] }
+  ask_more_time: { gloss: 'I need a little more time.', keywords: [wait, slow, not ready, moment] }
+  ask_toilet_key: { gloss: 'Do I need a key or a code for the toilet?', keywords: [bathroom, restroom, locked, wc] }
+  ask_speak_to_me: { gloss: 'Please speak to me directly.', keywords: [talk to me, not my companion, carer] }
+  refuse_photograph: { gloss: 'Please don’t photograph me.', keywords: [no photos, filming, picture, camera] }
+  ask_pay_later: { gloss: 'I have no money on me. Can I pay later?', keywords: [no cash, broke, forgot wallet, owe] }
+  ask_disabled_discount: { gloss: 'Is there a discount for disabled people?', keywords: [disability, concession, carer, reduced] }
+  ask_speak_louder: { gloss: 'Could you speak louder, please?', keywords: [speak up, cannot hear, loud, volume] }
+  need_to_sit_down: { gloss: 'I need to sit down.', keywords: [chair, rest, seat, tired] }
+  ask_pay_other_currency: { gloss: 'Can I pay in another currency?', keywords: [euros, dollars, pounds, foreign money] }
 
 numbers_time:
   count_one_to_five: { gloss: 'One, two, three, four, five.', keywords: [count, numbers, counting] }
@@ -306,6 +375,10 @@ numbers_time:
   ask_wait_time: { gloss: 'How long is the wait?', keywords: [queue, line, waiting time], answerInput: number, isWidgetEligible: true }
   state_running_late: { gloss: 'I’ll be [ten minutes] late.', keywords: [delayed, running behind, held up], isFillIn: true }
   ask_floor: { gloss: 'Which floor is it on?', keywords: [level, storey, upstairs], answerInput: number, isWidgetEligible: true }
+  ask_price_includes: { gloss: 'What’s included in the price?', keywords: [extra charge, all inclusive, extras, hidden costs, covers] }
+  ask_earlier_time: { gloss: 'Is there anything earlier?', keywords: [sooner, too late, another time, slot, departure, appointment], answerInput: time }
+  ask_later_time: { gloss: 'Is there anything later?', keywords: [too early, another time, slot, departure, appointment], answerInput: time }
+  ask_return_time: { gloss: 'What time do we need to be back?', keywords: [return by, curfew, coach leaves, meet again, deadline], answerInput: time }
 
 emergency:
   shout_help: { gloss: 'Help!', keywords: [emergency, sos, urgent, save me], isKeyPhrase: true }
@@ -344,6 +417,10 @@ emergency:
   report_lost_item: { gloss: 'I’ve lost [my passport].', keywords: [missing, cant find, misplaced, gone], isFillIn: true }
   contact_embassy: { gloss: 'I need to contact my embassy.', keywords: [consulate, consul, emergency passport] }
   ask_use_phone: { gloss: 'May I use your phone? It’s an emergency.', keywords: [borrow, call, mobile, cell] }
+  ask_person_ok: { gloss: 'Are you all right? Do you need help?', keywords: [are you ok, okay, hurt, injured, can i help] }
+  shout_warning: { gloss: 'Look out!', keywords: [watch out, careful, danger, warning, mind out] }
+  ask_evacuation_route: { gloss: 'Do we need to evacuate? Where should we go?', keywords: [earthquake, wildfire, flood, tsunami, alarm, shelter, evacuation] }
+  ask_stay_for_safety: { gloss: 'I don’t feel safe. Can I stay here with you?', keywords: [scared, afraid, unsafe, shelter] }
 
 allergies_diet:
   ask_allergen_list: { gloss: 'May I see the allergen list?', keywords: [allergy menu, allergens, chart, information], isKeyPhrase: true }
@@ -402,6 +479,10 @@ doctor:
   report_broken_tooth: { gloss: 'I’ve broken a tooth.', keywords: [chipped, cracked, dentist, dental] }
   report_lost_filling: { gloss: 'A filling has come out.', keywords: [dentist, tooth, dental, fell out] }
   ask_insurance_papers: { gloss: 'I need a report and a receipt for my insurance.', keywords: [claim, medical certificate, doctors note, invoice] }
+  ask_accompany_patient: { gloss: 'Can I come with the patient?', keywords: [ambulance, accompany, stay with, go along, my child, partner] }
+  ask_find_patient: { gloss: 'I’m looking for a relative who was brought here.', keywords: [visit, hospital, ward, admitted, patient, wife, husband] }
+  need_vet: { gloss: 'My pet is ill. Where can I find a vet?', keywords: [veterinarian, dog, cat, animal hospital, sick, injured] }
+  ask_discharge_time: { gloss: 'When can I leave the hospital?', keywords: [discharge, released, go home] }
 
 police:
   ask_police_station: { gloss: 'Where’s the police station?', keywords: [cops, precinct, officer], isKeyPhrase: true }
@@ -424,6 +505,11 @@ police:
   state_passport_at_hotel: { gloss: 'My passport is at the hotel.', keywords: [id, papers, documents, identification] }
   ask_fine_amount: { gloss: 'How much is the fine?', keywords: [penalty, ticket, speeding, pay], answerInput: price }
   ask_lawyer: { gloss: 'I want a lawyer before I sign anything.', keywords: [attorney, solicitor, legal, arrested, rights] }
+  ask_contact_if_found: { gloss: 'Please contact me if it’s found.', keywords: [call me, turns up, lost property, my number, email, let me know] }
+  ask_form_help: { gloss: 'Could you help me fill in this form?', keywords: [fill out, paperwork, document, application, where to sign] }
+  ask_security_cameras: { gloss: 'Are there security cameras here?', keywords: [cctv, video, footage, surveillance] }
+  report_lost_dog: { gloss: 'My dog has run away. Have you seen it?', keywords: [lost pet, missing, escaped] }
+  ask_passport_photos: { gloss: 'Where can I get passport photos?', keywords: [photo booth, id picture, photographer] }
 
 car_hire:
   collect_hire_car: { gloss: 'I’ve booked a car in the name of [Smith].', keywords: [rental, reservation, pick up, collect], isKeyPhrase: true, isFillIn: true }
@@ -465,6 +551,10 @@ driving:
   report_minor_collision: { gloss: 'I’ve had a car accident. Nobody is hurt.', keywords: [crash, collision, fender bender, bump] }
   ask_driver_details: { gloss: 'May I have your name and insurance details?', keywords: [exchange, accident form, other driver, crash] }
   report_car_towed: { gloss: 'I think my car has been towed away.', keywords: [impound, gone, pound, removed] }
+  ask_road_open: { gloss: 'Is the road open?', keywords: [closed, blocked, mountain pass, snow, diversion, roadworks] }
+  ask_move_car: { gloss: 'Could you move your car? I can’t get out.', keywords: [blocked in, double parked, in the way, vehicle, parking] }
+  report_keys_locked_in: { gloss: 'I’ve locked the keys in the car.', keywords: [locked out, locksmith, inside] }
+  ask_snow_chains: { gloss: 'Do I need snow chains?', keywords: [winter tyres, tires, ice, pass] }
 
 shopping:
   say_just_looking: { gloss: 'I’m just looking, thanks.', keywords: [browsing, no help, window shopping], isKeyPhrase: true, isWidgetEligible: true }
@@ -504,6 +594,11 @@ bank_post:
   ask_tracked_post: { gloss: 'Can I send it with tracking?', keywords: [registered, recorded, signed for] }
   ask_delivery_time: { gloss: 'How many days will it take?', keywords: [delivery, arrive, shipping, express], answerInput: number }
   ask_print_document: { gloss: 'Where can I print a document?', keywords: [printer, photocopy, copy shop, boarding pass] }
+  ask_local_currency: { gloss: 'Please charge me in the local currency.', keywords: [no conversion, card machine, exchange rate, euros, yen, lira] }
+  report_wrong_change: { gloss: 'I think the change is wrong.', keywords: [short changed, money missing, gave you more, coins, count again] }
+  report_double_charge: { gloss: 'My card has been charged twice.', keywords: [double payment, duplicate, paid twice, overcharged, transaction] }
+  ask_money_back: { gloss: 'I’d like my money back.', keywords: [refund, reimburse, unused, cancelled, repay] }
+  ask_company_invoice: { gloss: 'Could I have an invoice in my company’s name?', keywords: [business, expenses, vat, tax receipt, employer] }
 
 phone_shop:
   buy_sim_card: { gloss: 'I’d like a prepaid SIM card.', keywords: [pay as you go, mobile, cell, local number, buy a sim, data sim], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
@@ -543,6 +638,11 @@ holiday_rental:
   ask_camping_pitch: { gloss: 'Do you have a pitch for a tent?', keywords: [campsite, camping, campground, spot], answerInput: price }
   ask_campervan_pitch: { gloss: 'Do you have a campervan pitch with electricity?', keywords: [rv, motorhome, hookup, caravan], answerInput: price }
   ask_launderette: { gloss: 'Where can I wash my clothes?', keywords: [laundry, laundromat, launderette, washing, do laundry] }
+  ask_deposit_return: { gloss: 'When do I get the deposit back?', keywords: [security deposit, bond, refund, card hold, release] }
+  ask_showers: { gloss: 'Where are the showers?', keywords: [wash, campsite, shower block, beach, pool, hostel] }
+  ask_barbecue_allowed: { gloss: 'Can we have a barbecue here?', keywords: [bbq, grill, campfire, fire] }
+  ask_camper_service: { gloss: 'Where can I empty the camper’s toilet and fill up with water?', keywords: [motorhome, rv, chemical toilet, dump station, grey water] }
+  ask_overnight_parking: { gloss: 'Can we stay here overnight in the camper?', keywords: [motorhome, rv, van, sleep, wild camping] }
 
 tourist_office:
   ask_town_map: { gloss: 'Do you have a map of the town?', keywords: [city plan, street, guide], isKeyPhrase: true }
@@ -583,6 +683,7 @@ directions:
   ask_exit: { gloss: 'Where’s the exit?', keywords: [way out, leave, door], isWidgetEligible: true }
   ask_way_without_steps: { gloss: 'Is there a way without steps?', keywords: [wheelchair, stroller, no stairs, accessible] }
   ask_guide_there: { gloss: 'Could you guide me there?', keywords: [take me, walk with me, blind, accompany] }
+  ask_where_embassy: { gloss: 'Where is my country’s embassy or consulate?', keywords: [high commission, consular, passport] }
 
 small_talk:
   ask_how_are_you: { gloss: 'How are you?', keywords: [hows it going, whats up, greeting, how do you do], isKeyPhrase: true, isWidgetEligible: true }
@@ -605,6 +706,10 @@ small_talk:
   ask_keep_in_touch: { gloss: 'Shall we keep in touch?', keywords: [phone number, whatsapp, instagram, contact], isWidgetEligible: true }
   say_happy_birthday: { gloss: 'Happy birthday!', keywords: [congratulations, celebrate, best wishes], isWidgetEligible: true }
   wish_good_day: { gloss: 'Have a nice day!', keywords: [take care, goodbye, good day], isWidgetEligible: true }
+  state_meeting_appointment: { gloss: 'I have an appointment with this person.', keywords: [meeting, here to see, business, reception, visitor, expected] }
+  ask_join: { gloss: 'May I join you?', keywords: [sit with you, come along, company] }
+  offer_to_pay: { gloss: 'It’s on me.', keywords: [my treat, i will pay, my round, invite] }
+  ask_reschedule: { gloss: 'Could we meet at another time?', keywords: [reschedule, postpone, move the meeting] }
 
 place_of_worship:
   ask_visitors_welcome: { gloss: 'May visitors go in?', keywords: [enter, church, mosque, temple, synagogue, cathedral], isKeyPhrase: true }
@@ -644,6 +749,14 @@ outdoor_sight:
   ask_safe_to_swim: { gloss: 'Is it safe to swim here?', keywords: [beach, sea, lake, currents, lifeguard] }
   hire_sun_loungers: { gloss: '[Two] sun loungers and a parasol, please.', keywords: [sunbed, beach umbrella, deckchair, rent], isFillIn: true, answerInput: price }
   need_rescue_outdoors: { gloss: 'We’re stuck and need rescuing.', keywords: [mountain rescue, stranded, hiking, injured] }
+  ask_equipment_hire: { gloss: 'Can I hire the equipment here?', keywords: [rent, rental, gear, skis, snowboard, kayak, paddleboard, helmet], answerInput: price }
+  ask_beginner_suitable: { gloss: 'Is it suitable for beginners?', keywords: [easy, first time, novice, level, ski run, no experience] }
+  ask_lesson_in_english: { gloss: 'Can I book a lesson in English?', keywords: [instructor, ski school, class, course, surfing, diving] }
+  ask_borrow_bike_pump: { gloss: 'My bike has a flat tyre. Do you have a pump?', keywords: [bicycle, puncture, tire, air, inflate, cycling] }
+  ask_restrain_dog: { gloss: 'Please hold on to your dog.', keywords: [lead, leash, afraid of dogs, scared, call your dog, keep away] }
+  ask_lifeguard: { gloss: 'Is there a lifeguard here?', keywords: [beach, swimming, supervised, lake] }
+  ask_easy_route: { gloss: 'Which routes are easy?', keywords: [ski runs, slopes, trails, pistes, gentle] }
+  ask_bigger_boots: { gloss: 'These boots are too tight.', keywords: [ski boots, small, bigger size, hurt] }
 
 attraction:
   buy_family_tickets: { gloss: '[Two] adults and [two] children, please.', keywords: [tickets, kids, zoo, admission, theme park], isKeyPhrase: true, isFillIn: true, answerInput: price }
@@ -664,6 +777,8 @@ attraction:
   ask_bring_food: { gloss: 'Can we bring our own food?', keywords: [snacks, packed lunch, drinks] }
   ask_gift_shop: { gloss: 'Where’s the gift shop?', keywords: [souvenirs, store, merchandise], isWidgetEligible: true }
   ask_first_aid: { gloss: 'Where’s the first aid point?', keywords: [medic, hurt, nurse] }
+  ask_changing_rooms: { gloss: 'Where are the changing rooms?', keywords: [locker room, get changed, pool, spa, sauna, baths] }
+  ask_bath_rules: { gloss: 'Do I wear a swimsuit in here?', keywords: [sauna, spa, naked, nude, bath rules] }
 
 market:
   ask_what_is_this: { gloss: 'What’s this called?', keywords: [name, what is it, identify], isWidgetEligible: true }
@@ -704,3 +819,4 @@ boat_cable_car:
   ask_view_at_top: { gloss: 'Is it clear at the top?', keywords: [cloud, fog, visibility, summit], isWidgetEligible: true }
   ask_last_ride_down: { gloss: 'When’s the last ride down?', keywords: [cable car, descent, gondola, funicular], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
   ask_board_with_wheelchair: { gloss: 'Can I get on with a wheelchair?', keywords: [accessible, ramp, ferry, cable car, disabled] }
+  buy_ski_pass: { gloss: 'A ski pass for [three days], please.', keywords: [lift pass, lift ticket, skiing, snowboarding, slopes], isFillIn: true, answerInput: price }

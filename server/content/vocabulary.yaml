@@ -128,6 +128,18 @@ food:
   vinegar: { english: vinegar, usualIngredients: [sulphites] }
   sulphites: { english: sulphites, keywords: [sulfites, sulphur dioxide], usualIngredients: [sulphites] }
   msg: { english: MSG, keywords: [monosodium glutamate] }
+  fruit: { english: fruit }
+  vegetables: { english: vegetables, keywords: [veg, veggies, greens] }
+  ice_cream: { english: ice cream, keywords: [gelato], usualIngredients: [milk, egg] }
+  pasta: { english: pasta, keywords: [spaghetti], usualIngredients: [gluten, egg] }
+  biscuit: { english: biscuits, keywords: [cookies], usualIngredients: [gluten, milk, egg] }
+  crisps: { english: crisps, keywords: [potato chips] }
+  olive_oil: { english: olive oil }
+  jam: { english: jam, keywords: [jelly, preserves] }
+  tofu: { english: tofu, keywords: [bean curd], usualIngredients: [soy] }
+  fish_stock: { english: fish stock, keywords: [dashi, fish broth], usualIngredients: [fish] }
+  meat_stock: { english: meat stock, keywords: [broth, bouillon], usualIngredients: [meat, celery] }
+  sweetener: { english: artificial sweetener, keywords: [saccharin, aspartame, sucralose, Splenda] }
 
 drink:
   still_water: { english: still water, keywords: [bottled water, flat water] }
@@ -142,6 +154,7 @@ drink:
   beer: { english: beer, keywords: [lager, ale], usualIngredients: [gluten, alcohol] }
   red_wine: { english: red wine, usualIngredients: [sulphites, alcohol] }
   white_wine: { english: white wine, usualIngredients: [sulphites, alcohol] }
+  ice_cubes: { english: ice cubes, keywords: [ice] }
 
 body:
   head: { english: head }
@@ -180,6 +193,7 @@ body:
   bladder: { english: bladder }
   genitals: { english: genitals, keywords: [private parts] }
   blood: { english: blood }
+  thumb: { english: thumb }
 
 symptom:
   headache: { english: headache, keywords: [sore head] }
@@ -210,6 +224,10 @@ symptom:
   insomnia: { english: insomnia, keywords: [sleeplessness, cant sleep] }
   cystitis: { english: cystitis, keywords: [uti, bladder infection] }
   thrush: { english: thrush, keywords: [yeast infection, candida] }
+  shortness_of_breath: { english: shortness of breath, keywords: [breathless, wheezing] }
+  palpitations: { english: palpitations, keywords: [racing heart] }
+  nosebleed: { english: nosebleed, keywords: [bleeding nose] }
+  conjunctivitis: { english: conjunctivitis, keywords: [pink eye, eye infection] }
 
 condition:
   type_1_diabetes: { english: type 1 diabetes, keywords: [diabetic, t1d] }
@@ -257,7 +275,7 @@ condition:
 
 medicine:
   ibuprofen: { english: ibuprofen, keywords: [Advil, Nurofen, Motrin] }
-  paracetamol: { english: paracetamol, keywords: [acetaminophen, Tylenol, Panadol, Calpol] }
+  paracetamol: { english: paracetamol, keywords: [acetaminophen, Tylenol, Panadol] }
   aspirin: { english: aspirin, keywords: [acetylsalicylic acid] }
   naproxen: { english: naproxen, keywords: [Aleve, Naprosyn] }
   diclofenac: { english: diclofenac, keywords: [Voltaren, Voltarol] }
@@ -314,6 +332,9 @@ medicine:
   general_anaesthetics: { english: general anaesthetics, keywords: [general anesthetics] }
   latex: { english: latex, keywords: [natural rubber] }
   iodinated_contrast: { english: iodinated contrast, keywords: [iodine contrast dye] }
+  cough_syrup: { english: cough syrup, keywords: [cough medicine, cough mixture] }
+  childrens_paracetamol: { english: children’s paracetamol, keywords: [Calpol, infant Tylenol, acetaminophen syrup] }
+  childrens_ibuprofen: { english: children’s ibuprofen, keywords: [Nurofen for Children, infant Motrin, ibuprofen syrup] }
 
 toiletries:
   plasters: { english: plasters, keywords: [band-aids, adhesive bandages, Elastoplast] }
@@ -343,6 +364,18 @@ toiletries:
   earplugs: { english: earplugs }
   hand_sanitiser: { english: hand sanitiser, keywords: [hand sanitizer, hand gel] }
   face_mask: { english: face mask }
+  shower_gel: { english: shower gel, keywords: [body wash] }
+  after_sun: { english: after-sun lotion, keywords: [aftersun, aloe vera] }
+  lip_balm: { english: lip balm, keywords: [ChapStick] }
+  tweezers: { english: tweezers, keywords: [tick remover] }
+  comb: { english: comb }
+  baby_bottle: { english: baby’s bottle, keywords: [feeding bottle] }
+  laundry_detergent: { english: laundry detergent, keywords: [washing powder] }
+  incontinence_pads: { english: incontinence pads, keywords: [Tena, Depend] }
+  contact_lenses: { english: contact lenses, keywords: [contacts] }
+  glucose_test_strips: { english: blood glucose test strips, keywords: [diabetes, glucometer, sugar strips] }
+  knee_support: { english: knee support, keywords: [knee brace, knee bandage] }
+  insulin_needles: { english: insulin pen needles, keywords: [diabetes, injection] }
 
 clothes:
   t_shirt: { english: T-shirt, keywords: [tee, top] }
@@ -368,6 +401,8 @@ clothes:
   scarf: { english: scarf, keywords: [shawl] }
   gloves: { english: gloves }
   belt: { english: belt }
+  helmet: { english: helmet }
+  ski_boots: { english: ski boots }
 
 colour:
   black: { english: black }
@@ -413,6 +448,15 @@ belongings:
   walking_stick: { english: walking stick, keywords: [cane] }
   hearing_aid: { english: hearing aid }
   bicycle: { english: bicycle, keywords: [bike] }
+  car_key: { english: car key, keywords: [key fob] }
+  water_bottle: { english: water bottle, keywords: [flask] }
+  pen: { english: pen, keywords: [biro, ballpoint] }
+  crutches: { english: crutches }
+  skis: { english: skis }
+  tent: { english: tent }
+  gas_canister: { english: gas canister, keywords: [camping gas, gas cartridge] }
+  padlock: { english: padlock }
+  soft_toy: { english: soft toy, keywords: [teddy bear, stuffed animal] }
 
 car:
   car: { english: car, keywords: [automobile, vehicle] }
@@ -439,6 +483,8 @@ car:
   seat_belt: { english: seat belt }
   number_plate: { english: number plate, keywords: [license plate, registration] }
   snow_chains: { english: snow chains, keywords: [tire chains] }
+  warning_light: { english: warning light, keywords: [dashboard light, check engine] }
+  jump_leads: { english: jump leads, keywords: [jumper cables] }
 
 home:
   door: { english: door }
@@ -469,6 +515,10 @@ home:
   blanket: { english: blanket, keywords: [duvet, comforter] }
   bed_sheet: { english: sheet, keywords: [bed linen, bedding] }
   rubbish_bin: { english: rubbish bin, keywords: [trash can, garbage] }
+  lift: { english: lift, keywords: [elevator] }
+  remote_control: { english: remote control, keywords: [remote] }
+  corkscrew: { english: corkscrew, keywords: [wine opener] }
+  coffee_machine: { english: coffee machine, keywords: [coffee maker] }
 
 place:
   cash_machine: { english: cash machine, keywords: [atm, cashpoint] }
@@ -493,3 +543,9 @@ place:
   playground: { english: playground, keywords: [play area] }
   beach: { english: beach, keywords: [seaside] }
   town_centre: { english: town centre, keywords: [downtown, city center] }
+  restaurant: { english: restaurant, keywords: [somewhere to eat] }
+  convenience_store: { english: convenience store, keywords: [corner shop, konbini, minimarket] }
+  swimming_pool: { english: swimming pool, keywords: [pool] }
+  repair_garage: { english: car repair garage, keywords: [mechanic, auto shop] }
+  bike_shop: { english: bike shop, keywords: [bicycle repair] }
+  optician: { english: optician, keywords: [optometrist, glasses shop] }
