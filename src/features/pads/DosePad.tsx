@@ -29,7 +29,7 @@ export function DosePad({ dose, labels, locale, onChange }: DosePadProps) {
     return (
       <>
         <Keypad
-          kind="price"
+          kind="amount"
           entry={dose.amount}
           deleteLabel={labels.deleteDigit}
           onChange={amount => onChange({ amount })}

@@ -7,13 +7,13 @@ import { Touchable } from '../../components/ui/Touchable';
 import type { Currency } from '../../domain/currencies';
 import { radius, sizes } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
-import { appendKey, getSeparator, type KeypadKind } from './padEntry';
+import { appendKey, getSeparator, type EntryKind } from './padEntry';
 
 const DIGITS = [...'123456789'];
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 interface KeypadProps {
-  kind: KeypadKind;
+  kind: EntryKind;
   currency?: Currency;
   entry: string;
   deleteLabel: string;

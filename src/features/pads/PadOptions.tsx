@@ -36,7 +36,7 @@ export function PadOptions({ options, locale }: { options: PadOption[]; locale: 
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   option: {
     flexGrow: 1,
     justifyContent: 'center',

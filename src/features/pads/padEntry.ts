@@ -2,26 +2,34 @@ import type { Currency } from '../../domain/currencies';
 
 export const KEYPAD_KINDS = ['number', 'platform', 'price', 'time'] as const;
 export type KeypadKind = (typeof KEYPAD_KINDS)[number];
+/** `amount` is the first step of the dose pad. */
+export type EntryKind = KeypadKind | 'amount';
 
 /** What may have been typed so far. Platforms, gates and lines can have letters. */
-const ENTRY_PATTERNS: Record<KeypadKind, RegExp> = {
+const ENTRY_PATTERNS: Record<EntryKind, RegExp> = {
   number: /^[A-Z\d]{0,10}$/,
   platform: /^[A-Z\d]{0,4}$/,
   price: /^(0|[1-9]\d{0,6})(\.\d{0,2})?$/,
+  amount: /^(0|[1-9]\d{0,2})(\.\d{0,3})?$/,
   time: /^(\d{0,4}|\d{1,2}:\d{0,2})$/,
 };
 
+/** No currency has three decimals, so the point in `1.500` is a thousands separator. */
+const THOUSANDS_PATTERN = /^([1-9]\d*)\.(\d{3})$/;
 const TIME_PATTERN = /^([01]?\d|2[0-4])(?::?([0-5]\d))?$/;
 
 /** Returns `entry` unchanged when `key` cannot follow it. */
-export function appendKey(kind: KeypadKind, entry: string, key: string): string {
+export function appendKey(kind: EntryKind, entry: string, key: string): string {
   const extendedEntry = entry === '' && key === '.' ? '0.' : entry + key;
-  return ENTRY_PATTERNS[kind].test(extendedEntry) ? extendedEntry : entry;
+  const newEntry =
+    kind === 'price' ? extendedEntry.replace(THOUSANDS_PATTERN, '$1$2') : extendedEntry;
+  return ENTRY_PATTERNS[kind].test(newEntry) ? newEntry : entry;
 }
 
-export function getSeparator(kind: KeypadKind, currency?: Currency): '.' | ':' | undefined {
+export function getSeparator(kind: EntryKind, currency?: Currency): '.' | ':' | undefined {
   if (kind === 'time') return ':';
-  return kind === 'price' && currency?.decimalCount !== 0 ? '.' : undefined;
+  const hasDecimals = kind === 'amount' || (kind === 'price' && currency?.decimalCount !== 0);
+  return hasDecimals ? '.' : undefined;
 }
 
 /** Reads `930`, `9:30` and `9` as hours and minutes. Null for an incomplete or impossible time. */

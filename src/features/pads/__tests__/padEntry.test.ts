@@ -24,7 +24,9 @@ test.each([
   ['IT', '12.5', '12.50 euros'],
   ['CH', '.5', '0.50 Swiss francs'],
   ['JP', '12800', '12,800 yen'],
-  ['CZ', '1.2.34', '1.23 Czech crowns'],
+  ['CZ', '1.2.3', '1.23 Czech crowns'],
+  ['TR', '1.500', '1,500 Turkish lira'],
+  ['CZ', '12.350.5', '12,350.50 Czech crowns'],
 ])('in %s the price keys "%s" mean %s', (countryCode, keys, expected) => {
   expect(describeEntry('price', typeKeys('price', keys), getCurrency(countryCode))).toBe(expected);
 });
@@ -42,6 +44,10 @@ test('any price reads back as the amount that was typed', () => {
     }),
     { seed: 20270111 },
   );
+});
+
+test('a dose amount keeps its third decimal', () => {
+  expect(typeKeys('amount', '1.125')).toBe('1.125');
 });
 
 test('a dose without its frequency says nothing', () => {
