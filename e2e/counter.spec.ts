@@ -28,6 +28,19 @@ test('ask for three tickets to Verona for tomorrow, and play exactly that', asyn
   ]);
 });
 
+test('type a name quickly into its sheet, and lose no keystroke', async ({ page, request }) => {
+  await completeOnboarding(page, 'Spanish');
+  await openIntent(page, request, 'es', 'collect_hire_car');
+
+  await getButton(page, /^Name, /).tap();
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await expect(getButton(page, 'Close')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.type('Featherstonehaugh');
+  await page.getByRole('radio', { name: 'Use “Featherstonehaugh”' }).tap();
+
+  await expect(getButton(page, 'Name, Featherstonehaugh')).toBeVisible();
+});
+
 test('read a platform that was typed on the pad', async ({ page, request }) => {
   await completeOnboarding(page, 'Japanese');
   await openIntent(page, request, 'ja', 'ask_platform');

@@ -20,6 +20,8 @@ interface SheetProps {
   title: string;
   /** For content that changes height as the user types, and must stay above the keyboard. */
   isFullHeight?: boolean;
+  /** Called when the opening animation ends. */
+  onOpen?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -38,8 +40,11 @@ function ModalContainer({ children }: { children?: ReactNode }) {
   );
 }
 
-/** Open while it is mounted. */
-export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
+/**
+ * Open while it is mounted. A portal renders `children` one commit late, so a controlled text field
+ * in them loses keystrokes.
+ */
+export function Sheet({ title, isFullHeight, onOpen, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -70,24 +75,29 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.grabber}
+      onChange={index => index === 0 && onOpen?.()}
       // An unmounted sheet still reports the end of its animation, when another may be open.
       onDismiss={() => modalRef.current && onClose()}
     >
       <BottomSheetScrollView
         automaticallyAdjustKeyboardInsets
+        stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}
       >
-        <View style={styles.header}>
-          <Text variant="headline" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton
-            icon={X}
-            label="Close"
-            color="textSecondary"
-            onPress={() => modalRef.current?.dismiss()}
-          />
+        {/* A sticky header's own style moves to a wrapper, so the row is nested. */}
+        <View>
+          <View style={styles.header}>
+            <Text variant="headline" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              label="Close"
+              color="textSecondary"
+              onPress={() => modalRef.current?.dismiss()}
+            />
+          </View>
         </View>
         {children}
       </BottomSheetScrollView>
@@ -104,6 +114,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingLeft: spacing.l,
     paddingRight: spacing.s,
+    backgroundColor: colors.card,
   },
   title: { flex: 1 },
 }));

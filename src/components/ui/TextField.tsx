@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { fonts, radius, sizes, spacing } from '../../theme/tokens';
 import { createStyles, useTheme } from '../../theme/useTheme';
@@ -6,6 +7,7 @@ import { Text } from './Text';
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, error, ...props }: TextFieldProps) {

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { ListRow } from '../../components/ui/ListRow';
 import { GroupLabel } from '../../components/ui/SectionHeader';
 import { Sheet } from '../../components/ui/Sheet';
@@ -27,7 +27,9 @@ function getFieldLabel({ items, typedTemplate }: SlotList): string {
 }
 
 export function ChoiceSheet({ list, value, recentValues, onSelect, onClose }: PickerSheetProps) {
+  // The field is uncontrolled; see Sheet.
   const [input, setInput] = useState('');
+  const fieldRef = useRef<TextInput>(null);
   const query = input.trim().replace(/\s+/g, ' ');
   const error = getTypedTextError(query);
   const hasField = Boolean(list.typedTemplate) || list.items.length > MAX_UNSEARCHED_ITEM_COUNT;
@@ -54,14 +56,18 @@ export function ChoiceSheet({ list, value, recentValues, onSelect, onClose }: Pi
   );
 
   return (
-    <Sheet title={list.label} isFullHeight={hasField} onClose={onClose}>
+    <Sheet
+      title={list.label}
+      isFullHeight={hasField}
+      onOpen={() => list.items.length === 1 && fieldRef.current?.focus()}
+      onClose={onClose}
+    >
       {hasField && (
         <View style={styles.field}>
           <TextField
+            ref={fieldRef}
             label={getFieldLabel(list)}
-            value={input}
             error={error}
-            autoFocus={list.items.length === 1}
             enterKeyHint="done"
             onChangeText={setInput}
             onSubmitEditing={() => submittedValue && onSelect(submittedValue)}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
@@ -19,6 +20,7 @@ interface EntrySheetProps {
 }
 
 export function EntrySheet({ group, entries, vocabulary, onToggle, onClose }: EntrySheetProps) {
+  // The field is uncontrolled; see Sheet.
   const [input, setInput] = useState('');
   const query = input.trim();
   const error = getTypedTextError(query);
@@ -37,9 +39,9 @@ export function EntrySheet({ group, entries, vocabulary, onToggle, onClose }: En
   return (
     <Sheet title={GROUP_TITLES[group]} isFullHeight onClose={onClose}>
       <View style={styles.field}>
-        <TextField label="Search" value={input} error={error} onChangeText={setInput} />
+        <TextField label="Search" error={error} onChangeText={setInput} />
       </View>
-      {choices.map(choice => renderRow(choice))}
+      <DoubleTapGuard>{choices.map(choice => renderRow(choice))}</DoubleTapGuard>
       {query !== '' &&
         !error &&
         !isListed &&
