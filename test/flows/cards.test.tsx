@@ -97,6 +97,36 @@ test.each([
   expect(screen.getByText(expectedCaution)).toBeVisible();
 });
 
+test.each([
+  ['self', 1],
+  ['daughter', 0],
+])('an allergy of "%s" adds %i first-person phrases to Start here', async (relation, rowCount) => {
+  const person = { ...createUser(), relation, entries: [createEntry('allergy', 'peanuts')] };
+  await launchApp({ settings: { people: [person] } });
+  await openScenario('Allergies & Diet');
+  await screen.findByRole('button', { name: /food card/ });
+  expect(screen.queryAllByRole('button', { name: 'Are there peanuts?' })).toHaveLength(rowCount);
+});
+
+describe('the second half of a double tap', () => {
+  test('on a person selects no condition', async () => {
+    await openCardEditor();
+    await pressControl(/^Me, /);
+    const checkbox = await screen.findByRole('checkbox', { name: 'Coeliac disease' });
+    fireEvent.press(checkbox);
+    expect(checkbox).not.toBeChecked();
+  });
+
+  test('on a group selects no allergen', async () => {
+    await openCardEditor();
+    await pressControl(/^Me, /);
+    await pressControl(/^Severe allergy/);
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Peanuts' }));
+    await pressControl('Close');
+    expect(await screen.findByRole('button', { name: 'Severe allergy, None' })).toBeVisible();
+  });
+});
+
 describe('the card that leads a list', () => {
   const settings = {
     ...createSettings(

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card, RowGroup } from '../../../components/ui/Card';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { BackHeader } from '../../../components/ui/Header';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Screen, ScreenFooter, ScreenScroll } from '../../../components/ui/Screen';
@@ -82,10 +83,10 @@ export function PersonView({ person, vocabulary, onChange, onRemove, onBack }: P
           </Card>
         )}
         {SECTIONS.map(([title, groups]) => (
-          <View key={title}>
+          <DoubleTapGuard key={title}>
             <SectionHeader title={title} />
             <RowGroup>{groups.map(renderGroup)}</RowGroup>
-          </View>
+          </DoubleTapGuard>
         ))}
         <Text variant="small" color="textSecondary" style={styles.caution}>
           {SAFETY_LIMIT} If an answer is unclear, don’t eat it.

@@ -24,7 +24,10 @@ export function usePhraseSections(collection: PhraseCollection | null | undefine
     const sections = createPhraseSections(collection, {
       countryCode,
       favourites,
-      foodEntries: people.flatMap(person => listEntries(person, 'food')),
+      // Dietary phrases are in the first person, so a companion's entries must not select them.
+      foodEntries: people
+        .filter(({ relation }) => relation === 'self')
+        .flatMap(person => listEntries(person, 'food')),
       hasCards: cards.length > 0,
     });
     return { sections, notes: listNotes(collection, countryCode), cards, starredKeys };
