@@ -52,10 +52,10 @@ function DetailContent({
   return (
     <ScreenScroll>
       <Stack>
-        <PhraseCard detail={detail} onShow={onShow} />
         {detail.hasUnlistedValue && (
           <Notice tone="warning" icon={Info} message={UNLISTED_VALUE_NOTICE} />
         )}
+        <PhraseCard detail={detail} onShow={onShow} />
         {source.slots && (
           <SlotPickers
             slots={source.slots}
