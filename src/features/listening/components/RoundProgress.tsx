@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
+import { formatCount } from '../../../utils/format';
 import type { Round } from '../round';
 
 export function RoundProgress({ round }: { round: Round<unknown> }) {
@@ -8,7 +9,7 @@ export function RoundProgress({ round }: { round: Round<unknown> }) {
   return (
     <View>
       <Text variant="captionStrong" color="textSecondary">
-        {completedCount} of {round.questionCount} done
+        {completedCount} of {formatCount(round.questionCount, 'question')} done
       </Text>
       <ProgressBar label="Questions done" progress={completedCount / round.questionCount} />
     </View>

@@ -12,7 +12,7 @@ export function GenderQuestion() {
   return (
     <Card>
       <Stack gap="s">
-        <Text variant="bodyStrong">These words change with who says them</Text>
+        <Text variant="bodyStrong">Some words change with who says them</Text>
         <Text variant="small" color="textSecondary">
           Choose once, and every phrase follows. You can change it in Settings.
         </Text>
