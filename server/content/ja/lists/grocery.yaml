@@ -231,3 +231,8 @@ items:
     pronunciation: kōri
     audioText: こおり
     english: ice cubes
+  sweetener:
+    label: Artificial sweetener
+    target: 人工甘味料
+    pronunciation: jinkō kanmiryō
+    english: artificial sweetener

@@ -105,3 +105,13 @@ items:
     pronunciation: sekidome shiroppu
     audioText: せきどめシロップ
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: 子ども用のアセトアミノフェン
+    pronunciation: kodomoyō no asetoaminofen
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: 子ども用のイブプロフェン
+    pronunciation: kodomoyō no ibupurofen
+    english: children’s ibuprofen

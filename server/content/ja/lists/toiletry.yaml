@@ -202,3 +202,19 @@ items:
     target: コンタクトレンズ
     pronunciation: kontakuto renzu
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: 血糖測定用のセンサー
+    pronunciation: kettō sokuteiyō no sensā
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: ひざ用サポーター
+    pronunciation: hizayō sapōtā
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: インスリンペン用の注射針
+    pronunciation: insurin pen’yō no chūshabari
+    audioText: インスリンペンようのちゅうしゃばり
+    english: insulin pen needles

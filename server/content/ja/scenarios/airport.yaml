@@ -552,6 +552,18 @@ sections:
         - target: 代わりの車椅子をご用意します。
           pronunciation: kawari no kurumaisu o goyōi shimasu
           meaning: We’ll provide a replacement wheelchair.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: 預けたベビーカーが出てきません。
+      pronunciation: azuketa bebīkā ga dete kimasen
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: 大型手荷物の受け取り場所をご確認ください。
+          pronunciation: ōgata tenimotsu no uketori basho o gokakunin kudasai
+          meaning: Please check the oversized baggage point.
+        - target: お調べします。手荷物の引換証を見せてください。
+          pronunciation: oshirabe shimasu. tenimotsu no hikikaeshō o misete kudasai
+          meaning: I’ll look into it. Please show me your baggage receipt.
   Security and boarding:
     laptop:
       target: パソコンは出しますか？

@@ -440,18 +440,6 @@ sections:
             - target: もう一つあります。
               pronunciation: mō hitotsu arimasu
               english: I have one more.
-    moment:
-      intent: ask_moment
-      target: ちょっと待ってください。
-      pronunciation: chotto matte kudasai
-      english: Just a moment, please.
-      responses:
-        - target: ごゆっくりどうぞ。
-          pronunciation: goyukkuri dōzo
-          meaning: Take your time.
-        - target: あとでまた来ますね。
-          pronunciation: ato de mata kimasu ne
-          meaning: I’ll come back later.
     say-not-understand:
       intent: say_not_understand
       target: すみません、意味が分かりません。
@@ -489,6 +477,18 @@ sections:
         - target: 説明するのが難しいですね。
           pronunciation: setsumei suru no ga muzukashii desu ne
           meaning: It’s hard to explain.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: もう少し大きな声で話していただけますか？
+      pronunciation: mō sukoshi ōkina koe de hanashite itadakemasu ka
+      english: Could you speak louder, please?
+      responses:
+        - target: はい、分かりました。
+          pronunciation: hai, wakarimashita
+          meaning: Yes, all right.
+        - target: 紙に書きますね。
+          pronunciation: kami ni kakimasu ne
+          meaning: I’ll write it down.
   Getting by:
     toilet:
       intent: ask_toilet
@@ -735,6 +735,18 @@ sections:
         - target: 日本の障害者手帳が必要です。
           pronunciation: nihon no shōgaisha techō ga hitsuyō desu
           meaning: You need a Japanese disability certificate.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: 外国のお金で払えますか？
+      pronunciation: gaikoku no okane de haraemasu ka
+      english: Can I pay in another currency?
+      responses:
+        - target: すみません、日本円のみです。
+          pronunciation: sumimasen, nihon’en nomi desu
+          meaning: Sorry, only yen.
+        - target: 外貨は使えませんが、カードは使えます。
+          pronunciation: gaika wa tsukaemasen ga, kādo wa tsukaemasu
+          meaning: We don’t take foreign money, but we take cards.
   Access and babies:
     hearing:
       target: 耳が聞こえにくいです。
@@ -1037,6 +1049,30 @@ sections:
         - target: すみません、あまり時間がありません。
           pronunciation: sumimasen, amari jikan ga arimasen
           meaning: Sorry, there isn’t much time.
+    moment:
+      intent: ask_moment
+      target: ちょっと待ってください。
+      pronunciation: chotto matte kudasai
+      english: Just a moment, please.
+      responses:
+        - target: ごゆっくりどうぞ。
+          pronunciation: goyukkuri dōzo
+          meaning: Take your time.
+        - target: あとでまた来ますね。
+          pronunciation: ato de mata kimasu ne
+          meaning: I’ll come back later.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: 少し座らせてください。
+      pronunciation: sukoshi suwarasete kudasai
+      english: I need to sit down for a moment.
+      responses:
+        - target: こちらにおかけください。
+          pronunciation: kochira ni okake kudasai
+          meaning: Please sit here.
+        - target: 今、椅子をお持ちします。
+          pronunciation: ima, isu o omochi shimasu
+          meaning: I’ll bring you a chair.
   Problems:
     report-not-working:
       intent: report_not_working

@@ -137,6 +137,26 @@ sections:
         - target: 途中までなら、ご一緒できます。
           pronunciation: tochū made nara, goissho dekimasu
           meaning: I can take you part of the way.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: 私の国の大使館か領事館はどこですか？
+      pronunciation: watashi no kuni no taishikan ka ryōjikan wa doko desu ka
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: どちらの国ですか？
+          pronunciation: dochira no kuni desu ka
+          meaning: Which country?
+          answers:
+            - target: '{country}です。'
+              pronunciation: '{country} desu'
+              english: '{country}.'
+              slots: {country: country}
+            - target: これが私のパスポートです。
+              pronunciation: kore ga watashi no pasupōto desu
+              english: Here’s my passport.
+        - target: 交番で聞いてみてください。
+          pronunciation: kōban de kiite mite kudasai
+          meaning: Try asking at a police box.
   How far:
     ask-is-far:
       intent: ask_is_far

@@ -149,6 +149,18 @@ sections:
         - target: 近くのコインパーキングをご利用ください。
           pronunciation: chikaku no koin pākingu o goriyō kudasai
           meaning: Please use the paid car park nearby.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: 浴槽をまたがずにシャワーを使える部屋はありますか？
+      pronunciation: yokusō o matagazu ni shawā o tsukaeru heya wa arimasu ka
+      english: Do you have a room with a walk-in shower, not one over the bath?
+      responses:
+        - target: はい、シャワーブース付きのお部屋がございます。
+          pronunciation: hai, shawā būsu tsuki no oheya ga gozaimasu
+          meaning: Yes, we have a room with a shower cubicle.
+        - target: あいにく、どのお部屋もシャワーは浴槽の中です。
+          pronunciation: ainiku, dono oheya mo shawā wa yokusō no naka desu
+          meaning: I’m afraid the shower is over the bath in every room.
   Changing a booking:
     change-booking:
       intent: change_booking

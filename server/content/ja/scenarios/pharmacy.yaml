@@ -119,6 +119,18 @@ sections:
             - target: またあとで来ます。
               pronunciation: mata ato de kimasu
               english: I’ll come back later.
+    state-diabetes:
+      intent: state_diabetes
+      target: 私は糖尿病です。
+      pronunciation: watashi wa tōnyōbyō desu
+      english: I have diabetes.
+      responses:
+        - target: お使いの薬を見せてください。
+          pronunciation: otsukai no kusuri o misete kudasai
+          meaning: Please show me the medicines you use.
+        - target: この薬は、先に医師に相談してください。
+          pronunciation: kono kusuri wa, saki ni ishi ni sōdan shite kudasai
+          meaning: Please ask a doctor before you take this medicine.
   Colds and stomach:
     headache:
       intent: ask_remedy_for_symptom
@@ -337,6 +349,18 @@ sections:
         - target: ぐったりしていたら、すぐ受診してください。
           pronunciation: guttari shite itara, sugu jushin shite kudasai
           meaning: If they’re limp or listless, see a doctor at once.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: 娘が熱を出しています。
+      pronunciation: musume ga netsu o dashite imasu
+      english: My daughter has a fever.
+      responses:
+        - target: お子さんの年齢と体重を書いてください。
+          pronunciation: okosan no nenrei to taijū o kaite kudasai
+          meaning: Please write down her age and weight.
+        - target: 小児科で診てもらってください。
+          pronunciation: shōnika de mite moratte kudasai
+          meaning: Please take her to a children’s doctor.
   Pain and skin:
     ask-painkiller:
       intent: ask_painkiller
@@ -515,6 +539,25 @@ sections:
         - target: すぐに病院で診てもらってください。
           pronunciation: sugu ni byōin de mite moratte kudasai
           meaning: Have it seen at a hospital right away.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: アレルギー反応が出ているようです。
+      pronunciation: arerugī hannō ga dete iru yō desu
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: 息苦しさや、唇や喉の腫れはありますか？
+          pronunciation: ikigurushisa ya, kuchibiru ya nodo no hare wa arimasu ka
+          meaning: Do you have any trouble breathing, or swelling of the lips or throat?
+          answers:
+            - target: はい。救急車を呼んでください。
+              pronunciation: hai. kyūkyūsha o yonde kudasai
+              english: Yes. Please call an ambulance.
+            - target: いいえ、ありません。
+              pronunciation: iie, arimasen
+              english: No, I don’t.
+        - target: すぐに病院で診てもらってください。
+          pronunciation: sugu ni byōin de mite moratte kudasai
+          meaning: See a doctor right away.
   Medicines:
     paracetamol:
       intent: ask_medicine_by_name

@@ -394,7 +394,7 @@ sections:
           meaning: Yes, we’ll check the footage.
         - target: すみません、ここにはありません。
           pronunciation: sumimasen, koko ni wa arimasen
-          meaning: Sorry, we don’t have that here.
+          meaning: Sorry, there are none here.
     ask-passport-photos:
       intent: ask_passport_photos
       target: パスポート用の写真はどこで撮れますか？

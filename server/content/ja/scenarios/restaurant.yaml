@@ -88,25 +88,6 @@ sections:
         - target: 掘りごたつで足は伸ばせます。
           pronunciation: horigotatsu de ashi wa nobasemasu
           meaning: There’s a well under the table for your legs.
-    high-chair:
-      intent: ask_high_chair
-      target: 子ども用の椅子はありますか？
-      pronunciation: kodomoyō no isu wa arimasu ka
-      english: Do you have a high chair?
-      responses:
-        - target: 一つでよろしいですか？
-          pronunciation: hitotsu de yoroshii desu ka
-          meaning: Just the one?
-          answers:
-            - target: はい、それで大丈夫です。
-              pronunciation: hai, sore de daijōbu desu
-              english: Yes, that’s fine.
-            - target: 二つお願いします。
-              pronunciation: futatsu onegai shimasu
-              english: Two, please.
-        - target: ソファー席ならございます。
-          pronunciation: sofā seki nara gozaimasu
-          meaning: No, but we have a table with sofa seats.
     book-table:
       intent: book_table
       target: '{day}の{time}に{people}で予約したいです。'
@@ -179,6 +160,19 @@ sections:
         - target: 申し訳ありません、お座敷だけなんです。
           pronunciation: mōshiwake arimasen, ozashiki dake na n desu
           meaning: I’m sorry, we only have raised tatami seating.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: 一人です。
+      pronunciation: hitori desu
+      audioText: ひとりです。
+      english: It’s just me.
+      responses:
+        - target: カウンター席へどうぞ。
+          pronunciation: kauntā seki e dōzo
+          meaning: Please take a seat at the counter.
+        - target: ただいま満席です。
+          pronunciation: tadaima manseki desu
+          meaning: We’re full at the moment.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -561,6 +555,66 @@ sections:
           pronunciation: sumimasen, inuyō no utsuwa ga arimasen
           audioText: すみません、いぬようのうつわがありません。
           meaning: Sorry, we have no bowl for dogs.
+    high-chair:
+      intent: ask_high_chair
+      target: 子ども用の椅子はありますか？
+      pronunciation: kodomoyō no isu wa arimasu ka
+      english: Do you have a high chair?
+      responses:
+        - target: 一つでよろしいですか？
+          pronunciation: hitotsu de yoroshii desu ka
+          meaning: Just the one?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 二つお願いします。
+              pronunciation: futatsu onegai shimasu
+              english: Two, please.
+        - target: ソファー席ならございます。
+          pronunciation: sofā seki nara gozaimasu
+          meaning: No, but we have a table with sofa seats.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: 何もかけていないパスタか、白いご飯をお願いします。
+      pronunciation: nani mo kakete inai pasuta ka, shiroi gohan o onegai shimasu
+      audioText: なにもかけていないパスタか、白いご飯をお願いします。
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: 白いご飯ならお出しできます。
+          pronunciation: shiroi gohan nara odashi dekimasu
+          meaning: We can do plain rice.
+        - target: 厨房に聞いてまいります。
+          pronunciation: chūbō ni kiite mairimasu
+          meaning: I’ll ask the kitchen.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: 付け合わせをサラダに変えられますか？
+      pronunciation: tsukeawase o sarada ni kaeraremasu ka
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: はい、変更できます。
+          pronunciation: hai, henkō dekimasu
+          meaning: Yes, we can change it.
+        - target: すみません、サラダは別のご注文になります。
+          pronunciation: sumimasen, sarada wa betsu no gochūmon ni narimasu
+          meaning: Sorry, you’d have to order the salad separately.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: これに砂糖は入っていますか？
+      pronunciation: kore ni satō wa haitte imasu ka
+      audioText: これに砂糖は、はいっていますか？
+      english: Is there sugar in this?
+      responses:
+        - target: はい、砂糖を使っています。
+          pronunciation: hai, satō o tsukatte imasu
+          meaning: Yes, it’s made with sugar.
+        - target: いいえ、砂糖は使っていません。
+          pronunciation: iie, satō wa tsukatte imasen
+          meaning: No, we don’t use sugar in it.
+        - target: 厨房に聞いてまいります。
+          pronunciation: chūbō ni kiite mairimasu
+          meaning: I’ll ask the kitchen.
   During the meal:
     how-eat:
       target: どうやって食べればいいですか？
@@ -910,3 +964,16 @@ sections:
             - target: このままで大丈夫です。
               pronunciation: kono mama de daijōbu desu
               english: It’s fine as it is.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: 汚してしまって、すみません。
+      pronunciation: yogoshite shimatte, sumimasen
+      audioText: よごしてしまって、すみません。
+      english: Sorry about the mess.
+      responses:
+        - target: そのままで大丈夫ですよ。
+          pronunciation: sono mama de daijōbu desu yo
+          meaning: Don’t worry, just leave it.
+        - target: 今、おしぼりをお持ちします。
+          pronunciation: ima, oshibori o omochi shimasu
+          meaning: I’ll bring you a wet towel.

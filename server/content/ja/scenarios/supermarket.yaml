@@ -149,7 +149,7 @@ sections:
           meaning: They’re beside the till.
         - target: すみません、ここにはありません。
           pronunciation: sumimasen, koko ni wa arimasen
-          meaning: Sorry, we don’t have that here.
+          meaning: Sorry, we don’t have those here.
   Fresh food:
     raw-fish:
       target: この魚は生で食べられますか？

@@ -304,6 +304,30 @@ sections:
         - target: そのままでは持ち込めません。
           pronunciation: sono mama de wa mochikomemasen
           meaning: Not as it is.
+    ask-window-seat:
+      intent: ask_window_seat
+      target: 窓側の席をお願いします。
+      pronunciation: madogawa no seki o onegai shimasu
+      english: A window seat, please.
+      responses:
+        - target: はい、窓側でお取りします。
+          pronunciation: hai, madogawa de otori shimasu
+          meaning: Yes, I’ll book you a window seat.
+        - target: すみません、窓側は満席です。
+          pronunciation: sumimasen, madogawa wa manseki desu
+          meaning: Sorry, the window seats are all taken.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: 通路側の席をお願いします。
+      pronunciation: tsūrogawa no seki o onegai shimasu
+      english: An aisle seat, please.
+      responses:
+        - target: はい、通路側でお取りします。
+          pronunciation: hai, tsūrogawa de otori shimasu
+          meaning: Yes, I’ll book you an aisle seat.
+        - target: すみません、真ん中の席しか残っていません。
+          pronunciation: sumimasen, mannaka no seki shika nokotte imasen
+          meaning: Sorry, there are only middle seats left.
   Times:
     ask-next-train:
       intent: ask_next_train
@@ -382,6 +406,43 @@ sections:
         - target: 遅れているので、まだ分かりません。
           pronunciation: okurete iru node, mada wakarimasen
           meaning: We’re running late, so I can’t say yet.
+  Luggage:
+    ask-lockers:
+      intent: ask_lockers
+      target: コインロッカーはどこですか？
+      pronunciation: koin rokkā wa doko desu ka
+      english: Where are the lockers?
+      responses:
+        - target: 改札の横にあります。
+          pronunciation: kaisatsu no yoko ni arimasu
+          meaning: Beside the ticket gates.
+        - target: すみません、この駅にはありません。
+          pronunciation: sumimasen, kono eki ni wa arimasen
+          meaning: Sorry, there are none at this station.
+    lockers:
+      target: 大きいコインロッカーはありますか？
+      pronunciation: ōkii koin rokkā wa arimasu ka
+      english: Are there any large lockers?
+      responses:
+        - target: 改札を出て左です。
+          pronunciation: kaisatsu o dete hidari desu
+          meaning: Through the gates and on the left.
+        - target: いっぱいなので、預かり所へどうぞ。
+          pronunciation: ippai na node, azukarijo e dōzo
+          audioText: いっぱいなので、アズカリジョへどうぞ。
+          meaning: They’re full, so try the left-luggage office.
+    ask-luggage-lockers:
+      intent: ask_luggage_lockers
+      target: 荷物はどこに預けられますか？
+      pronunciation: nimotsu wa doko ni azukeraremasu ka
+      english: Where can I leave my luggage?
+      responses:
+        - target: 改札の横にコインロッカーがあります。
+          pronunciation: kaisatsu no yoko ni koin rokkā ga arimasu
+          meaning: There are lockers beside the gates.
+        - target: この駅には預ける所がありません。
+          pronunciation: kono eki ni wa azukeru tokoro ga arimasen
+          meaning: There’s nowhere at this station.
   Finding your train:
     both-tickets:
       target: 切符は二枚とも入れますか？
@@ -443,18 +504,6 @@ sections:
         - target: これは一本あとの列です。
           pronunciation: kore wa ippon ato no retsu desu
           meaning: This is for the one after.
-    lockers:
-      target: 大きいコインロッカーはありますか？
-      pronunciation: ōkii koin rokkā wa arimasu ka
-      english: Are there any large lockers?
-      responses:
-        - target: 改札を出て左です。
-          pronunciation: kaisatsu o dete hidari desu
-          meaning: Through the gates and on the left.
-        - target: いっぱいなので、預かり所へどうぞ。
-          pronunciation: ippai na node, azukarijo e dōzo
-          audioText: いっぱいなので、アズカリジョへどうぞ。
-          meaning: They’re full, so try the left-luggage office.
     ekiben:
       target: 駅弁はどこで買えますか？
       pronunciation: ekiben wa doko de kaemasu ka
@@ -511,18 +560,6 @@ sections:
         - target: そのまま乗って、降りる時に見せてください。
           pronunciation: sono mama notte, oriru toki ni misete kudasai
           meaning: Just get on, and show it when you get off.
-    ask-luggage-lockers:
-      intent: ask_luggage_lockers
-      target: 荷物はどこに預けられますか？
-      pronunciation: nimotsu wa doko ni azukeraremasu ka
-      english: Where can I leave my luggage?
-      responses:
-        - target: 改札の横にコインロッカーがあります。
-          pronunciation: kaisatsu no yoko ni koin rokkā ga arimasu
-          meaning: There are lockers beside the gates.
-        - target: この駅には預ける所がありません。
-          pronunciation: kono eki ni wa azukeru tokoro ga arimasen
-          meaning: There’s nowhere at this station.
     ask-platform-lift:
       intent: ask_platform_lift
       target: ホームへのエレベーターはありますか？

@@ -327,6 +327,36 @@ Stations:
     audioText: せいりけん
     english: Numbered ticket
     description: On a bus, take one as you board. It sets your fare.
+  replacement_bus:
+    target: 代行バス
+    pronunciation: daikō basu
+    english: Replacement bus
+  alternative_transport:
+    target: 振替輸送
+    pronunciation: furikae yusō
+    audioText: ふりかえゆそう
+    english: Travel by other lines
+    description: During a disruption, staff tell you which other lines accept your ticket.
+  carriage_number:
+    target: 号車
+    pronunciation: gōsha
+    audioText: ごうしゃ
+    english: Carriage number
+    description: It follows the number. Marks on the platform show where each carriage stops.
+  formation_change:
+    target: 編成変更
+    pronunciation: hensei henkō
+    english: Changed train formation
+    description: Check where your carriage will stop.
+  coin_lockers:
+    target: コインロッカー
+    pronunciation: koin rokkā
+    english: Luggage lockers
+  left_luggage:
+    target: 手荷物預かり所
+    pronunciation: tenimotsu azukarijo
+    audioText: てにもつあずかりじょ
+    english: Left luggage
 Roads:
   stop:
     target: 止まれ
@@ -796,3 +826,24 @@ Warnings:
     target: 交番
     pronunciation: kōban
     english: Police box
+Hotels:
+  accommodation_tax:
+    target: 宿泊税
+    pronunciation: shukuhakuzei
+    english: Accommodation tax
+    description: A local tax for each person and night, sometimes paid separately at the hotel.
+  bathing_tax:
+    target: 入湯税
+    pronunciation: nyūtōzei
+    audioText: にゅうとうぜい
+    english: Hot spring tax
+    description: A local tax added to the bill at hot spring inns.
+  no_vacancies:
+    target: 満室
+    pronunciation: manshitsu
+    english: No vacancies
+  communal_bath:
+    target: 大浴場
+    pronunciation: daiyokujō
+    audioText: だいよくじょう
+    english: Large shared bath

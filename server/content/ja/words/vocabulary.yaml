@@ -10,14 +10,14 @@ peach:
   pronunciation: momo
   audioText: もも
 apricot:
-  target: あんず
-  pronunciation: anzu
+  target: あんずやアプリコット
+  pronunciation: anzu ya apurikotto
 cherry:
   target: さくらんぼ
   pronunciation: sakuranbo
 plum:
-  target: すもも
-  pronunciation: sumomo
+  target: すももやプルーン
+  pronunciation: sumomo ya purūn
 strawberry:
   target: いちご
   pronunciation: ichigo
@@ -125,9 +125,9 @@ pumpkin:
   target: かぼちゃ
   pronunciation: kabocha
 yam:
-  target: 山芋
-  pronunciation: yamaimo
-  audioText: やまいも
+  target: 山芋や長芋
+  pronunciation: yamaimo ya nagaimo
+  audioText: やまいもや、ながいも
 celery:
   target: セロリ
   pronunciation: serori
@@ -154,9 +154,9 @@ broad_bean:
   pronunciation: soramame
   audioText: そらまめ
 pea:
-  target: えんどう豆
-  pronunciation: endōmame
-  audioText: えんどうまめ
+  target: えんどう豆やグリーンピース
+  pronunciation: endōmame ya gurīn pīsu
+  audioText: えんどうまめやグリーンピース
 chickpea:
   target: ひよこ豆
   pronunciation: hiyokomame
@@ -177,8 +177,9 @@ lupin:
   pronunciation: rupinasumame
   audioText: るぴなすまめ
 peanuts:
-  target: ピーナッツ
-  pronunciation: pīnattsu
+  target: ピーナッツや落花生
+  pronunciation: pīnattsu ya rakkasei
+  audioText: ピーナッツやらっかせい
 tree_nuts:
   target: ナッツ類
   pronunciation: nattsurui
@@ -211,9 +212,9 @@ pine_nut:
   pronunciation: matsu no mi
   audioText: まつのみ
 chestnut:
-  target: 栗
-  pronunciation: kuri
-  audioText: くり
+  target: 栗やマロン
+  pronunciation: kuri ya maron
+  audioText: くりやマロン
 sesame:
   target: ごま
   pronunciation: goma
@@ -237,8 +238,8 @@ black_pepper:
   pronunciation: kuro koshō
   audioText: くろこしょう
 coriander:
-  target: パクチー
-  pronunciation: pakuchī
+  target: パクチーやコリアンダー
+  pronunciation: pakuchī ya koriandā
 parsley:
   target: パセリ
   pronunciation: paseri
@@ -289,9 +290,9 @@ bread:
   target: パン
   pronunciation: pan
 yeast:
-  target: 酵母
-  pronunciation: kōbo
-  audioText: こうぼ
+  target: 酵母やイースト
+  pronunciation: kōbo ya īsuto
+  audioText: こうぼやイースト
 meat:
   target: 肉
   pronunciation: niku
@@ -317,25 +318,25 @@ veal:
   pronunciation: koushiniku
   audioText: コウシニク
 lamb:
-  target: ラム肉
-  pronunciation: ramu niku
-  audioText: ラムにく
+  target: ラムなどの羊肉
+  pronunciation: ramu nado no yōniku
+  audioText: ラムなどのようにく
 chicken:
   target: 鶏肉
   pronunciation: toriniku
   audioText: とりにく
 duck:
-  target: 鴨肉
-  pronunciation: kamoniku
-  audioText: かもにく
+  target: 鴨やアヒルの肉
+  pronunciation: kamo ya ahiru no niku
+  audioText: カモやアヒルのにく
 horse_meat:
   target: 馬肉
   pronunciation: baniku
   audioText: ばにく
 offal:
-  target: 内臓肉
-  pronunciation: naizō niku
-  audioText: ないぞうにく
+  target: レバーやホルモンなどの内臓肉
+  pronunciation: rebā ya horumon nado no naizōniku
+  audioText: レバーやホルモンなどのないぞうにく
 gelatine:
   target: ゼラチン
   pronunciation: zerachin
@@ -344,12 +345,12 @@ fish:
   pronunciation: sakana
   audioText: さかな
 salmon:
-  target: 鮭
-  pronunciation: sake
-  audioText: さけ
+  target: 鮭やサーモン
+  pronunciation: sake ya sāmon
+  audioText: さけやサーモン
 tuna:
-  target: まぐろ
-  pronunciation: maguro
+  target: まぐろやツナ
+  pronunciation: maguro ya tsuna
 cod:
   target: タラ
   pronunciation: tara
@@ -357,12 +358,12 @@ mackerel:
   target: さば
   pronunciation: saba
 anchovy:
-  target: アンチョビ
-  pronunciation: anchobi
+  target: アンチョビやカタクチイワシ
+  pronunciation: anchobi ya katakuchi iwashi
 fish_roe:
-  target: 魚卵
-  pronunciation: gyoran
-  audioText: ぎょらん
+  target: いくらやたらこなどの魚卵
+  pronunciation: ikura ya tarako nado no gyoran
+  audioText: イクラやタラコなどのぎょらん
 shellfish:
   target: 甲殻類、貝類、いか、たこ
   pronunciation: kōkakurui, kairui, ika, tako
@@ -373,8 +374,8 @@ crab:
   target: かに
   pronunciation: kani
 lobster:
-  target: ロブスター
-  pronunciation: robusutā
+  target: ロブスターや伊勢えび
+  pronunciation: robusutā ya ise ebi
 mussel:
   target: ムール貝
   pronunciation: mūrugai
@@ -431,9 +432,9 @@ sulphites:
   pronunciation: aryūsan’en
   audioText: ありゅうさんえん
 msg:
-  target: グルタミン酸ナトリウム
-  pronunciation: gurutaminsan natoriumu
-  audioText: ぐるたみんさんナトリウム
+  target: グルタミン酸ナトリウムなどのうま味調味料
+  pronunciation: gurutaminsan natoriumu nado no umami chōmiryō
+  audioText: ぐるたみんさんナトリウムなどの、うまみちょうみりょう
 still_water:
   target: 炭酸なしの水
   pronunciation: tansan nashi no mizu
@@ -1678,8 +1679,8 @@ pasta:
   target: パスタ
   pronunciation: pasuta
 biscuit:
-  target: クッキー
-  pronunciation: kukkī
+  target: クッキーやビスケット
+  pronunciation: kukkī ya bisuketto
 crisps:
   target: ポテトチップス
   pronunciation: poteto chippusu
@@ -1693,12 +1694,13 @@ tofu:
   target: 豆腐
   pronunciation: tōfu
 fish_stock:
-  target: 魚のだし
-  pronunciation: sakana no dashi
-  audioText: さかなのだし
+  target: かつおや煮干しなどの魚のだし
+  pronunciation: katsuo ya niboshi nado no sakana no dashi
+  audioText: カツオやにぼしなどの、さかなのだし
 meat_stock:
-  target: 肉のだし
-  pronunciation: niku no dashi
+  target: 鶏がらや豚骨などの肉のだし
+  pronunciation: torigara ya tonkotsu nado no niku no dashi
+  audioText: とりがらやとんこつなどの肉のだし
 ice_cubes:
   target: 氷
   pronunciation: kōri
@@ -1829,3 +1831,22 @@ optician:
   target: 眼鏡屋
   pronunciation: meganeya
   audioText: めがねや
+sweetener:
+  target: 人工甘味料
+  pronunciation: jinkō kanmiryō
+childrens_paracetamol:
+  target: 子ども用のアセトアミノフェン
+  pronunciation: kodomoyō no asetoaminofen
+childrens_ibuprofen:
+  target: 子ども用のイブプロフェン
+  pronunciation: kodomoyō no ibupurofen
+glucose_test_strips:
+  target: 血糖測定用のセンサー
+  pronunciation: kettō sokuteiyō no sensā
+knee_support:
+  target: ひざ用サポーター
+  pronunciation: hizayō sapōtā
+insulin_needles:
+  target: インスリンペン用の注射針
+  pronunciation: insurin pen’yō no chūshabari
+  audioText: インスリンペンようのちゅうしゃばり
