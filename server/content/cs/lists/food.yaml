@@ -21,7 +21,7 @@ items:
     english: apricots
   cherry:
     label: Cherries
-    target: třešně
+    target: třešně nebo višně
     english: cherries
   plum:
     label: Plums
@@ -137,7 +137,7 @@ items:
     english: cucumber
   lettuce:
     label: Lettuce
-    target: hlávkový salát
+    target: listový salát
     english: lettuce
   spinach:
     label: Spinach
@@ -145,7 +145,7 @@ items:
     english: spinach
   cabbage:
     label: Cabbage
-    target: zelí
+    target: zelí nebo kapustu
     english: cabbage
   broccoli:
     label: Broccoli
@@ -173,7 +173,7 @@ items:
     english: celery
   mushroom:
     label: Mushrooms
-    target: houby
+    target: houby včetně žampionů
     english: mushrooms
   olive:
     label: Olives
@@ -197,7 +197,7 @@ items:
     english: broad beans
   pea:
     label: Peas
-    target: hrášek
+    target: hrách nebo hrášek
     english: peas
   chickpea:
     label: Chickpeas
@@ -348,7 +348,7 @@ items:
     english: rice
   bread:
     label: Bread
-    target: chléb
+    target: chléb nebo pečivo
     english: bread
   yeast:
     label: Yeast
@@ -368,7 +368,7 @@ items:
     english: ham
   bacon:
     label: Bacon
-    target: slaninu
+    target: slaninu nebo špek
     english: bacon
   lard:
     label: Lard
@@ -384,7 +384,7 @@ items:
     english: veal
   lamb:
     label: Lamb
-    target: jehněčí maso
+    target: jehněčí nebo skopové maso
     english: lamb
   chicken:
     label: Chicken
@@ -428,11 +428,11 @@ items:
     english: mackerel
   anchovy:
     label: Anchovies
-    target: ančovičky
+    target: ančovičky nebo sardele
     english: anchovies
   fish_roe:
     label: Fish roe
-    target: jikry
+    target: jikry nebo kaviár
     english: fish roe
   shellfish:
     label: Shellfish
@@ -484,7 +484,7 @@ items:
     english: butter
   cream:
     label: Cream
-    target: smetanu
+    target: smetanu nebo šlehačku
     english: cream
   yoghurt:
     label: Yoghurt
@@ -553,3 +553,7 @@ items:
     label: Meat stock
     target: masový vývar
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: umělé sladidlo
+    english: artificial sweetener

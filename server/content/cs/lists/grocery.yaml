@@ -574,3 +574,7 @@ items:
     label: Ice cubes
     target: kostky ledu
     english: ice cubes
+  sweetener:
+    label: Artificial sweetener
+    target: umělé sladidlo
+    english: artificial sweetener

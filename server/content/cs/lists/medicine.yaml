@@ -209,3 +209,11 @@ items:
     label: Cough syrup
     target: sirup proti kašli
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: paracetamol pro děti
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ibuprofen pro děti
+    english: children’s ibuprofen

@@ -21,11 +21,11 @@ items:
     english: to apricots
   cherry:
     label: Cherries
-    target: na třešně
+    target: na třešně a višně
     english: to cherries
   plum:
     label: Plums
-    target: na švestky
+    target: na švestky a slívy
     english: to plums
   strawberry:
     label: Strawberries
@@ -137,7 +137,7 @@ items:
     english: to cucumber
   lettuce:
     label: Lettuce
-    target: na hlávkový salát
+    target: na listový salát
     english: to lettuce
   spinach:
     label: Spinach
@@ -145,7 +145,7 @@ items:
     english: to spinach
   cabbage:
     label: Cabbage
-    target: na zelí
+    target: na zelí a kapustu
     english: to cabbage
   broccoli:
     label: Broccoli
@@ -173,7 +173,7 @@ items:
     english: to celery
   mushroom:
     label: Mushrooms
-    target: na houby
+    target: na houby včetně žampionů
     english: to mushrooms
   olive:
     label: Olives
@@ -189,7 +189,7 @@ items:
     english: to pulses
   bean:
     label: Beans
-    target: na fazole
+    target: na fazole a fazolky
     english: to beans
   broad_bean:
     label: Broad beans
@@ -197,7 +197,7 @@ items:
     english: to broad beans
   pea:
     label: Peas
-    target: na hrášek
+    target: na hrách a hrášek
     english: to peas
   chickpea:
     label: Chickpeas
@@ -217,7 +217,7 @@ items:
     english: to soy sauce
   lupin:
     label: Lupin
-    target: na vlčí bob
+    target: na vlčí bob neboli lupinu
     english: to lupin
   peanuts:
     label: Peanuts
@@ -349,11 +349,11 @@ items:
     english: to rice
   bread:
     label: Bread
-    target: na chléb
+    target: na chléb a pečivo
     english: to bread
   yeast:
     label: Yeast
-    target: na droždí
+    target: na droždí a kvasnice
     english: to yeast
   meat:
     label: Meat
@@ -369,7 +369,7 @@ items:
     english: to ham
   bacon:
     label: Bacon
-    target: na slaninu
+    target: na slaninu a špek
     english: to bacon
   lard:
     label: Lard
@@ -385,7 +385,7 @@ items:
     english: to veal
   lamb:
     label: Lamb
-    target: na jehněčí maso
+    target: na jehněčí a skopové maso
     english: to lamb
   chicken:
     label: Chicken
@@ -429,11 +429,11 @@ items:
     english: to mackerel
   anchovy:
     label: Anchovies
-    target: na ančovičky
+    target: na ančovičky a sardele
     english: to anchovies
   fish_roe:
     label: Fish roe
-    target: na jikry
+    target: na jikry a kaviár
     english: to fish roe
   shellfish:
     label: Shellfish
@@ -465,7 +465,7 @@ items:
     english: to oysters
   squid:
     label: Squid
-    target: na kalamáry
+    target: na kalamáry a olihně
     english: to squid
   octopus:
     label: Octopus
@@ -485,7 +485,7 @@ items:
     english: to butter
   cream:
     label: Cream
-    target: na smetanu
+    target: na smetanu a šlehačku
     english: to cream
   yoghurt:
     label: Yoghurt
@@ -543,3 +543,7 @@ items:
     label: Meat stock
     target: na masový vývar
     english: to meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: na umělá sladidla
+    english: to artificial sweetener

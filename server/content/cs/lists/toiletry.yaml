@@ -147,3 +147,15 @@ items:
     label: Contact lenses
     target: kontaktní čočky
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: testovací proužky do glukometru
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: bandáž na koleno
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: jehly do inzulinového pera
+    english: insulin pen needles

@@ -345,7 +345,7 @@ sections:
           meaning: Only refreshments for now.
     ask-rebooking:
       intent: ask_rebooking
-      target: Můžete mi dát místo na nejbližší let?
+      target: Můžete mě přesunout na nejbližší let?
       english: Can you put me on the next flight?
       responses:
         - target: Moment, podívám se.
@@ -530,3 +530,12 @@ sections:
               english: I don’t remember.
         - target: Zavolám posádce.
           meaning: I’ll call the crew.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Nedorazil nám kočárek.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Zkuste výdej nadměrných zavazadel.
+          meaning: Try the oversized baggage point.
+        - target: Sepíšeme o tom protokol.
+          meaning: We’ll make out a report.

@@ -246,7 +246,7 @@ sections:
           meaning: Choose the currency on the card machine.
     report-wrong-change:
       intent: report_wrong_change
-      target: Myslím, že jste mi špatně vrátili peníze.
+      target: Myslím, že jste mi vrátili špatně.
       english: I think the change is wrong.
       responses:
         - target: Promiňte, přepočítám to.

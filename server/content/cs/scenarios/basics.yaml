@@ -340,6 +340,15 @@ sections:
           meaning: Never mind, we’ll find out.
         - target: Bez toho to bohužel nepůjde.
           meaning: I’m afraid we can’t manage without that.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Můžete prosím mluvit hlasitěji?
+      english: Could you speak louder, please?
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Raději to napíšu na papír.
+          meaning: I’d rather write it on paper.
   Getting by:
     where-toilets:
       intent: ask_toilet
@@ -628,6 +637,15 @@ sections:
           meaning: All right, leave me your contact details.
         - target: To bohužel nejde.
           meaning: I’m afraid that isn’t possible.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Můžu zaplatit v jiné měně?
+      english: Can I pay in another currency?
+      responses:
+        - target: Bereme eura, ale vracíme v korunách.
+          meaning: We take euros, but give change in crowns.
+        - target: Ne, jen v korunách.
+          meaning: No, only in crowns.
   Favours:
     ask-show-how:
       intent: ask_show_how
@@ -720,6 +738,15 @@ sections:
           meaning: Take your time.
         - target: Ale jen chvilku.
           meaning: Only a moment, though.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Potřebuji si sednout.
+      english: I need to sit down.
+      responses:
+        - target: Posaďte se tady.
+          meaning: Sit here.
+        - target: Hned přinesu židli.
+          meaning: I’ll bring a chair right away.
   Problems:
     report-not-working:
       intent: report_not_working

@@ -100,6 +100,21 @@ sections:
           meaning: Certainly, it’s on my way.
         - target: Spěchám, ale dovedu vás na roh.
           meaning: I’m in a hurry, but I’ll take you to the corner.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Kde je velvyslanectví nebo konzulát mé země?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Odkud jste?
+          meaning: Where are you from?
+          answers:
+            - target: Jsem {country}.
+              english: I’m {country}.
+              slots: {country: from_country}
+            - target: Tady je napsaná moje země.
+              english: My country is written here.
+        - target: Velvyslanectví jsou v Praze.
+          meaning: The embassies are in Prague.
   How far:
     ask-is-far:
       intent: ask_is_far

@@ -606,7 +606,7 @@ sections:
           meaning: No, stay inside.
     ask-stay-for-safety:
       intent: ask_stay_for_safety
-      target: Necítím se bezpečně. Můžu zůstat tady s vámi?
+      target: Necítím se v bezpečí. Můžu zůstat tady s vámi?
       english: I don’t feel safe. Can I stay here with you?
       responses:
         - target: Samozřejmě, zůstaňte tady.

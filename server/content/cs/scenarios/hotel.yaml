@@ -95,6 +95,15 @@ sections:
           meaning: Yes, it’s a buffet.
         - target: Ne, platí se zvlášť.
           meaning: No, it’s charged separately.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Máte pokoj se sprchovým koutem bez schodu?
+      english: Do you have a room with a walk-in shower, with no step?
+      responses:
+        - target: Ano, jeden máme volný.
+          meaning: Yes, we have one free.
+        - target: Bohužel máme jen pokoje s vanou.
+          meaning: I’m afraid we only have rooms with a bath.
   Changing a booking:
     change-booking:
       intent: change_booking

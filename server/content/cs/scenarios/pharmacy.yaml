@@ -260,6 +260,15 @@ sections:
               english: No.
         - target: Dám vám sirup a sprej do nosu.
           meaning: I’ll give you a syrup and a nasal spray.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Moje dcera má horečku.
+      english: My daughter has a fever.
+      responses:
+        - target: Napište mi, kolik jí je a kolik váží.
+          meaning: Write down her age and weight.
+        - target: Raději s ní běžte k lékaři.
+          meaning: You’d better take her to a doctor.
   Stomach and bladder:
     diarrhoea:
       intent: report_diarrhoea
@@ -412,6 +421,20 @@ sections:
           meaning: Show me, please.
         - target: S tím raději běžte k lékaři.
           meaning: You’d better see a doctor with that.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Myslím, že mám alergickou reakci.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Špatně se vám dýchá, nebo vám otékají rty či jazyk?
+          meaning: Are you having trouble breathing, or are your lips or tongue swelling?
+          answers:
+            - target: Ano. Zavolejte sanitku.
+              english: Yes. Call an ambulance.
+            - target: Ne, nic z toho.
+              english: No, none of that.
+        - target: Běžte hned k lékaři.
+          meaning: See a doctor right away.
   Taking medicine:
     how-often-should-take:
       answerInput: dose
@@ -536,6 +559,15 @@ sections:
           meaning: Yes, it’s suitable for that age.
         - target: Ne, dám vám dětskou variantu.
           meaning: No, I’ll give you the children’s version.
+    state-diabetes:
+      intent: state_diabetes
+      target: Mám cukrovku.
+      english: I have diabetes.
+      responses:
+        - target: Ukažte mi, jaké léky berete.
+          meaning: Show me which medicines you take.
+        - target: Tak to se nejdřív poraďte s lékařem.
+          meaning: In that case, ask a doctor first.
   Other needs:
     blister-plasters:
       intent: ask_blister_plasters

@@ -118,6 +118,16 @@ sections:
           meaning: Yes, I’ll take a chair away.
         - target: Jen na zahrádce, dovnitř vedou schody.
           meaning: Only on the terrace. There are steps to get inside.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Jsem tu sám.
+      feminineForm: Jsem tu sama.
+      english: It’s just me.
+      responses:
+        - target: Posaďte se, kam chcete.
+          meaning: Sit wherever you like.
+        - target: Teď máme bohužel plno.
+          meaning: I’m afraid we’re full at the moment.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -211,6 +221,17 @@ sections:
           meaning: Certainly, I’ll come back in a bit.
         - target: Kuchyně ale brzy zavírá.
           meaning: The kitchen closes soon, though.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Je v tom cukr?
+      english: Is there sugar in this?
+      responses:
+        - target: Ano, cukr v tom je.
+          meaning: Yes, there’s sugar in it.
+        - target: Ne, cukr do toho nedáváme.
+          meaning: No, we don’t put sugar in it.
+        - target: Zeptám se v kuchyni.
+          meaning: I’ll ask in the kitchen.
   Ordering:
     what-drink:
       speakerRole: staff
@@ -405,8 +426,8 @@ sections:
           meaning: I’ll put it in the middle of the table.
     ask-little-salt:
       intent: ask_little_salt
-      target: Jen s trochou soli, prosím.
-      english: With very little salt, please.
+      target: Co nejméně soli, prosím.
+      english: As little salt as possible, please.
       responses:
         - target: Řeknu to v kuchyni.
           meaning: I’ll tell the kitchen.
@@ -430,6 +451,24 @@ sections:
           meaning: I’ll bring a bowl right away.
         - target: Miska je u dveří.
           meaning: There’s a bowl by the door.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Jen samotné těstoviny nebo rýži, bez omáčky, prosím.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: Máme jen rýži.
+          meaning: We only have rice.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Můžu místo přílohy dostat zeleninový salát?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Ano, za příplatek.
+          meaning: Yes, for an extra charge.
+        - target: To bohužel nejde.
+          meaning: I’m afraid that isn’t possible.
   During the meal:
     did-enjoy:
       speakerRole: staff
@@ -656,3 +695,12 @@ sections:
           meaning: Let’s go through it together.
         - target: Máte pravdu, omlouvám se.
           meaning: You’re right, I’m sorry.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Omlouvám se za ten nepořádek.
+      english: Sorry about the mess.
+      responses:
+        - target: Nic se nestalo.
+          meaning: No harm done.
+        - target: Nechte to, já to uklidím.
+          meaning: Leave it, I’ll clear it up.

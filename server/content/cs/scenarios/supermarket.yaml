@@ -151,7 +151,7 @@ sections:
           meaning: We only have fruit purées.
     ask-batteries:
       intent: ask_batteries
-      target: Máte takové baterie?
+      target: Máte baterie, jako je tahle?
       english: Do you have batteries like this one?
       responses:
         - target: Ano, u pokladny.

@@ -166,6 +166,7 @@ sections:
         - target: V pátek ji doporučuju.
           meaning: I recommend one on a Friday.
     window-seat:
+      intent: ask_window_seat
       target: Místo u okna, prosím.
       english: A window seat, please.
       responses:
@@ -178,6 +179,15 @@ sections:
               english: In the open carriage.
         - target: Jsou už jen do uličky.
           meaning: There are only aisle seats left.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Místo do uličky, prosím.
+      english: An aisle seat, please.
+      responses:
+        - target: Ano, ještě je volné.
+          meaning: Yes, there’s still one free.
+        - target: Jsou už jen u okna.
+          meaning: There are only window seats left.
     take-bike:
       intent: ask_bike_on_board
       target: Můžu s sebou vzít kolo?
@@ -329,6 +339,15 @@ sections:
           meaning: We’ll bring the lift for you.
         - target: To se objednává předem, ale zkusím to zařídit.
           meaning: That has to be booked in advance, but I’ll try to arrange it.
+    ask-lockers:
+      intent: ask_lockers
+      target: Kde jsou skříňky na zavazadla?
+      english: Where are the luggage lockers?
+      responses:
+        - target: V hale, vedle pokladen.
+          meaning: In the hall, next to the ticket office.
+        - target: Tady žádné nejsou.
+          meaning: There are none here.
   On board:
     train-go-plzen:
       intent: confirm_train

@@ -89,6 +89,17 @@ Doors and buildings:
   volne_pokoje:
     target: Volné pokoje
     english: Rooms available
+  recepce:
+    target: Recepce
+    english: Reception
+  poplatek_z_pobytu:
+    target: Poplatek z pobytu
+    english: Tourist tax
+    description: A local charge for each person and night, often paid separately at reception.
+  nocni_klid:
+    target: Noční klid
+    english: Quiet hours
+    description: Usually from ten at night to six in the morning.
 Opening hours and shops:
   otevreno:
     target: Otevřeno
@@ -258,6 +269,16 @@ Stations and transport:
   ztraty_a_nalezy:
     target: Ztráty a nálezy
     english: Lost property
+  razeni_vlaku:
+    target: Řazení vlaku
+    english: Order of the carriages
+  zmena_razeni:
+    target: Změna řazení
+    english: Changed carriage order
+    description: Check the number on each carriage before you board.
+  uschovni_skrinky:
+    target: Úschovní skříňky
+    english: Luggage lockers
 Roads and parking:
   objizdka:
     target: Objížďka

@@ -2,8 +2,8 @@ apple: jablka
 pear: hrušky
 peach: broskve
 apricot: meruňky
-cherry: třešně
-plum: švestky
+cherry: třešně a višně
+plum: švestky a slívy
 strawberry: jahody
 raspberry: maliny
 grape: hroznové víno
@@ -31,27 +31,27 @@ sweet_pepper: papriky
 aubergine: lilek
 courgette: cuketa
 cucumber: okurka
-lettuce: hlávkový salát
+lettuce: listový salát
 spinach: špenát
-cabbage: zelí
+cabbage: zelí a kapusta
 broccoli: brokolice
 asparagus: chřest
 beetroot: červená řepa
 pumpkin: dýně
 yam: jamy
 celery: celer
-mushroom: houby
+mushroom: houby včetně žampionů
 olive: olivy
 seaweed: mořské řasy
 pulses: luštěniny
-bean: fazole
+bean: fazole a fazolky
 broad_bean: boby
-pea: hrášek
+pea: hrách a hrášek
 chickpea: cizrna
 lentil: čočka
 soy: sója
 soy_sauce: sójová omáčka
-lupin: vlčí bob
+lupin: vlčí bob neboli lupina
 peanuts: arašídy
 tree_nuts: ořechy
 almond: mandle
@@ -84,16 +84,16 @@ oats: oves
 buckwheat: pohanka
 maize: kukuřice
 rice: rýže
-bread: chléb
-yeast: droždí
+bread: chléb a pečivo
+yeast: droždí a kvasnice
 meat: maso
 pork: vepřové maso
 ham: šunka
-bacon: slanina
+bacon: slanina a špek
 lard: sádlo
 beef: hovězí maso
 veal: telecí maso
-lamb: jehněčí maso
+lamb: jehněčí a skopové maso
 chicken: kuřecí maso
 duck: kachní maso
 horse_meat: koňské maso
@@ -104,8 +104,8 @@ salmon: losos
 tuna: tuňák
 cod: treska
 mackerel: makrela
-anchovy: ančovičky
-fish_roe: jikry
+anchovy: ančovičky a sardele
+fish_roe: jikry a kaviár
 shellfish: korýši a měkkýši
 prawn: krevety
 crab: krab
@@ -113,12 +113,12 @@ lobster: humr
 mussel: slávky
 clam: mušle
 oyster: ústřice
-squid: kalamáry
+squid: kalamáry a olihně
 octopus: chobotnice
 milk: mléko
 cheese: sýr
 butter: máslo
-cream: smetana
+cream: smetana a šlehačka
 yoghurt: jogurt
 egg: vejce
 mayonnaise: majonéza
@@ -518,3 +518,9 @@ swimming_pool: bazén
 repair_garage: autoservis
 bike_shop: prodejna kol
 optician: oční optika
+sweetener: umělé sladidlo
+childrens_paracetamol: paracetamol pro děti
+childrens_ibuprofen: ibuprofen pro děti
+glucose_test_strips: testovací proužky do glukometru
+knee_support: bandáž na koleno
+insulin_needles: jehly do inzulinového pera
