@@ -30,6 +30,7 @@ excludedIntents:
   ask_cable_car_running: No city in this pack has a cable car or a mountain.
   ask_last_ride_down: No city in this pack has a cable car or a mountain.
   ask_view_at_top: No city in this pack has a cable car or a mountain.
+  buy_ski_pass: No city in this pack has a mountain or a ski resort.
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [NL, BE] }
   - { number: '09008844', label: 'Police, not urgent', countryCodes: [NL] }

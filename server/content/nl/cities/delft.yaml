@@ -249,7 +249,7 @@ venues:
         english: How do I get to Tetar’s studio?
         responses:
           - target: Dat is boven, via deze trap.
-            meaning: It’s upstairs, by these stairs.
+            meaning: It’s up these stairs.
           - target: Ik loop wel even met u mee naar boven.
             meaning: I’ll come up with you.
       tetar-copy-those:

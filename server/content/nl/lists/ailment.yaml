@@ -114,3 +114,11 @@ items:
     label: Thrush
     target: een candida-infectie
     english: thrush
+  nosebleed:
+    label: Nosebleed
+    target: een bloedneus
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: bindvliesontsteking
+    english: conjunctivitis

@@ -115,3 +115,27 @@ items:
     label: Bicycle
     target: mijn fiets
     english: my bicycle
+  car_key:
+    label: Car key
+    target: mijn autosleutel
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mijn waterfles
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: mijn krukken
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: mijn helm
+    english: my helmet
+  tent:
+    label: Tent
+    target: mijn tent
+    english: my tent
+  soft_toy:
+    label: Soft toy
+    target: de knuffel van mijn kind
+    english: my child’s soft toy

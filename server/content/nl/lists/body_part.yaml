@@ -143,3 +143,7 @@ items:
     label: Genitals
     target: aan mijn geslachtsdelen
     english: in my genitals
+  thumb:
+    label: Thumb
+    target: aan mijn duim
+    english: in my thumb

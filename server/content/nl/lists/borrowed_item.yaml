@@ -43,3 +43,31 @@ items:
     label: Plug adapter
     target: een reisstekker
     english: a plug adapter
+  pen:
+    label: Pen
+    target: een pen
+    english: a pen
+  corkscrew:
+    label: Corkscrew
+    target: een kurkentrekker
+    english: a corkscrew
+  padlock:
+    label: Padlock
+    target: een hangslot
+    english: a padlock
+  helmet:
+    label: Helmet
+    target: een helm
+    english: a helmet
+  tweezers:
+    label: Tweezers
+    target: een pincet
+    english: tweezers
+  jump_leads:
+    label: Jump leads
+    target: startkabels
+    english: jump leads
+  crutches:
+    label: Crutches
+    target: krukken
+    english: crutches

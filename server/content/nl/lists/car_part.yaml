@@ -78,3 +78,11 @@ items:
     label: Number plate
     target: de nummerplaat
     english: the number plate
+  warning_light:
+    label: Warning light
+    target: een waarschuwingslampje
+    english: a warning light
+  car_key:
+    label: Car key
+    target: de autosleutel
+    english: the car key

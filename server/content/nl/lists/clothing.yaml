@@ -95,3 +95,11 @@ items:
     label: Belt
     target: een riem
     english: a belt
+  helmet:
+    label: Helmet
+    target: een helm
+    english: a helmet
+  ski_boots:
+    label: Ski boots
+    target: skischoenen
+    english: ski boots

@@ -79,3 +79,15 @@ items:
     label: Safe
     target: de kluis
     english: the safe
+  lift:
+    label: Lift
+    target: de lift
+    english: the lift
+  remote_control:
+    label: Remote control
+    target: de afstandsbediening
+    english: the remote control
+  coffee_machine:
+    label: Coffee machine
+    target: het koffiezetapparaat
+    english: the coffee machine

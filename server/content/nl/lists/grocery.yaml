@@ -1,9 +1,7 @@
 label: Food
 picker: choice
 default: milk
-wordCategories:
-  - food
-  - drink
+wordCategories: [food, drink]
 typed:
   target: '{text}'
   english: '{text}'
@@ -419,3 +417,42 @@ items:
   white_wine:
     target: witte wijn
     english: white wine
+  fruit:
+    target: fruit
+    english: fruit
+  vegetables:
+    target: groente
+    english: vegetables
+  ice_cream:
+    target: roomijs
+    english: ice cream
+  pasta:
+    target: pasta
+    english: pasta
+  biscuit:
+    target: koekjes
+    english: biscuits
+  crisps:
+    target: chips
+    english: crisps
+  olive_oil:
+    target: olijfolie
+    english: olive oil
+  jam:
+    target: jam
+    english: jam
+  tofu:
+    target: tofu
+    english: tofu
+  fish_stock:
+    target: visbouillon
+    english: fish stock
+  meat_stock:
+    target: vleesbouillon
+    english: meat stock
+  ice_cubes:
+    target: ijsblokjes
+    english: ice cubes
+  sweetener:
+    target: zoetstof
+    english: artificial sweetener

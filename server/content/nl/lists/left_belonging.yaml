@@ -1,8 +1,7 @@
 label: Item
 picker: choice
 default: phone
-wordCategories:
-  - belongings
+wordCategories: [belongings]
 items:
   passport:
     label: Passport
@@ -112,3 +111,31 @@ items:
     label: Hearing aid
     target: mijn hoortoestel
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: mijn autosleutel
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mijn waterfles
+    english: my water bottle
+  crutches:
+    label: Crutches
+    target: mijn krukken
+    english: my crutches
+  helmet:
+    label: Helmet
+    target: mijn helm
+    english: my helmet
+  tent:
+    label: Tent
+    target: mijn tent
+    english: my tent
+  skis:
+    label: Skis
+    target: mijn ski’s
+    english: my skis
+  soft_toy:
+    label: Soft toy
+    target: de knuffel van mijn kind
+    english: my child’s soft toy

@@ -222,3 +222,15 @@ items:
     label: The contraceptive pill
     target: de anticonceptiepil
     english: the contraceptive pill
+  cough_syrup:
+    label: Cough syrup
+    target: hoestsiroop
+    english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: paracetamol voor kinderen
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ibuprofen voor kinderen
+    english: children’s ibuprofen

@@ -87,3 +87,27 @@ items:
     label: Beach
     target: het dichtstbijzijnde strand
     english: the nearest beach
+  restaurant:
+    label: Restaurant
+    target: het dichtstbijzijnde restaurant
+    english: the nearest restaurant
+  convenience_store:
+    label: Convenience store
+    target: de dichtstbijzijnde buurtwinkel
+    english: the nearest convenience store
+  swimming_pool:
+    label: Swimming pool
+    target: het dichtstbijzijnde zwembad
+    english: the nearest swimming pool
+  repair_garage:
+    label: Car repair garage
+    target: de dichtstbijzijnde autogarage
+    english: the nearest car repair garage
+  bike_shop:
+    label: Bike shop
+    target: de dichtstbijzijnde fietsenwinkel
+    english: the nearest bike shop
+  optician:
+    label: Optician
+    target: de dichtstbijzijnde opticien
+    english: the nearest optician

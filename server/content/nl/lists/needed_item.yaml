@@ -63,3 +63,55 @@ items:
     label: Gloves
     target: handschoenen
     english: gloves
+  water_bottle:
+    label: Water bottle
+    target: een waterfles
+    english: a water bottle
+  pen:
+    label: Pen
+    target: een pen
+    english: a pen
+  tent:
+    label: Tent
+    target: een tent
+    english: a tent
+  gas_canister:
+    label: Gas canister
+    target: een gasblikje
+    english: a gas canister
+  padlock:
+    label: Padlock
+    target: een hangslot
+    english: a padlock
+  helmet:
+    label: Helmet
+    target: een helm
+    english: a helmet
+  corkscrew:
+    label: Corkscrew
+    target: een kurkentrekker
+    english: a corkscrew
+  soft_toy:
+    label: Soft toy
+    target: een knuffel
+    english: a soft toy
+  crutches:
+    label: Crutches
+    target: krukken
+    english: crutches
+  jump_leads:
+    label: Jump leads
+    target: startkabels
+    english: jump leads
+  laundry_detergent:
+    label: Laundry detergent
+    target: wasmiddel
+    english: laundry detergent
+  contact_lenses:
+    label: Contact lenses
+    target: contactlenzen
+    english: contact lenses
+  baby_bottle:
+    label: Baby’s bottle
+    target: een zuigfles
+    english: a baby’s bottle

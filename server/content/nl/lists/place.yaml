@@ -76,3 +76,11 @@ items:
     label: Campsite
     target: de camping
     english: the campsite
+  restaurant:
+    label: Restaurant
+    target: het restaurant
+    english: the restaurant
+  swimming_pool:
+    label: Swimming pool
+    target: het zwembad
+    english: the swimming pool

@@ -206,3 +206,7 @@ items:
     label: Immunosuppressants
     target: immunosuppressiva
     english: immunosuppressants
+  cough_syrup:
+    label: Cough syrup
+    target: hoestsiroop
+    english: cough syrup

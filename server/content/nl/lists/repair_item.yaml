@@ -59,3 +59,7 @@ items:
     label: Hearing aid
     target: mijn hoortoestel
     english: my hearing aid
+  tent:
+    label: Tent
+    target: mijn tent
+    english: my tent

@@ -87,3 +87,19 @@ items:
     label: Hearing aid
     target: mijn hoortoestel
     english: my hearing aid
+  car_key:
+    label: Car key
+    target: mijn autosleutel
+    english: my car key
+  water_bottle:
+    label: Water bottle
+    target: mijn waterfles
+    english: my water bottle
+  contact_lenses:
+    label: Contact lenses
+    target: mijn contactlenzen
+    english: my contact lenses
+  soft_toy:
+    label: Soft toy
+    target: de knuffel van mijn kind
+    english: my child’s soft toy

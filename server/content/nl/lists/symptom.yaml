@@ -107,3 +107,19 @@ items:
     label: Thrush
     target: een candida-infectie
     english: thrush
+  shortness_of_breath:
+    label: Shortness of breath
+    target: last van kortademigheid
+    english: shortness of breath
+  palpitations:
+    label: Palpitations
+    target: hartkloppingen
+    english: palpitations
+  nosebleed:
+    label: Nosebleed
+    target: een bloedneus
+    english: a nosebleed
+  conjunctivitis:
+    label: Conjunctivitis
+    target: een bindvliesontsteking
+    english: conjunctivitis

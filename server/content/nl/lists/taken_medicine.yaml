@@ -1,8 +1,7 @@
 label: Medicine
 picker: choice
 default: paracetamol
-wordCategories:
-  - medicine
+wordCategories: [medicine]
 typed:
   target: '{text}'
   english: '{text}'
@@ -71,3 +70,15 @@ items:
     label: Oral rehydration salts
     target: orale rehydratiezouten
     english: oral rehydration salts
+  cough_syrup:
+    label: Cough syrup
+    target: hoestsiroop
+    english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: paracetamol voor kinderen
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ibuprofen voor kinderen
+    english: children’s ibuprofen

@@ -111,3 +111,51 @@ items:
     label: Face mask
     target: een mondkapje
     english: a face mask
+  shower_gel:
+    label: Shower gel
+    target: douchegel
+    english: shower gel
+  after_sun:
+    label: After-sun lotion
+    target: aftersun
+    english: after-sun lotion
+  lip_balm:
+    label: Lip balm
+    target: lippenbalsem
+    english: lip balm
+  tweezers:
+    label: Tweezers
+    target: een pincet
+    english: tweezers
+  comb:
+    label: Comb
+    target: een kam
+    english: a comb
+  baby_bottle:
+    label: Baby’s bottle
+    target: een zuigfles
+    english: a baby’s bottle
+  laundry_detergent:
+    label: Laundry detergent
+    target: wasmiddel
+    english: laundry detergent
+  incontinence_pads:
+    label: Incontinence pads
+    target: incontinentieverband
+    english: incontinence pads
+  contact_lenses:
+    label: Contact lenses
+    target: contactlenzen
+    english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: teststrips voor bloedsuiker
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: een kniebrace
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: naalden voor een insulinepen
+    english: insulin pen needles

@@ -25,7 +25,7 @@ sections:
     hold-luggage:
       speakerRole: staff
       target: Heeft u ruimbagage?
-      english: Do you have hold luggage?
+      english: Do you have any hold luggage?
       responses:
         - target: Ja, {bags}.
           meaning: Yes, {bags}.
@@ -138,6 +138,20 @@ sections:
           meaning: Yes, with this tag.
         - target: Nee, die moet naar de balie voor afwijkende bagage.
           meaning: No, it goes to oversize baggage.
+    report-wheelchair-damage:
+      intent: report_wheelchair_damage
+      target: Mijn rolstoel is beschadigd.
+      english: My wheelchair has been damaged.
+      responses:
+        - target: We maken meteen een schaderapport op.
+          meaning: We’ll fill in a damage report right away.
+        - target: Kunt u hem nog gebruiken?
+          meaning: Can you still use it?
+          answers:
+            - target: Ja, het gaat nog.
+              english: Yes, just about.
+            - target: Nee, ik heb een andere nodig.
+              english: No, I need another one.
   Security:
     how-long-security:
       answerInput: number
@@ -355,10 +369,10 @@ sections:
         - target: Volg de borden naar de garage.
           meaning: Follow the signs to the car park.
         - target: Bij welk bedrijf?
-          meaning: With which company?
+          meaning: Which company is it with?
           answers:
-            - target: Ik laat het u zien.
-              english: I’ll show you.
+            - target: Ik laat u de reservering zien.
+              english: I’ll show you the booking.
             - target: Dat weet ik niet.
               english: I don’t know.
     state-trip-purpose:
@@ -498,7 +512,7 @@ sections:
         - target: Ja, hier zijn uw bonnen.
           meaning: Yes, here are your vouchers.
         - target: Betaal zelf en vraag de kosten terug.
-          meaning: Pay yourself and claim the costs back.
+          meaning: Pay for them yourself and claim the money back.
     ask-luggage-delivery:
       intent: ask_luggage_delivery
       target: Kunt u mijn bagage bij mijn hotel bezorgen?
@@ -508,3 +522,26 @@ sections:
           meaning: Yes, fill in the address here.
         - target: Nee, die moet u zelf ophalen.
           meaning: No, you have to collect it yourself.
+    ask-rebooking:
+      intent: ask_rebooking
+      target: Kunt u me omboeken naar de volgende vlucht?
+      english: Can you put me on the next flight?
+      responses:
+        - target: Ja, er is nog plaats.
+          meaning: Yes, there are still seats.
+        - target: Die zit helaas vol.
+          meaning: That one’s full, I’m afraid.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Onze kinderwagen is niet aangekomen.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Kijk eens bij de afwijkende bagage.
+          meaning: Try the oversized baggage area.
+        - target: Heeft u het label nog?
+          meaning: Do you still have the tag?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.

@@ -185,7 +185,7 @@ sections:
     coeliac-disease-eat:
       dietaryRestriction: coeliac
       target: Ik heb coeliakie en mag geen tarwe, rogge, gerst, haver of spelt. Is dit glutenvrij, dus ook zonder sporen van gluten?
-      english: I have coeliac disease and can’t eat wheat, rye, barley, oats or spelt. Is this gluten-free, without even traces?
+      english: I have coeliac disease and can’t eat wheat, rye, barley, oats or spelt. Is this gluten-free, with no traces at all?
       responses:
         - target: Er zitten geen gluten in, ook geen sporen.
           meaning: There’s no gluten in it, not even traces.
@@ -313,7 +313,7 @@ sections:
     allergic-eggs-egg:
       dietaryRestriction: egg
       target: Ik ben allergisch voor eieren. Is dit zonder ei, dus ook zonder sporen van ei?
-      english: I’m allergic to eggs. Is this egg-free, without even traces?
+      english: I’m allergic to eggs. Is this egg-free, with no traces at all?
       responses:
         - target: Er zit geen ei in, ook geen sporen.
           meaning: There’s no egg in it, not even traces.
@@ -400,7 +400,7 @@ sections:
     allergic-sesame-sesame:
       dietaryRestriction: sesame
       target: Ik ben allergisch voor sesam. Zit hier sesamzaad of sesamolie in, al zijn het maar sporen?
-      english: I’m allergic to sesame. Are there sesame seeds or sesame oil in this, even traces?
+      english: I’m allergic to sesame. Does this contain sesame seeds or sesame oil, even traces?
       responses:
         - target: Er zit geen sesam in, ook geen sporen.
           meaning: There’s no sesame in it, not even traces.
@@ -428,7 +428,7 @@ sections:
     allergic-soya-soya:
       dietaryRestriction: soy
       target: Ik ben allergisch voor soja. Is dit zonder soja, dus ook zonder sporen van soja?
-      english: I’m allergic to soya. Is this soya-free, without even traces?
+      english: I’m allergic to soya. Is this soya-free, with no traces at all?
       responses:
         - target: Er zit geen soja in, ook geen sporen.
           meaning: There’s no soya in it, not even traces.

@@ -43,10 +43,10 @@ sections:
             - target: Alleen voor mij.
               english: Just for me.
         - target: Voor vandaag is alles uitverkocht.
-          meaning: Today is sold out.
+          meaning: We’re sold out for today.
     ask-family-ticket:
       intent: ask_family_ticket
-      target: Is er een gezinsticket?
+      target: Is er een familiekaart?
       english: Is there a family ticket?
       responses:
         - target: Ja, voor twee volwassenen en twee kinderen.
@@ -59,7 +59,7 @@ sections:
       english: I’m here to collect my tickets.
       responses:
         - target: Op welke naam?
-          meaning: Under what name?
+          meaning: What name is it under?
           answers:
             - target: Op naam van {name}.
               english: In the name of {name}.
@@ -71,7 +71,7 @@ sections:
     ask-fast-track:
       intent: ask_fast_track
       target: Is er een kaartje waarmee ik niet in de rij hoef te staan?
-      english: Is there a ticket to skip the queue?
+      english: Is there a fast-track ticket?
       responses:
         - target: Ja, dat kost tien euro extra.
           meaning: Yes, it’s ten euros extra.
@@ -84,7 +84,7 @@ sections:
       english: Is this the queue to get in?
       responses:
         - target: Ja, sluit maar aan.
-          meaning: Yes, join the end.
+          meaning: Yes, just join the back.
         - target: Nee, deze is voor de kassa.
           meaning: No, this one’s for the ticket desk.
     bag-check:
@@ -102,7 +102,7 @@ sections:
       english: Is there a minimum height or age?
       responses:
         - target: Ja, vanaf één meter twintig.
-          meaning: Yes, from one metre twenty.
+          meaning: Yes, the minimum height is one metre twenty.
         - target: Kinderen moeten een volwassene bij zich hebben.
           meaning: Children must have an adult with them.
     child-how-old:
@@ -213,7 +213,7 @@ sections:
       english: Is there a hearing loop?
       responses:
         - target: Ja, in de hele zaal.
-          meaning: Yes, throughout the hall.
+          meaning: Yes, throughout the auditorium.
         - target: Nee, maar we hebben koptelefoons.
           meaning: No, but we have headsets.
     ask-quiet-space:
@@ -222,6 +222,25 @@ sections:
       english: Is there somewhere quiet to take a break?
       responses:
         - target: Ja, we hebben een prikkelarme ruimte.
-          meaning: Yes, we have a low-stimulus room.
+          meaning: Yes, we have a quiet room.
         - target: Buiten is het rustiger.
           meaning: It’s quieter outside.
+  Pools and saunas:
+    ask-changing-rooms:
+      intent: ask_changing_rooms
+      target: Waar zijn de kleedkamers?
+      english: Where are the changing rooms?
+      responses:
+        - target: Aan het eind van de gang.
+          meaning: At the end of the corridor.
+        - target: Beneden, bij de kluisjes.
+          meaning: Downstairs, by the lockers.
+    ask-bath-rules:
+      intent: ask_bath_rules
+      target: Moet ik hier badkleding dragen?
+      english: Do I wear a swimsuit in here?
+      responses:
+        - target: Ja, badkleding is verplicht.
+          meaning: Yes, swimwear is compulsory.
+        - target: Nee, hier is iedereen naakt.
+          meaning: No, everyone’s naked here.

@@ -109,7 +109,7 @@ sections:
             - target: Zacht, graag.
               english: Soft, please.
         - target: Per zes zijn ze goedkoper.
-          meaning: They’re cheaper by the six.
+          meaning: They’re cheaper if you buy six.
     baguette:
       target: Mag ik een stokbrood?
       english: May I have a baguette?
@@ -267,10 +267,10 @@ sections:
         - target: Ja, met of zonder krenten?
           meaning: Yes, with or without currants?
           answers:
-            - target: Met, graag.
-              english: With, please.
-            - target: Zonder, graag.
-              english: Without, please.
+            - target: Met krenten, graag.
+              english: With currants, please.
+            - target: Zonder krenten, graag.
+              english: Without currants, please.
         - target: Pas in december.
           meaning: Not until December.
     two-hundred-grams:
@@ -279,7 +279,7 @@ sections:
       slots: {weight: weight=200}
       responses:
         - target: Door elkaar?
-          meaning: Mixed?
+          meaning: An assortment?
           answers:
             - target: Ja, graag.
               english: Yes, please.
@@ -320,10 +320,10 @@ sections:
         - target: Van deze?
           meaning: This one?
           answers:
-            - target: Ja, graag.
-              english: Yes, please.
-            - target: Nee, die daar.
-              english: No, that one there.
+            - target: Ja, van die.
+              english: Yes, that one.
+            - target: Nee, van die daar.
+              english: No, the one over there.
         - target: Die verkopen we alleen heel.
           meaning: We only sell that one whole.
   Lunch:
@@ -436,7 +436,7 @@ sections:
       english: I’ve come to collect an order.
       responses:
         - target: Op welke naam?
-          meaning: Under what name?
+          meaning: What name is it under?
           answers:
             - target: Op naam van {name}.
               english: In the name of {name}.

@@ -35,7 +35,7 @@ sections:
             - target: Ik laat het u zien.
               english: I’ll show you.
         - target: Daarvoor moet u naar een wisselkantoor.
-          meaning: You need an exchange office for that.
+          meaning: You’ll need a bureau de change for that.
     ask-exchange-rate:
       intent: ask_exchange_rate
       target: Wat is de wisselkoers?
@@ -77,7 +77,7 @@ sections:
         - target: In kleine biljetten, graag.
           meaning: In small notes, please.
         - target: Dat maakt niet uit.
-          meaning: It doesn’t matter.
+          meaning: I don’t mind.
     ask-smaller-notes:
       intent: ask_smaller_notes
       target: Kunt u dit wisselen in kleinere biljetten?
@@ -145,30 +145,101 @@ sections:
           meaning: That has to be done through your own bank.
         - target: U mag hier even bellen.
           meaning: You can make a call from here.
+  Payments:
+    ask-local-currency:
+      intent: ask_local_currency
+      target: Ik wil graag in euro’s betalen, zonder omrekening.
+      english: Please charge me in euros, with no conversion.
+      responses:
+        - target: Kies dan euro op het scherm.
+          meaning: Choose euros on the screen, then.
+        - target: We rekenen altijd in euro’s af.
+          meaning: We always charge in euros.
+    report-wrong-change:
+      intent: report_wrong_change
+      target: Volgens mij klopt het wisselgeld niet.
+      english: I think the change is wrong.
+      responses:
+        - target: Sorry, ik tel het even na.
+          meaning: Sorry, I’ll count it again.
+        - target: Hoeveel heeft u me gegeven?
+          meaning: How much did you give me?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: euro_amount}
+            - target: Het staat op de bon.
+              english: It’s on the receipt.
+    report-double-charge:
+      intent: report_double_charge
+      target: Het bedrag is twee keer van mijn kaart afgeschreven.
+      english: My card has been charged twice.
+      responses:
+        - target: Kunt u dat laten zien?
+          meaning: Can you show me?
+          answers:
+            - target: Ja, op mijn telefoon.
+              english: Yes, on my phone.
+            - target: Nee, nu niet.
+              english: No, not right now.
+        - target: We storten het terug.
+          meaning: We’ll refund it.
+    ask-money-back:
+      intent: ask_money_back
+      target: Ik wil graag mijn geld terug.
+      english: I’d like my money back.
+      responses:
+        - target: Heeft u de bon nog?
+          meaning: Do you still have the receipt?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee.
+              english: No.
+        - target: We geven helaas geen geld terug.
+          meaning: We don’t give refunds, I’m afraid.
+    ask-company-invoice:
+      intent: ask_company_invoice
+      target: Mag ik een factuur op naam van mijn bedrijf?
+      english: Could I have an invoice in my company’s name?
+      responses:
+        - target: Ja, wat zijn de bedrijfsgegevens?
+          meaning: Yes, what are the company’s details?
+          answers:
+            - target: Ik schrijf ze op.
+              english: I’ll write them down.
+            - target: Ik mail ze u.
+              english: I’ll email them to you.
+        - target: Ik kan u alleen een bon geven.
+          meaning: I can only give you a receipt.
   Post:
     ask-post-office:
       intent: ask_post_office
-      target: Waar is een postkantoor of postpunt?
+      target: Waar is een postkantoor of postbalie?
       english: Where’s a post office or postal counter?
       responses:
-        - target: In de boekhandel zit een postpunt.
+        - countryCodes: [BE]
+          target: In de boekhandel zit een postpunt.
           meaning: There’s a postal counter in the bookshop.
         - target: Sorry, ik ben hier niet bekend.
           meaning: Sorry, I don’t know the area.
+        - countryCodes: [NL]
+          target: In de boekhandel zit een balie van PostNL.
+          meaning: There’s a PostNL counter in the bookshop.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} naar het buitenland, graag.'
-      english: '{stamps} going abroad, please.'
+      target: '{stamps} voor het buitenland, graag.'
+      english: '{stamps} for sending abroad, please.'
       slots: {stamps: stamp_count}
       responses:
-        - target: Naar welk land?
-          meaning: To which country?
+        - target: Voor welk land?
+          meaning: For which country?
           answers:
-            - target: Naar {country}.
-              english: To {country}.
+            - target: Voor {country}.
+              english: For {country}.
               slots: {country: country}
-            - target: Naar verschillende landen.
-              english: To different countries.
+            - target: Voor verschillende landen.
+              english: For several countries.
         - target: Ze gaan alleen per vijf.
           meaning: They only come in fives.
     send-parcel:
@@ -180,7 +251,7 @@ sections:
         - target: Zet het maar op de weegschaal.
           meaning: Put it on the scales.
         - target: U moet eerst online een label maken.
-          meaning: You need to make a label online first.
+          meaning: You need to create a label online first.
     what-in-parcel:
       speakerRole: staff
       target: Wat zit er in het pakket?
@@ -208,7 +279,7 @@ sections:
         - target: Ja, de code staat op uw bon.
           meaning: Yes, the code’s on your receipt.
         - target: Alleen als u het aangetekend verstuurt.
-          meaning: Only if you send it registered.
+          meaning: Only if you send it by registered post.
     ask-delivery-time:
       intent: ask_delivery_time
       target: Hoeveel dagen is het onderweg?

@@ -85,7 +85,7 @@ sections:
             - target: Grote, graag.
               english: Large, please.
         - target: Even een nieuw vat aansluiten.
-          meaning: Just putting on a new keg.
+          meaning: I’m just changing the barrel.
     local-beer:
       intent: ask_local_beer
       target: Heeft u bier uit de buurt?
@@ -119,12 +119,12 @@ sections:
         - target: Neem dan een witbiertje.
           meaning: Have a wheat beer, then.
         - target: Mag het zoet zijn?
-          meaning: Is sweet all right?
+          meaning: Is something sweet all right?
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Liever niet.
-              english: I’d rather not.
+            - target: Nee, liever niet zoet.
+              english: No, nothing sweet, please.
     glass:
       speakerRole: staff
       target: Wilt u er een glas bij?
@@ -274,8 +274,8 @@ sections:
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Liever niet.
-              english: I’d rather not.
+            - target: Nee, dan neem ik iets anders.
+              english: No, I’ll have something else, then.
     sparkling-water-flanders:
       countryCodes: [BE]
       target: Een bruiswater, alstublieft.
@@ -420,8 +420,8 @@ sections:
             - target: '{colour}.'
               english: '{colour}.'
               slots: {colour: colour}
-            - target: Donker, met een hoesje.
-              english: Dark, with a case.
+            - target: Een donkere kleur.
+              english: A dark colour.
         - target: Nog niet, bel morgen even.
           meaning: Not yet, ring tomorrow.
     music-bit-quieter:

@@ -89,6 +89,54 @@ sections:
           meaning: Sleep well.
         - target: Tot morgen.
           meaning: See you tomorrow.
+    informal-hello:
+      countryCodes: [NL]
+      target: Hoi!
+      english: Hi!
+      responses:
+        - target: Hoi, alles goed?
+          meaning: Hi, how’s it going?
+          answers:
+            - target: Ja, prima!
+              english: Great, thanks!
+            - target: Het gaat wel.
+              english: Not too bad.
+        - target: Hallo!
+          meaning: Hello!
+    informal-goodbye:
+      countryCodes: [NL]
+      target: Doei!
+      english: Bye!
+      responses:
+        - target: Doei, fijne dag!
+          meaning: Bye, have a nice day!
+        - target: Tot de volgende keer!
+          meaning: See you next time!
+    goodbye-flanders:
+      countryCodes: [BE]
+      target: Dag!
+      english: Bye!
+      responses:
+        - target: Dag, nog een fijne dag!
+          meaning: Bye, have a nice day!
+        - target: Tot de volgende keer!
+          meaning: See you next time!
+    see-you-later:
+      target: Tot straks!
+      english: See you later!
+      responses:
+        - target: Tot straks!
+          meaning: See you later!
+        - target: Ja, tot zo!
+          meaning: Yes, see you soon!
+    wish-good-evening:
+      target: Fijne avond!
+      english: Have a nice evening!
+      responses:
+        - target: U ook!
+          meaning: You too!
+        - target: Dank u, insgelijks.
+          meaning: Thank you, and the same to you.
   Courtesy:
     thank:
       intent: say_thank_you
@@ -185,6 +233,22 @@ sections:
           meaning: Of course, go ahead.
         - target: Sorry, ik heb geen tijd.
           meaning: Sorry, I don’t have time.
+    informal-thanks:
+      target: Dank je wel!
+      english: Thanks!
+      responses:
+        - target: Graag gedaan.
+          meaning: You’re welcome.
+        - target: Geen dank.
+          meaning: Don’t mention it.
+    bless-you:
+      target: Gezondheid!
+      english: Bless you!
+      responses:
+        - target: Dank u.
+          meaning: Thank you.
+        - target: Bedankt, ik ben een beetje verkouden.
+          meaning: Thanks, I have a bit of a cold.
   Understanding:
     speak-english:
       intent: ask_speak_english
@@ -222,7 +286,7 @@ sections:
             - target: Ja, dank u.
               english: Yes, thank you.
             - target: Nog iets langzamer, graag.
-              english: A little slower still, please.
+              english: Even slower, please.
     repeat:
       intent: ask_repeat
       target: Kunt u dat herhalen?
@@ -302,6 +366,15 @@ sections:
           meaning: Never mind.
         - target: Dan vraag ik het aan iemand anders.
           meaning: I’ll ask someone else, then.
+    ask-type-in-phone:
+      intent: ask_type_in_phone
+      target: Wilt u het op mijn telefoon typen?
+      english: Could you type it into my phone?
+      responses:
+        - target: Ja, geef maar.
+          meaning: Yes, pass it here.
+        - target: Ik schrijf het liever op.
+          meaning: I’d rather write it down.
   Getting by:
     where-toilets:
       intent: ask_toilet
@@ -401,7 +474,7 @@ sections:
         - target: Bij de toiletten is een verschoontafel.
           meaning: There’s a changing table by the toilets.
         - target: Daar hebben we helaas geen plek voor.
-          meaning: We have nowhere for that, I’m afraid.
+          meaning: We don’t have anywhere for that, I’m afraid.
     ask-breastfeeding-place:
       intent: ask_breastfeeding_place
       target: Kan ik ergens borstvoeding geven?
@@ -411,6 +484,151 @@ sections:
           meaning: You’re welcome to do that here.
         - target: Achterin is een rustig hoekje.
           meaning: There’s a quiet corner at the back.
+  Asking:
+    ask-item-available:
+      intent: ask_item_available
+      target: Heeft u dit?
+      english: Do you have this?
+      responses:
+        - target: Ik kijk even voor u.
+          meaning: I’ll have a look for you.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-permission:
+      intent: ask_permission
+      target: Mag ik?
+      english: May I?
+      responses:
+        - target: Ga uw gang.
+          meaning: Go ahead.
+        - target: Liever niet.
+          meaning: I’d rather you didn’t.
+    ask-show-how:
+      intent: ask_show_how
+      target: Kunt u laten zien hoe het moet?
+      english: Could you show me how to do it?
+      responses:
+        - target: Ja, ik doe het even voor.
+          meaning: Yes, I’ll show you.
+        - target: Ik weet het zelf ook niet.
+          meaning: I don’t know how either.
+    ask-booking-needed:
+      intent: ask_booking_needed
+      target: Moet ik reserveren?
+      english: Do I need to book?
+      responses:
+        - target: Ja, dat is wel verstandig.
+          meaning: Yes, it’s a good idea.
+        - target: Nee, u kunt gewoon langskomen.
+          meaning: No, you can just turn up.
+    ask-call-for-me:
+      intent: ask_call_for_me
+      target: Zou u ze voor mij willen bellen?
+      english: Could you phone them for me?
+      responses:
+        - target: Ja, heeft u het nummer?
+          meaning: Yes, do you have the number?
+          answers:
+            - target: Ja, op mijn telefoon.
+              english: Yes, on my phone.
+            - target: Nee, kunt u het opzoeken?
+              english: No, could you look it up?
+        - target: Sorry, dat gaat nu niet.
+          meaning: Sorry, I can’t just now.
+    ask-watch-belongings:
+      intent: ask_watch_belongings
+      target: Wilt u even op mijn spullen letten?
+      english: Could you watch my things for a moment?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Sorry, ik ga zo weg.
+          meaning: Sorry, I’m about to leave.
+    ask-help-carrying:
+      intent: ask_help_carrying
+      target: Kunt u me helpen dit te dragen?
+      english: Could you help me carry this?
+      responses:
+        - target: Ja, geef maar.
+          meaning: Yes, pass it here.
+        - target: Sorry, ik mag niet tillen.
+          meaning: Sorry, I’m not supposed to lift things.
+    ask-wait-here:
+      intent: ask_wait_here
+      target: Mag ik hier wachten?
+      english: Can I wait here?
+      responses:
+        - target: Ja, gaat u maar zitten.
+          meaning: Yes, take a seat.
+        - target: Sorry, we gaan zo dicht.
+          meaning: Sorry, we’re about to close.
+    ask-toilet-key:
+      intent: ask_toilet_key
+      target: Heb ik een sleutel of een code nodig voor het toilet?
+      english: Do I need a key or a code for the toilet?
+      responses:
+        - target: Nee, het is open.
+          meaning: No, it’s open.
+        - target: Ja, hier is de sleutel.
+          meaning: Yes, here’s the key.
+        - target: De code staat op uw bon.
+          meaning: The code is on your receipt.
+  Explaining:
+    state-waiting-for-someone:
+      intent: state_waiting_for_someone
+      target: Ik wacht op iemand.
+      english: I’m waiting for someone.
+      responses:
+        - target: Prima, geen probleem.
+          meaning: That’s fine, no problem.
+        - target: Wilt u zolang gaan zitten?
+          meaning: Would you like to sit down while you wait?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    state-returning-shortly:
+      intent: state_returning_shortly
+      target: Ik ben zo terug.
+      english: I’ll be right back.
+      responses:
+        - target: Prima, tot zo.
+          meaning: Fine, see you in a minute.
+        - target: Ik kan niet lang wachten.
+          meaning: I can’t wait long.
+    state-in-hurry:
+      intent: state_in_hurry
+      target: Ik heb haast.
+      english: I’m in a hurry.
+      responses:
+        - target: Ik doe het zo snel mogelijk.
+          meaning: I’ll be as quick as I can.
+        - target: Het duurt helaas nog even.
+          meaning: It’ll be a little while yet, I’m afraid.
+    ask-more-time:
+      intent: ask_more_time
+      target: Ik heb nog wat meer tijd nodig.
+      english: I need a little more time.
+      responses:
+        - target: Doe maar rustig aan.
+          meaning: Take your time.
+        - target: Dan help ik eerst even iemand anders.
+          meaning: I’ll just help someone else first, then.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Ik moet even gaan zitten.
+      english: I need to sit down.
+      responses:
+        - target: Hier is een stoel.
+          meaning: Here’s a chair.
+        - target: Gaat het wel?
+          meaning: Are you all right?
+          answers:
+            - target: Ja, ik ben alleen moe.
+              english: Yes, I’m just tired.
+            - target: Nee, ik voel me niet goed.
+              english: No, I feel unwell.
   Paying:
     how-much:
       intent: ask_price
@@ -448,8 +666,12 @@ sections:
       responses:
         - target: Ja, liefst gepast.
           meaning: Yes, ideally the exact amount.
-        - target: Nee, alleen met de kaart.
+        - countryCodes: [BE]
+          target: Nee, alleen met de kaart.
           meaning: No, only by card.
+        - countryCodes: [NL]
+          target: Nee, u kunt alleen pinnen.
+          meaning: No, it’s card only.
     ask-receipt:
       intent: ask_receipt
       target: Mag ik de bon, alstublieft?
@@ -459,6 +681,24 @@ sections:
           meaning: Here you are.
         - target: Die kan ik alleen mailen.
           meaning: I can only email it.
+    ask-pay-later:
+      intent: ask_pay_later
+      target: Ik heb geen geld bij me. Kan ik later betalen?
+      english: I have no money on me. Can I pay later?
+      responses:
+        - target: Ja, als u uw naam en nummer achterlaat.
+          meaning: Yes, if you leave your name and number.
+        - target: Nee, dat kan helaas niet.
+          meaning: No, I’m afraid you can’t.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Kan ik met buitenlands geld betalen?
+      english: Can I pay in another currency?
+      responses:
+        - target: Nee, alleen in euro’s.
+          meaning: No, only in euros.
+        - target: Ja, maar u krijgt euro’s terug.
+          meaning: Yes, but your change will be in euros.
   Access:
     state-wheelchair-user:
       intent: state_wheelchair_user
@@ -521,11 +761,139 @@ sections:
       english: This is my assistance dog.
       responses:
         - target: Die is natuurlijk welkom.
-          meaning: It’s welcome, of course.
+          meaning: Your dog is welcome, of course.
         - target: Heeft u daar een pasje voor?
-          meaning: Do you have a card for it?
+          meaning: Do you have an ID card for the dog?
           answers:
             - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
+    state-stairs-limitation:
+      intent: state_stairs_limitation
+      target: Ik kan geen trappen lopen.
+      english: I can’t manage stairs.
+      responses:
+        - target: U kunt de lift nemen.
+          meaning: You can take the lift.
+        - target: Er is helaas geen lift.
+          meaning: There’s no lift, I’m afraid.
+    decline-assistance:
+      intent: decline_assistance
+      target: Het lukt wel, dank u.
+      english: I can manage, thank you.
+      responses:
+        - target: Prima.
+          meaning: All right.
+        - target: Roep maar als u hulp nodig heeft.
+          meaning: Just call if you need help.
+    ask-speak-to-me:
+      intent: ask_speak_to_me
+      target: Wilt u rechtstreeks met mij praten?
+      english: Please speak to me directly.
+      responses:
+        - target: Sorry, natuurlijk.
+          meaning: Sorry, of course.
+        - target: U heeft gelijk, neem me niet kwalijk.
+          meaning: You’re right, I apologise.
+    ask-disabled-discount:
+      intent: ask_disabled_discount
+      target: Is er korting voor mensen met een handicap?
+      english: Is there a discount for disabled people?
+      responses:
+        - target: Ja, als u een pasje kunt laten zien.
+          meaning: Yes, if you can show a disability card.
+        - target: Nee, maar uw begeleider mag gratis mee.
+          meaning: No, but your companion goes free.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      countryCodes: [NL]
+      target: Kunt u wat harder praten, alstublieft?
+      english: Could you speak louder, please?
+      responses:
+        - target: Natuurlijk, is het zo beter?
+          meaning: Of course, is this better?
+          answers:
+            - target: Ja, dank u.
+              english: Yes, thank you.
+            - target: Nee, wilt u het opschrijven?
+              english: No, would you write it down?
+        - target: Laten we ergens gaan staan waar het rustiger is.
+          meaning: Let’s go somewhere quieter.
+    speak-louder-flanders:
+      intent: ask_speak_louder
+      countryCodes: [BE]
+      target: Kunt u wat luider spreken, alstublieft?
+      english: Could you speak louder, please?
+      responses:
+        - target: Natuurlijk, is het zo beter?
+          meaning: Of course, is this better?
+          answers:
+            - target: Ja, dank u.
+              english: Yes, thank you.
+            - target: Nee, wilt u het opschrijven?
+              english: No, would you write it down?
+        - target: Laten we ergens gaan staan waar het rustiger is.
+          meaning: Let’s go somewhere quieter.
+  Problems:
+    report-not-working:
+      intent: report_not_working
+      target: Dit werkt niet.
+      english: This isn’t working.
+      responses:
+        - target: Ik kijk er even naar.
+          meaning: I’ll take a look.
+        - target: Klopt, het is kapot.
+          meaning: I know, it’s broken.
+    claim-belonging:
+      intent: claim_belonging
+      target: Pardon, dat is van mij.
+      english: Excuse me, that’s mine.
+      responses:
+        - target: Sorry, mijn fout.
+          meaning: Sorry, my mistake.
+        - target: Weet u het zeker?
+          meaning: Are you sure?
+          answers:
+            - target: Ja, heel zeker.
+              english: Yes, quite sure.
+            - target: Sorry, ik vergis me.
+              english: Sorry, my mistake.
+    ask-manager:
+      intent: ask_manager
+      target: Kan ik de manager spreken?
+      english: Could I speak to the manager?
+      responses:
+        - target: Ja, een ogenblikje.
+          meaning: Yes, one moment.
+        - target: Die is er nu niet.
+          meaning: The manager isn’t in at the moment.
+    apologise-for-rule-breach:
+      intent: apologise_for_rule_breach
+      target: Sorry, dat wist ik niet.
+      english: Sorry, I didn’t know.
+      responses:
+        - target: Geeft niet.
+          meaning: Never mind.
+        - target: Let er de volgende keer op.
+          meaning: Bear it in mind next time.
+    report-accidental-damage:
+      intent: report_accidental_damage
+      target: Het spijt me, ik heb dit per ongeluk kapotgemaakt.
+      english: I’m sorry, I broke this by accident.
+      responses:
+        - target: Dat kan gebeuren.
+          meaning: These things happen.
+        - target: Dat moet u helaas vergoeden.
+          meaning: You’ll have to pay for it, I’m afraid.
+    refuse-photograph:
+      intent: refuse_photograph
+      target: Maak alstublieft geen foto’s van mij.
+      english: Please don’t photograph me.
+      responses:
+        - target: Sorry, ik stop al.
+          meaning: Sorry, I’ll stop.
+        - target: U staat er niet op.
+          meaning: You’re not in the picture.

@@ -149,6 +149,7 @@ sections:
           meaning: Not in this wind.
   Problems and leaving:
     been-stung-jellyfish:
+      intent: report_jellyfish_sting
       target: Ik ben door een kwal gestoken.
       english: I’ve been stung by a jellyfish.
       responses:

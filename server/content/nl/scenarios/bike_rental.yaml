@@ -19,7 +19,7 @@ sections:
               english: '{hours}.'
               slots: {hours: hour_count}
         - target: Alles is verhuurd.
-          meaning: They’re all out.
+          meaning: They’re all hired out.
     how-much-whole:
       isKeyPhrase: true
       isWidgetEligible: true
@@ -30,10 +30,10 @@ sections:
         - target: Vijftien euro.
           meaning: Fifteen euros.
         - target: Gewoon of elektrisch?
-          meaning: Ordinary or electric?
+          meaning: Standard or electric?
           answers:
             - target: Een gewone fiets.
-              english: An ordinary bike.
+              english: A standard bike.
             - target: Een elektrische fiets.
               english: An electric bike.
     hand-brakes-back:
@@ -128,7 +128,7 @@ sections:
               english: About {distance}.
               slots: {distance: kilometre_count}
             - target: Dat maakt niet uit.
-              english: It doesn’t matter.
+              english: I don’t mind.
     who-right-way:
       target: Wie heeft hier voorrang?
       english: Who has right of way here?

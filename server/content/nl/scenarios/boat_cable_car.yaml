@@ -80,7 +80,7 @@ sections:
     hire-boat:
       answerInput: price
       target: Kan ik zelf een bootje huren?
-      english: Can I hire a small boat myself?
+      english: Can I hire a small self-drive boat?
       responses:
         - target: Voor hoe lang?
           meaning: For how long?
@@ -208,7 +208,7 @@ sections:
         - target: Ik blijf zitten.
           meaning: I’ll stay seated.
         - target: Zegt u het als we weer mogen staan?
-          meaning: Will you say when we can stand again?
+          meaning: Will you tell us when we can stand up again?
     boat-covered:
       target: Is de boot overdekt?
       english: Is the boat covered?

@@ -90,7 +90,7 @@ sections:
     order-for-here:
       intent: order_for_here
       target: Voor hier, graag.
-      english: To have here, please.
+      english: For here, please.
       responses:
         - target: Ik kom het zo brengen.
           meaning: I’ll bring it over shortly.
@@ -186,10 +186,10 @@ sections:
         - target: Ja, met of zonder siroop?
           meaning: Yes, with or without syrup?
           answers:
-            - target: Met, graag.
-              english: With, please.
-            - target: Zonder, graag.
-              english: Without, please.
+            - target: Met siroop, graag.
+              english: With syrup, please.
+            - target: Zonder siroop, graag.
+              english: Without syrup, please.
         - target: Alleen in de zomer.
           meaning: Only in summer.
     ask-oat-milk:
@@ -226,8 +226,8 @@ sections:
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Liever niet.
-              english: I’d rather not.
+            - target: Liever gewone melk.
+              english: I’d prefer ordinary milk.
     hot-chocolate:
       target: Een warme chocolademelk, alstublieft.
       english: A hot chocolate, please.
@@ -276,7 +276,7 @@ sections:
       english: A tea, please.
       responses:
         - target: U mag zelf een smaak uitkiezen.
-          meaning: You can pick a flavour yourself.
+          meaning: Choose whichever kind you like.
         - target: Zwarte of groene?
           meaning: Black or green?
           answers:
@@ -406,9 +406,28 @@ sections:
             - target: Ja, dat klopt.
               english: Yes, that’s right.
             - target: Doe er toch maar hesp bij.
-              english: Add ham after all.
+              english: Actually, I’ll have ham too.
         - target: De keuken is al dicht.
           meaning: The kitchen’s already closed.
+    order-ice-cream:
+      intent: order_ice_cream
+      target: Een hoorntje met twee bolletjes, graag.
+      english: Two scoops in a cone, please.
+      responses:
+        - target: Welke smaken?
+          meaning: Which flavours?
+          answers:
+            - target: Vanille en chocolade.
+              english: Vanilla and chocolate.
+            - target: Deze en die.
+              english: This one and that one.
+        - target: Met slagroom?
+          meaning: With whipped cream?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
   At the table:
     what-wifi-password:
       intent: ask_wifi_password
@@ -460,7 +479,7 @@ sections:
         - target: Ja, naast u zit een stopcontact.
           meaning: Yes, there’s a socket next to you.
         - target: Geef maar, ik leg hem achter de bar.
-          meaning: Hand it over, I’ll put it behind the counter.
+          meaning: Pass it here, I’ll put it behind the counter.
     ask-warm-baby-bottle:
       intent: ask_warm_baby_bottle
       target: Kunt u het flesje van mijn baby opwarmen?
@@ -491,7 +510,7 @@ sections:
         - target: Sorry, mijn fout.
           meaning: Sorry, my mistake.
         - target: Welke smaak was het?
-          meaning: Which flavour was it?
+          meaning: Which kind was it?
           answers:
             - target: Zwarte thee.
               english: Black tea.
@@ -533,10 +552,14 @@ sections:
       target: Neemt u contant geld aan?
       english: Do you take cash?
       responses:
-        - target: Nee, alleen met de kaart.
+        - countryCodes: [BE]
+          target: Nee, alleen met de kaart.
           meaning: No, cards only.
         - target: Ja, liefst gepast.
           meaning: Yes, ideally the exact amount.
+        - countryCodes: [NL]
+          target: Nee, u kunt alleen pinnen.
+          meaning: No, it’s card only.
     make-ten:
       target: Maak er maar tien van.
       english: Make it ten.
@@ -570,5 +593,5 @@ sections:
       responses:
         - target: Met de kaart.
           meaning: By card.
-        - target: Contant.
-          meaning: In cash.
+        - target: Cash, graag.
+          meaning: Cash, please.

@@ -10,7 +10,11 @@ sections:
       responses:
         - target: Ja, alstublieft.
           meaning: Yes, here you are.
-        - target: Ik heb alleen een bankpas.
+        - countryCodes: [NL]
+          target: Ik heb alleen een bankpas.
+          meaning: I only have a debit card.
+        - countryCodes: [BE]
+          target: Ik heb alleen een bankkaart.
           meaning: I only have a debit card.
     collect-hire-car:
       intent: collect_hire_car
@@ -50,7 +54,7 @@ sections:
         - target: Ja, tegen een toeslag.
           meaning: Yes, for an extra charge.
         - target: Alleen nog handgeschakelde auto’s.
-          meaning: Only manual cars now.
+          meaning: We only have manuals left.
     ask-hire-child-seat:
       intent: ask_hire_child_seat
       target: Ik heb een autostoeltje nodig voor een kind van {age} jaar.
@@ -66,7 +70,7 @@ sections:
             - target: Dat weet ik niet.
               english: I don’t know.
         - target: Die zijn allemaal verhuurd.
-          meaning: They’re all out.
+          meaning: They’re all hired out.
     ask-hand-controls:
       intent: ask_hand_controls
       target: Heeft u een auto met handbediening voor gas en rem?
@@ -103,10 +107,10 @@ sections:
     want-extra-cover:
       speakerRole: staff
       target: Wilt u het eigen risico afkopen?
-      english: Would you like to waive the excess for a fee?
+      english: Would you like to buy an excess waiver?
       responses:
         - target: Wat kost dat per dag?
-          meaning: How much is that a day?
+          meaning: How much is that per day?
         - target: Nee, dank u.
           meaning: No, thank you.
     ask-insurance-cover:
@@ -177,7 +181,7 @@ sections:
       english: Does it come with a charging card?
       responses:
         - target: Ja, aan de sleutel.
-          meaning: Yes, on the key.
+          meaning: Yes, it’s on the key ring.
         - target: Nee, u betaalt zelf bij de laadpaal.
           meaning: No, you pay at the charger yourself.
     parking-disc:
@@ -225,7 +229,7 @@ sections:
           meaning: '{day} at {time}.'
           slots: {day: on_day=friday, time: time}
         - target: Kan het ook na sluitingstijd?
-          meaning: Can it be after closing time?
+          meaning: Can I bring it back after closing time?
     ask-where-return-car:
       intent: ask_where_return_car
       target: Waar lever ik de auto in?

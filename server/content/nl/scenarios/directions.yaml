@@ -40,7 +40,7 @@ sections:
       slots: {address: address}
       responses:
         - target: Dat is aan de overkant.
-          meaning: That’s on the other side.
+          meaning: It’s just across the way.
         - target: Dat zegt me niets, sorry.
           meaning: That doesn’t ring a bell, sorry.
     state-lost:
@@ -95,6 +95,25 @@ sections:
           meaning: At the end of the corridor.
         - target: Volg de groene bordjes.
           meaning: Follow the green signs.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Waar is de ambassade of het consulaat van mijn land?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Uit welk land komt u?
+          meaning: Which country are you from?
+          answers:
+            - target: Uit {country}.
+              english: From {country}.
+              slots: {country: country}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - countryCodes: [NL]
+          target: De meeste ambassades zijn in Den Haag.
+          meaning: Most embassies are in The Hague.
+        - countryCodes: [BE]
+          target: De ambassades zijn in Brussel.
+          meaning: The embassies are in Brussels.
   How far:
     walking-or-cycling:
       speakerRole: staff
@@ -104,7 +123,7 @@ sections:
         - target: Te voet.
           meaning: On foot.
         - target: Met de fiets.
-          meaning: On a bike.
+          meaning: By bike.
         - target: Met de auto.
           meaning: By car.
     ask-is-far:
@@ -128,7 +147,7 @@ sections:
     ask-walking-minutes:
       intent: ask_walking_minutes
       target: Hoeveel minuten is het lopen?
-      english: How many minutes on foot?
+      english: How many minutes’ walk is it?
       responses:
         - target: Een minuut of tien.
           meaning: About ten minutes.
@@ -140,7 +159,7 @@ sections:
       english: Is there a way without steps?
       responses:
         - target: Ja, via de volgende brug.
-          meaning: Yes, by the next bridge.
+          meaning: Yes, over the next bridge.
         - target: Ja, maar het is wel een omweg.
           meaning: Yes, but it’s a longer way round.
     ask-guide-there:
@@ -170,7 +189,7 @@ sections:
         - target: Ja, bij het stoplicht.
           meaning: Yes, at the traffic lights.
         - target: Nee, rechtsaf.
-          meaning: No, right.
+          meaning: No, turn right.
     confirm-right:
       intent: confirm_right
       target: Moet ik rechtsaf?
@@ -179,7 +198,7 @@ sections:
         - target: Ja, na de kerk.
           meaning: Yes, after the church.
         - target: Nee, linksaf.
-          meaning: No, left.
+          meaning: No, turn left.
     confirm-straight:
       intent: confirm_straight
       target: Rechtdoor?

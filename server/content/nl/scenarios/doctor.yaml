@@ -127,13 +127,13 @@ sections:
     what-symptoms:
       speakerRole: staff
       target: Waar heeft u last van?
-      english: What’s troubling you?
+      english: What seems to be the problem?
       responses:
         - target: Ik heb {symptom}.
           meaning: I have {symptom}.
           slots: {symptom: symptom}
         - target: Ik heb pijn {part}.
-          meaning: I have pain {part}.
+          meaning: I have a pain {part}.
           slots: {part: body_part}
     report-unwell:
       intent: report_unwell
@@ -169,7 +169,7 @@ sections:
     report-body-part-pain:
       intent: report_body_part_pain
       target: Ik heb pijn {part}.
-      english: I have pain {part}.
+      english: I have a pain {part}.
       slots: {part: body_part}
       responses:
         - target: Hoe erg is het, van nul tot tien?
@@ -181,7 +181,7 @@ sections:
             - target: Het wisselt.
               english: It varies.
         - target: Wijs maar aan waar precies.
-          meaning: Point to exactly where.
+          meaning: Show me exactly where.
     report-symptom:
       intent: report_symptom
       target: Ik heb {symptom}.
@@ -219,7 +219,7 @@ sections:
             - target: Nee, het blijft hetzelfde.
               english: No, it’s staying the same.
         - target: Goed dat u gekomen bent.
-          meaning: It’s good that you came.
+          meaning: You were right to come in.
     report-vomiting:
       intent: report_vomiting
       target: Ik moet steeds overgeven.
@@ -259,7 +259,7 @@ sections:
       english: I think it’s heatstroke.
       responses:
         - target: We gaan meteen koelen.
-          meaning: We’ll start cooling right away.
+          meaning: We’ll start bringing the temperature down right away.
         - target: Ik bel meteen een ambulance.
           meaning: I’m calling an ambulance now.
     report-baby-not-drinking:
@@ -368,9 +368,9 @@ sections:
           meaning: How did it happen?
           answers:
             - target: Door heet water.
-              english: From hot water.
+              english: It was hot water.
             - target: Door vuur.
-              english: From a flame.
+              english: It was a flame.
     report-dog-bite:
       intent: report_dog_bite
       target: Ik ben door een hond gebeten.
@@ -479,7 +479,7 @@ sections:
       english: I have no allergies that I know of.
       responses:
         - target: Ook niet voor antibiotica?
-          meaning: Not to antibiotics either?
+          meaning: Not even to antibiotics?
           answers:
             - target: Nee, ook daarvoor niet.
               english: No, not to those either.
@@ -494,7 +494,7 @@ sections:
       english: Would you breathe in and out deeply?
       responses:
         - target: Is het zo goed?
-          meaning: Is this all right?
+          meaning: Like this?
         - target: Dat doet pijn.
           meaning: That hurts.
     ask-condition-serious:
@@ -530,7 +530,7 @@ sections:
       english: Is it safe for me to fly?
       responses:
         - target: Ja, dat kan.
-          meaning: Yes, you can.
+          meaning: Yes, it’s safe.
         - target: Nee, voorlopig niet.
           meaning: No, not for the time being.
     ask-new-prescription:
@@ -604,3 +604,47 @@ sections:
               english: Yes, please.
             - target: Nee, dank u.
               english: No, thank you.
+  In hospital:
+    ask-accompany-patient:
+      intent: ask_accompany_patient
+      target: Mag ik met de patiënt mee?
+      english: Can I come with the patient?
+      responses:
+        - target: Ja, er mag één persoon mee.
+          meaning: Yes, one person can come along.
+        - target: Nee, u moet zelf naar het ziekenhuis komen.
+          meaning: No, you’ll have to make your own way to the hospital.
+    ask-find-patient:
+      intent: ask_find_patient
+      target: Ik zoek een familielid dat hierheen is gebracht.
+      english: I’m looking for a relative who was brought here.
+      responses:
+        - target: Wat is de achternaam?
+          meaning: What’s the surname?
+          answers:
+            - target: '{name}.'
+              english: '{name}.'
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - target: Ik kijk even voor u.
+          meaning: I’ll have a look for you.
+    ask-discharge-time:
+      intent: ask_discharge_time
+      target: Wanneer mag ik het ziekenhuis uit?
+      english: When can I leave the hospital?
+      responses:
+        - target: Waarschijnlijk morgen.
+          meaning: Probably tomorrow.
+        - target: Dat beslist de arts.
+          meaning: That’s for the doctor to decide.
+  Vet:
+    need-vet:
+      intent: need_vet
+      target: Mijn huisdier is ziek. Waar vind ik een dierenarts?
+      english: My pet is ill. Where can I find a vet?
+      responses:
+        - target: Er is een praktijk hier vlakbij.
+          meaning: There’s a surgery close by.
+        - target: Ik zoek op wie er dienst heeft.
+          meaning: I’ll look up which vet is on call.

@@ -98,7 +98,7 @@ sections:
           meaning: At the barrier, by card.
         - countryCodes: [NL]
           target: Online, met uw kenteken.
-          meaning: Online, with your number plate.
+          meaning: Online, using your registration number.
         - target: Deze weg is tolvrij.
           meaning: There’s no toll on this road.
     ask-restricted-zone:
@@ -113,7 +113,7 @@ sections:
           meaning: Not in an old diesel, it’s a low-emission zone.
         - countryCodes: [BE]
           target: Controleer eerst of uw auto de lage-emissiezone in mag.
-          meaning: Check first whether your car may enter the low-emission zone.
+          meaning: Check first that your car is allowed in the low-emission zone.
     breath-test:
       speakerRole: staff
       target: Alcoholcontrole, wilt u even blazen?
@@ -123,6 +123,24 @@ sections:
           meaning: Yes, of course.
         - target: Kunt u voordoen hoe het moet?
           meaning: Can you show me how?
+    ask-road-open:
+      intent: ask_road_open
+      target: Is de weg open?
+      english: Is the road open?
+      responses:
+        - target: Ja, u kunt gewoon doorrijden.
+          meaning: Yes, you can drive straight through.
+        - target: Nee, volg de omleiding.
+          meaning: No, follow the diversion.
+    ask-snow-chains:
+      intent: ask_snow_chains
+      target: Heb ik sneeuwkettingen nodig?
+      english: Do I need snow chains?
+      responses:
+        - target: Nee, die heeft u hier niet nodig.
+          meaning: No, you don’t need them here.
+        - target: Alleen als u naar de Alpen rijdt.
+          meaning: Only if you’re driving to the Alps.
   Parking:
     ask-park-here:
       intent: ask_park_here
@@ -140,12 +158,12 @@ sections:
       responses:
         - countryCodes: [BE]
           target: Bij de automaat, met uw nummerplaat.
-          meaning: At the machine, with your number plate.
+          meaning: At the machine, using your registration number.
         - target: Bij het uitrijden.
           meaning: As you drive out.
         - countryCodes: [NL]
           target: Bij de automaat, met uw kenteken.
-          meaning: At the machine, with your registration number.
+          meaning: At the machine, using your registration number.
     ask-disabled-parking:
       intent: ask_disabled_parking
       target: Is er een gehandicaptenparkeerplaats?
@@ -171,7 +189,7 @@ sections:
         - target: Sorry, ik rijd meteen weg.
           meaning: Sorry, I’ll move right away.
         - target: Waar mag het wel?
-          meaning: Where can I?
+          meaning: Where can I stop, then?
     report-car-towed:
       intent: report_car_towed
       target: Ik denk dat mijn auto is weggesleept.
@@ -179,7 +197,7 @@ sections:
       responses:
         - countryCodes: [BE]
           target: Wat is uw nummerplaat?
-          meaning: What’s your number plate?
+          meaning: What’s your registration number?
           answers:
             - target: Ik schrijf het op.
               english: I’ll write it down.
@@ -195,6 +213,15 @@ sections:
               english: I’ll write it down.
             - target: Het staat op de sleutel.
               english: It’s on the key.
+    ask-move-car:
+      intent: ask_move_car
+      target: Kunt u uw auto verplaatsen? Ik kan er niet uit.
+      english: Could you move your car? I can’t get out.
+      responses:
+        - target: Sorry, ik zet hem meteen weg.
+          meaning: Sorry, I’ll move it right away.
+        - target: Dat is mijn auto niet.
+          meaning: That isn’t my car.
   Breakdowns:
     report-breakdown:
       intent: report_breakdown
@@ -283,4 +310,18 @@ sections:
         - target: Ja, ik pak de papieren.
           meaning: Yes, I’ll get the papers.
         - target: Ik wil liever de politie erbij.
-          meaning: I’d rather get the police.
+          meaning: I’d rather call the police.
+    report-keys-locked-in:
+      intent: report_keys_locked_in
+      target: De auto zit op slot en de sleutels liggen erin.
+      english: I’ve locked the keys in the car.
+      responses:
+        - target: Heeft u een reservesleutel?
+          meaning: Do you have a spare key?
+          answers:
+            - target: Ja, maar niet bij me.
+              english: Yes, but not with me.
+            - target: Nee.
+              english: No.
+        - target: Ik bel de pechhulp voor u.
+          meaning: I’ll ring the breakdown service for you.

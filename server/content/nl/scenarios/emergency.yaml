@@ -94,12 +94,12 @@ sections:
       english: Someone’s in the water!
       responses:
         - target: Waar? Wijs het aan!
-          meaning: Where? Point!
+          meaning: Where? Show me!
           answers:
             - target: Daar!
               english: There!
-            - target: Ik zie niemand meer!
-              english: I can’t see anyone any more!
+            - target: Ik zie de persoon niet meer!
+              english: I can’t see them any more!
         - target: Ik haal een reddingsboei.
           meaning: I’ll get a lifebuoy.
     been-accident:
@@ -109,8 +109,8 @@ sections:
         - target: Zijn er gewonden?
           meaning: Is anyone hurt?
           answers:
-            - target: Er is iemand gewond.
-              english: Someone is hurt.
+            - target: Ja, er is iemand gewond.
+              english: Yes, someone is hurt.
             - target: Nee, niemand.
               english: No, nobody.
             - target: Dat weet ik niet.
@@ -450,7 +450,7 @@ sections:
       english: I’ve fallen and can’t get up.
       responses:
         - target: Blijf liggen, ik haal hulp.
-          meaning: Stay lying down, I’ll get help.
+          meaning: Don’t get up, I’ll get help.
         - target: Heeft u uw hoofd gestoten?
           meaning: Did you hit your head?
           answers:
@@ -498,7 +498,7 @@ sections:
           meaning: Do you need an interpreter?
           answers:
             - target: Ja, een tolk Engels.
-              english: Yes, an English interpreter.
+              english: Yes, one who speaks English.
             - target: Nee, dank u.
               english: No, thank you.
     leave-alone:
@@ -512,7 +512,7 @@ sections:
           meaning: Do you need help?
           answers:
             - target: Ja, snel alstublieft!
-              english: Yes, quickly please!
+              english: Yes, please hurry!
             - target: Nee, dank u.
               english: No, thank you.
     being-followed:
@@ -526,7 +526,7 @@ sections:
           meaning: Shall I call the police?
           answers:
             - target: Ja, snel alstublieft!
-              english: Yes, quickly please!
+              english: Yes, please hurry!
             - target: Nee, dank u.
               english: No, thank you.
     use-phone:
@@ -548,7 +548,7 @@ sections:
           meaning: Do you need help?
           answers:
             - target: Ja, snel alstublieft!
-              english: Yes, quickly please!
+              english: Yes, please hurry!
             - target: Nee, dank u.
               english: No, thank you.
     report-assault:
@@ -693,7 +693,7 @@ sections:
         - target: Vraag het bij gevonden voorwerpen.
           meaning: Ask at lost property.
         - target: Waar bent u het laatst geweest?
-          meaning: Where were you last?
+          meaning: Where was the last place you went?
           answers:
             - target: Bij {place}.
               english: Near {place}.
@@ -715,3 +715,45 @@ sections:
               english: I’ll write it down.
         - target: Ik zoek het nummer voor u op.
           meaning: I’ll look up the number for you.
+  Staying safe:
+    shout-warning:
+      intent: shout_warning
+      target: Pas op!
+      english: Look out!
+      responses:
+        - target: Dank u wel!
+          meaning: Thank you!
+        - target: Dat scheelde weinig!
+          meaning: That was close!
+    ask-person-ok:
+      intent: ask_person_ok
+      target: Gaat het? Heeft u hulp nodig?
+      english: Are you all right? Do you need help?
+      responses:
+        - target: Het gaat wel, dank u.
+          meaning: I’m all right, thank you.
+        - target: Bel een ambulance, alstublieft.
+          meaning: Please call an ambulance.
+    ask-evacuation-route:
+      intent: ask_evacuation_route
+      target: Moeten we evacueren? Waar moeten we heen?
+      english: Do we need to evacuate? Where should we go?
+      responses:
+        - target: Ja, volg mij.
+          meaning: Yes, follow me.
+        - target: Nee, blijf binnen en sluit ramen en deuren.
+          meaning: No, stay inside and close the windows and doors.
+    ask-stay-for-safety:
+      intent: ask_stay_for_safety
+      target: Ik voel me niet veilig. Mag ik hier bij u blijven?
+      english: I don’t feel safe. Can I stay here with you?
+      responses:
+        - target: Natuurlijk, blijf maar hier.
+          meaning: Of course, stay here.
+        - target: Zal ik de politie bellen?
+          meaning: Shall I call the police?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.

@@ -53,7 +53,7 @@ sections:
         - target: Ja, twee steile trappen.
           meaning: Yes, two steep flights.
         - target: Nee, alles is gelijkvloers.
-          meaning: No, it’s all on the level.
+          meaning: No, it’s all on one level.
     need-linen:
       speakerRole: staff
       target: Wilt u beddengoed huren?
@@ -112,6 +112,24 @@ sections:
         - target: Nee, {fixture} werkt niet.
           meaning: No, {fixture} isn’t working.
           slots: {fixture: fixture=heating}
+    ask-barbecue-allowed:
+      intent: ask_barbecue_allowed
+      target: Mogen we hier barbecueën?
+      english: Can we have a barbecue here?
+      responses:
+        - target: Ja, maar niet op het gras.
+          meaning: Yes, but not on the grass.
+        - target: Nee, open vuur is verboden.
+          meaning: No, open fires aren’t allowed.
+    ask-deposit-return:
+      intent: ask_deposit_return
+      target: Wanneer krijg ik de borg terug?
+      english: When do I get the deposit back?
+      responses:
+        - target: Bij vertrek.
+          meaning: When you leave.
+        - target: Binnen twee weken, op uw rekening.
+          meaning: Within two weeks, by bank transfer.
   Problems:
     report-power-cut:
       intent: report_power_cut
@@ -121,7 +139,7 @@ sections:
         - target: Kijk even in de meterkast.
           meaning: Have a look in the meter cupboard.
         - target: De hele straat zit zonder.
-          meaning: The whole street is without.
+          meaning: The power’s off in the whole street.
     report-water-leak:
       intent: report_water_leak
       target: Er lekt water.
@@ -136,8 +154,8 @@ sections:
               english: In the bathroom.
             - target: In de keuken.
               english: In the kitchen.
-            - target: Uit het plafond.
-              english: From the ceiling.
+            - target: Het komt uit het plafond.
+              english: It’s coming through the ceiling.
     report-blocked-toilet:
       intent: report_blocked_toilet
       target: Het toilet zit verstopt.
@@ -187,7 +205,7 @@ sections:
       english: Is there a women-only dorm?
       responses:
         - target: Ja, daar is nog een bed vrij.
-          meaning: Yes, there’s a bed free in it.
+          meaning: Yes, and it still has a bed free.
         - target: Nee, alle zalen zijn gemengd.
           meaning: No, all the dorms are mixed.
     ask-use-kitchen:
@@ -198,7 +216,7 @@ sections:
         - target: Ja, als u zelf afwast.
           meaning: Yes, if you do your own washing-up.
         - target: We hebben geen keuken voor gasten.
-          meaning: We have no kitchen for guests.
+          meaning: We don’t have a guest kitchen.
     ask-camping-pitch:
       intent: ask_camping_pitch
       target: Heeft u plaats voor een tent?
@@ -222,7 +240,7 @@ sections:
         - target: Ja, voor dertig euro per nacht.
           meaning: Yes, for thirty euros a night.
         - target: Alleen nog zonder stroom.
-          meaning: Only without electricity now.
+          meaning: The only pitches left have no electricity.
     camping-cabin:
       answerInput: price
       target: Heeft u een trekkershut vrij?
@@ -232,3 +250,30 @@ sections:
           meaning: Yes, for one night.
         - target: Die zijn allemaal verhuurd.
           meaning: They’re all taken.
+    ask-showers:
+      intent: ask_showers
+      target: Waar zijn de douches?
+      english: Where are the showers?
+      responses:
+        - target: Naast de toiletten.
+          meaning: Next to the toilets.
+        - target: In het gebouw achter de receptie.
+          meaning: In the building behind reception.
+    ask-camper-service:
+      intent: ask_camper_service
+      target: Waar kan ik het toilet van de camper legen en water bijvullen?
+      english: Where can I empty the camper’s toilet and fill up with water?
+      responses:
+        - target: Bij de ingang, naast de slagboom.
+          meaning: At the entrance, next to the barrier.
+        - target: Dat kan hier helaas niet.
+          meaning: You can’t do that here, I’m afraid.
+    ask-overnight-parking:
+      intent: ask_overnight_parking
+      target: Mogen we hier in de camper overnachten?
+      english: Can we stay here overnight in the camper?
+      responses:
+        - target: Ja, voor één nacht.
+          meaning: Yes, for one night.
+        - target: Nee, alleen op een camping of camperplaats.
+          meaning: No, only at a campsite or motorhome stopover.

@@ -63,6 +63,7 @@ sections:
         - target: Niet in deze kamer.
           meaning: Not in this room.
     ground-floor-room:
+      intent: ask_ground_floor_room
       target: Heeft u een kamer op de begane grond?
       english: Do you have a ground-floor room?
       responses:
@@ -87,6 +88,77 @@ sections:
           meaning: We’ll set it up.
         - target: Daar is de kamer te klein voor.
           meaning: The room’s too small for that.
+    ask-adjacent-rooms:
+      intent: ask_adjacent_rooms
+      target: Kunnen we kamers naast elkaar krijgen?
+      english: Could we have rooms next to each other?
+      responses:
+        - target: Ja, dat regel ik.
+          meaning: Yes, I’ll arrange that.
+        - target: Nee, maar wel op dezelfde verdieping.
+          meaning: No, but they can be on the same floor.
+    ask-door-width:
+      intent: ask_door_width
+      target: Hoe breed is de deur?
+      english: How wide is the door?
+      responses:
+        - target: Negentig centimeter.
+          meaning: Ninety centimetres.
+        - target: Ik meet het even voor u op.
+          meaning: I’ll measure it for you.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Heeft u een kamer met een inloopdouche?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Ja, er is er nog één vrij.
+          meaning: Yes, there’s one left.
+        - target: Nee, alleen met een douche boven het bad.
+          meaning: No, only with a shower over the bath.
+  Your booking:
+    state-already-paid:
+      intent: state_already_paid
+      target: Ik heb al betaald.
+      english: I’ve already paid.
+      responses:
+        - target: Klopt, ik zie het staan.
+          meaning: That’s right, I can see it here.
+        - target: Heeft u een betaalbewijs?
+          meaning: Do you have proof of payment?
+          answers:
+            - target: Ja, op mijn telefoon.
+              english: Yes, on my phone.
+            - target: Nee, niet bij me.
+              english: No, not with me.
+    change-booking:
+      intent: change_booking
+      target: Kan ik mijn reservering wijzigen?
+      english: Can I change my booking?
+      responses:
+        - target: Ja, wat wilt u wijzigen?
+          meaning: Yes, what would you like to change?
+          answers:
+            - target: De datum.
+              english: The date.
+            - target: Het aantal personen.
+              english: The number of people.
+        - target: Dat moet via de website waar u geboekt heeft.
+          meaning: You have to do that on the website where you booked.
+    cancel-booking:
+      intent: cancel_booking
+      target: Ik wil graag mijn reservering annuleren.
+      english: I’d like to cancel my booking.
+      responses:
+        - target: Op welke naam staat die?
+          meaning: What name is it under?
+          answers:
+            - target: Op naam van {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - target: Dat kan niet meer gratis.
+          meaning: It’s too late to cancel free of charge.
   Checking in:
     check:
       target: Ik wil graag inchecken.
@@ -95,8 +167,8 @@ sections:
         - target: Wat is uw achternaam?
           meaning: What’s your surname?
           answers:
-            - target: Mijn naam is {name}.
-              english: My name is {name}.
+            - target: Mijn achternaam is {name}.
+              english: My surname is {name}.
               slots: {name: surname}
             - target: Ik schrijf het op.
               english: I’ll write it down.
@@ -226,6 +298,7 @@ sections:
         - target: Verderop zit een wasserette.
           meaning: There’s a launderette up the road.
     where-keep-bike:
+      intent: ask_bike_storage
       target: Waar kan mijn fiets staan?
       english: Where can I keep my bike?
       responses:
@@ -259,6 +332,24 @@ sections:
               english: Yes, please.
             - target: Nee, dank u.
               english: No, thank you.
+    ask-pool-hours:
+      intent: ask_pool_hours
+      target: Tot hoe laat is het zwembad open?
+      english: What time is the pool open until?
+      responses:
+        - target: Tot negen uur vanavond.
+          meaning: Until nine this evening.
+        - target: Het is vandaag gesloten.
+          meaning: It’s closed today.
+    ask-dry-clothes:
+      intent: ask_dry_clothes
+      target: Waar kan ik natte kleren en schoenen drogen?
+      english: Where can I dry wet clothes and boots?
+      responses:
+        - target: Beneden staat een droogrek.
+          meaning: There’s a drying rack downstairs.
+        - target: Bij de verwarming op uw kamer.
+          meaning: By the radiator in your room.
   Requests:
     extra-towels:
       intent: ask_more_towels
@@ -271,8 +362,8 @@ sections:
             - target: '{count}, graag.'
               english: '{count}, please.'
               slots: {count: number}
-            - target: Dat maakt niet uit.
-              english: It doesn’t matter.
+            - target: Eén per persoon.
+              english: One each.
         - target: Ik laat ze brengen.
           meaning: I’ll have them brought up.
     another-pillow:
@@ -298,8 +389,8 @@ sections:
             - target: Voor {country}.
               english: For {country}.
               slots: {country: country}
-            - target: Ik laat het u zien.
-              english: I’ll show you.
+            - target: Ik laat u de stekker zien.
+              english: I’ll show you the plug.
         - target: Nee, maar we verkopen ze wel.
           meaning: No, but we do sell them.
     wake-six:
@@ -314,8 +405,8 @@ sections:
             - target: Kamer {room}.
               english: Room {room}.
               slots: {room: room_number}
-            - target: Ik laat het u zien.
-              english: I’ll show you.
+            - target: Ik laat u mijn sleutel zien.
+              english: I’ll show you my key.
     ask-wake-up-call:
       intent: ask_wake_up_call
       target: Wilt u me om {time} wekken?
@@ -354,6 +445,24 @@ sections:
           meaning: Yes, it’ll be ready tomorrow.
         - target: Nee, maar er is een wasserette in de buurt.
           meaning: No, but there’s a launderette nearby.
+    ask-send-someone:
+      intent: ask_send_someone
+      target: Kunt u iemand sturen om ernaar te kijken?
+      english: Could you send someone to look at it?
+      responses:
+        - target: Ja, er komt zo iemand.
+          meaning: Yes, someone will be there shortly.
+        - target: Dat lukt pas morgen.
+          meaning: Not until tomorrow.
+    ask-keep-noise-down:
+      intent: ask_keep_noise_down
+      target: Kan het wat zachter, alstublieft?
+      english: Could you keep the noise down, please?
+      responses:
+        - target: Sorry, we zullen stiller zijn.
+          meaning: Sorry, we’ll be quieter.
+        - target: Het komt niet van ons.
+          meaning: It isn’t us.
   Problems:
     key-card-doesn:
       intent: report_key_fault
@@ -385,8 +494,8 @@ sections:
             - target: Kamer {room}.
               english: Room {room}.
               slots: {room: room_number}
-            - target: Ik laat het u zien.
-              english: I’ll show you.
+            - target: Ik laat u mijn sleutel zien.
+              english: I’ll show you my key.
         - target: We komen kijken.
           meaning: We’ll come and look.
     neighbours-very-noisy:
@@ -451,7 +560,7 @@ sections:
       english: The room hasn’t been cleaned.
       responses:
         - target: Excuses, ik stuur meteen iemand.
-          meaning: Apologies, I’ll send someone straight away.
+          meaning: I’m sorry, I’ll send someone straight away.
         - target: We maken alleen op verzoek schoon.
           meaning: We only clean on request.
     report-bed-bugs:
@@ -472,6 +581,21 @@ sections:
           meaning: Yes, there’s one free at the back.
         - target: Morgen pas, we zitten vol.
           meaning: Not until tomorrow, we’re full.
+    report-lost-room-key:
+      intent: report_lost_room_key
+      target: Ik ben mijn kamersleutel kwijt.
+      english: I’ve lost my room key.
+      responses:
+        - target: Wat is uw kamernummer?
+          meaning: What’s your room number?
+          answers:
+            - target: Kamer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Dat weet ik niet meer.
+              english: I can’t remember.
+        - target: U krijgt een nieuwe van me.
+          meaning: I’ll give you a new one.
   Checking out:
     when-check-out:
       intent: ask_checkout_time
@@ -571,8 +695,8 @@ sections:
             - target: Kamer {room}.
               english: Room {room}.
               slots: {room: room_number}
-            - target: Op naam van {name}.
-              english: In the name of {name}.
+            - target: De kamer staat op naam van {name}.
+              english: The room is in the name of {name}.
               slots: {name: surname}
         - target: Alles is betaald, goede reis.
           meaning: Everything’s paid, have a good journey.

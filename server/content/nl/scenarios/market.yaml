@@ -97,7 +97,7 @@ sections:
         - target: Ja, van een boer hier vlakbij.
           meaning: Yes, from a farmer close by.
         - target: Nee, uit het buitenland.
-          meaning: No, from abroad.
+          meaning: No, it’s imported.
     ask-handmade:
       intent: ask_handmade
       target: Is het met de hand gemaakt?
@@ -118,8 +118,8 @@ sections:
         - target: Voor vandaag? Dan neem ik rijpe.
           meaning: For today? Then I’ll pick ripe ones.
           answers:
-            - target: Ja, graag.
-              english: Yes, please.
+            - target: Ja, voor vandaag.
+              english: Yes, for today.
             - target: Voor {day}, graag.
               english: For {day}, please.
               slots: {day: day=tomorrow}
@@ -135,7 +135,7 @@ sections:
     little-over-all:
       speakerRole: staff
       target: Mag het ietsje meer zijn?
-      english: Is a little over all right?
+      english: Is it all right if it’s a little over?
       responses:
         - target: Ja, dat is goed.
           meaning: Yes, that’s fine.
@@ -154,7 +154,7 @@ sections:
             - target: Ja.
               english: Yes.
             - target: Nee, voor mezelf.
-              english: No, for myself.
+              english: No, it’s for me.
     try:
       target: Mag ik dit passen?
       english: May I try this on?
@@ -208,12 +208,12 @@ sections:
       english: A little more, please.
       responses:
         - target: Zo goed?
-          meaning: Like this?
+          meaning: Is that about right?
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
             - target: Nog iets meer.
-              english: A bit more still.
+              english: A bit more, please.
         - target: Dit is alles wat ik heb.
           meaning: This is all I have.
     ask-little-less:
@@ -222,14 +222,14 @@ sections:
       english: A little less, please.
       responses:
         - target: Zo goed?
-          meaning: Like this?
+          meaning: Is that about right?
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
             - target: Nog iets minder.
-              english: A bit less still.
+              english: A bit less, please.
         - target: Minder verkoop ik niet.
-          meaning: I don’t sell less than that.
+          meaning: That’s the smallest amount I sell.
     say-enough:
       intent: say_enough
       target: Zo is het genoeg, dank u.
@@ -262,7 +262,7 @@ sections:
         - target: Ja, de melk is gepasteuriseerd.
           meaning: Yes, the milk is pasteurised.
         - target: Nee, van rauwe melk.
-          meaning: No, with raw milk.
+          meaning: No, it’s made with raw milk.
         - target: Sorry, dat weet ik niet.
           meaning: Sorry, I don’t know.
     taste-piece-cheese:
@@ -270,14 +270,14 @@ sections:
       english: May I taste a piece of cheese?
       responses:
         - target: Jong, belegen of oud?
-          meaning: Young, mature or aged?
+          meaning: Mild, mature or extra mature?
           answers:
             - target: Jong, graag.
-              english: Young, please.
+              english: Mild, please.
             - target: Belegen, graag.
               english: Mature, please.
             - target: Oud, graag.
-              english: Aged, please.
+              english: Extra mature, please.
         - target: Pak maar van het plankje.
           meaning: Take some from the board.
     two-hundred-grams:
@@ -320,12 +320,12 @@ sections:
       english: A herring, please.
       responses:
         - target: Aan de staart of in stukjes?
-          meaning: By the tail or in pieces?
+          meaning: Whole, to eat by the tail, or chopped?
           answers:
             - target: Aan de staart.
-              english: By the tail.
+              english: Whole, by the tail.
             - target: In stukjes, graag.
-              english: In pieces, please.
+              english: Chopped, please.
         - target: Op een broodje?
           meaning: In a roll?
           answers:
@@ -398,14 +398,14 @@ sections:
         - target: Vooruit, verkocht.
           meaning: Go on then, sold.
         - target: Nee, dat is te weinig.
-          meaning: No, that’s too little.
+          meaning: No, that’s too low.
     say-too-expensive:
       intent: say_too_expensive
       target: Dat is me te duur.
       english: That’s too expensive for me.
       responses:
         - target: Wat wilt u ervoor geven?
-          meaning: What will you give for it?
+          meaning: What would you pay for it?
           answers:
             - target: '{amount}.'
               english: '{amount}.'
@@ -417,7 +417,7 @@ sections:
     ask-pack-for-travel:
       intent: ask_pack_for_travel
       target: Kunt u het inpakken voor de reis?
-      english: Can you pack it for travelling?
+      english: Can you wrap it for the journey?
       responses:
         - target: Ja, ik doe er extra papier om.
           meaning: Yes, I’ll put extra paper round it.

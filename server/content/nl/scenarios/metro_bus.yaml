@@ -72,7 +72,7 @@ sections:
       slots: {place: place=centre}
       responses:
         - target: Lijn vier.
-          meaning: Line four.
+          meaning: The number four.
         - target: Daar gaat geen bus heen.
           meaning: No bus goes there.
     ask-where-change:
@@ -100,7 +100,7 @@ sections:
       english: When does the last one leave?
       responses:
         - target: Om half één ’s nachts.
-          meaning: At half past midnight.
+          meaning: At half past twelve at night.
         - target: Die is al weg.
           meaning: It’s already gone.
     how-often-line:
@@ -205,10 +205,10 @@ sections:
       slots: {tickets: ticket_count}
       responses:
         - target: Voor één rit of voor de hele dag?
-          meaning: For one ride or the whole day?
+          meaning: For one journey or the whole day?
           answers:
             - target: Voor één rit.
-              english: For one ride.
+              english: For one journey.
             - target: Voor de hele dag.
               english: For the whole day.
         - target: Ik verkoop geen kaartjes.
@@ -233,10 +233,10 @@ sections:
       english: I’d like to top up this card.
       responses:
         - target: Met hoeveel?
-          meaning: By how much?
+          meaning: How much would you like to add?
           answers:
             - target: Met {amount}.
-              english: By {amount}.
+              english: '{amount}.'
               slots: {amount: top_up_amount}
             - target: Wat raadt u aan?
               english: What do you recommend?
@@ -293,7 +293,7 @@ sections:
       slots: {place: place}
       responses:
         - target: Ja, over vier haltes.
-          meaning: Yes, in four stops.
+          meaning: Yes, it’s four stops away.
         - target: Nee, ik kom er net vandaan.
           meaning: No, I’ve just come from there.
     which-door-board:
@@ -455,7 +455,7 @@ sections:
           meaning: No, there’s just a diversion.
     card-being-refused:
       target: Mijn pas wordt geweigerd.
-      english: My card is being refused.
+      english: My card is being declined.
       responses:
         - target: Haal hem uit het hoesje.
           meaning: Take it out of the holder.
@@ -493,3 +493,30 @@ sections:
           meaning: Ring the number on the machine.
         - target: Vraag uw geld terug bij de klantenservice.
           meaning: Ask customer service for a refund.
+    report-ticket-gate-fault:
+      intent: report_ticket_gate_fault
+      target: Het poortje gaat niet open met mijn kaartje.
+      english: My ticket won’t open the gate.
+      responses:
+        - target: Ik doe het voor u open.
+          meaning: I’ll open it for you.
+        - target: Dit kaartje is niet meer geldig.
+          meaning: This ticket is no longer valid.
+    report-missed-stop:
+      intent: report_missed_stop
+      target: Ik ben mijn halte voorbij. Hoe kom ik terug?
+      english: I’ve missed my stop. How do I get back?
+      responses:
+        - target: Stap bij de volgende uit en neem dezelfde lijn terug.
+          meaning: Get off at the next one and take the same line back.
+        - target: U kunt teruglopen, het is niet ver.
+          meaning: You can walk back, it isn’t far.
+    ask-where-pay-fine:
+      intent: ask_where_pay_fine
+      target: Waar en hoe betaal ik de boete?
+      english: Where and how do I pay the fine?
+      responses:
+        - target: U kunt nu met de kaart betalen.
+          meaning: You can pay by card now.
+        - target: Dat staat in de brief die u krijgt.
+          meaning: It will be in the letter you receive.

@@ -97,7 +97,7 @@ sections:
         - target: Ja, één persoon.
           meaning: Yes, one person.
         - target: Heeft u daar een pas voor?
-          meaning: Do you have a card for that?
+          meaning: Do you have a carer’s card?
           answers:
             - target: Ja, alstublieft.
               english: Yes, here you are.
@@ -149,7 +149,7 @@ sections:
             - target: In het Engels, graag.
               english: In English, please.
             - target: Dat maakt niet uit.
-              english: It doesn’t matter.
+              english: I don’t mind.
         - target: Alleen in de app.
           meaning: Only in the app.
     audio-guide-english:
@@ -269,15 +269,15 @@ sections:
     what-must-not:
       intent: ask_museum_highlights
       target: Wat mag ik echt niet missen?
-      english: What must I not miss?
+      english: What shouldn’t I miss?
       responses:
         - target: De grote zaal.
           meaning: The great hall.
-        - target: Houdt u van oud of modern?
-          meaning: Do you like old or modern?
+        - target: Houdt u van oude of moderne kunst?
+          meaning: Do you prefer older or modern art?
           answers:
             - target: Van oude kunst.
-              english: Old art.
+              english: Older art.
             - target: Van moderne kunst.
               english: Modern art.
     take-photos:

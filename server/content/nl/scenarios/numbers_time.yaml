@@ -19,8 +19,8 @@ sections:
           answers:
             - target: Ja.
               english: Yes.
-            - target: Nog niet.
-              english: Not yet.
+            - target: Nee, er komt nog iets bij.
+              english: No, there’s something else.
     four-five-six:
       target: Vier, vijf, zes.
       english: Four, five, six.
@@ -161,7 +161,7 @@ sections:
         - target: Ja, per persoon.
           meaning: Yes, per person.
         - target: Nee, voor iedereen samen.
-          meaning: No, for everyone together.
+          meaning: No, that’s for all of you.
     show-amount:
       answerInput: price
       target: Kunt u het bedrag laten zien?
@@ -184,6 +184,15 @@ sections:
               english: Tens, please.
         - target: Zo veel heb ik niet.
           meaning: I don’t have that much.
+    ask-price-includes:
+      intent: ask_price_includes
+      target: Wat is er bij de prijs inbegrepen?
+      english: What’s included in the price?
+      responses:
+        - target: Alles, er komt niets bij.
+          meaning: Everything, there’s nothing extra to pay.
+        - target: Alleen wat hier staat.
+          meaning: Only what’s listed here.
   Time:
     what-time:
       intent: ask_time
@@ -211,14 +220,6 @@ sections:
           meaning: At nine.
         - target: Om half tien.
           meaning: At half past nine.
-    quarter-eight-possible:
-      target: Kan het om kwart voor acht?
-      english: Is quarter to eight possible?
-      responses:
-        - target: Dat kan.
-          meaning: That’s possible.
-        - target: Liever om acht uur.
-          meaning: Eight would be better.
     morning-evening:
       target: In de ochtend of in de avond?
       english: In the morning or in the evening?
@@ -246,27 +247,6 @@ sections:
           meaning: Thanks for letting us know.
         - target: Langer kunnen we niet wachten.
           meaning: We can’t wait any longer than that.
-    earlier:
-      answerInput: time
-      target: Kan het eerder?
-      english: Can it be earlier?
-      responses:
-        - target: Ja, om twaalf uur kan het al.
-          meaning: Yes, as early as twelve.
-        - target: Nee, alleen later.
-          meaning: No, only later.
-    what-time-suits:
-      speakerRole: staff
-      target: Hoe laat komt het u uit?
-      english: What time suits you?
-      responses:
-        - target: Rond één uur.
-          meaning: Around one.
-        - target: Zo vroeg mogelijk.
-          meaning: As early as possible.
-        - target: Om {time}.
-          meaning: At {time}.
-          slots: {time: time}
     ask-closing-time:
       intent: ask_closing_time
       target: Hoe laat sluit u?
@@ -285,6 +265,55 @@ sections:
           meaning: Twenty minutes.
         - target: Dat is moeilijk te zeggen.
           meaning: That’s hard to say.
+  Arranging a time:
+    what-time-suits:
+      speakerRole: staff
+      target: Hoe laat komt het u uit?
+      english: What time suits you?
+      responses:
+        - target: Rond één uur.
+          meaning: Around one.
+        - target: Zo vroeg mogelijk.
+          meaning: As early as possible.
+        - target: Om {time}.
+          meaning: At {time}.
+          slots: {time: time}
+    quarter-eight-possible:
+      target: Kan het om kwart voor acht?
+      english: Is quarter to eight possible?
+      responses:
+        - target: Dat kan.
+          meaning: That’s possible.
+        - target: Liever om acht uur.
+          meaning: Eight would be better.
+    earlier:
+      intent: ask_earlier_time
+      answerInput: time
+      target: Kan het eerder?
+      english: Could we make it earlier?
+      responses:
+        - target: Ja, om twaalf uur kan het al.
+          meaning: Yes, as early as twelve.
+        - target: Nee, alleen later.
+          meaning: No, only later.
+    ask-later-time:
+      intent: ask_later_time
+      target: Kan het ook later?
+      english: Is there anything later?
+      responses:
+        - target: Ja, om vier uur.
+          meaning: Yes, at four.
+        - target: Nee, later kan niet.
+          meaning: No, there’s nothing later.
+    ask-return-time:
+      intent: ask_return_time
+      target: Hoe laat moeten we terug zijn?
+      english: What time do we need to be back?
+      responses:
+        - target: Uiterlijk om vijf uur.
+          meaning: By five at the latest.
+        - target: Wanneer u maar wilt.
+          meaning: Whenever you like.
   Days:
     today-tomorrow:
       target: Vandaag of morgen?

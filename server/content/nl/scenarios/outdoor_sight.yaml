@@ -80,7 +80,7 @@ sections:
         - target: Nee, het is helemaal vlak.
           meaning: No, it’s completely flat.
         - target: Het is wel modderig.
-          meaning: It’s muddy, though.
+          meaning: It’s quite muddy.
     ask-trail-length:
       intent: ask_trail_length
       target: Hoe lang is de wandeling?
@@ -102,7 +102,7 @@ sections:
     stay-on-path:
       speakerRole: staff
       target: Wilt u op het pad blijven?
-      english: Would you keep to the path?
+      english: Would you keep to the path, please?
       responses:
         - target: Sorry, dat wist ik niet.
           meaning: Sorry, I didn’t know.
@@ -124,6 +124,24 @@ sections:
               english: I don’t know.
         - target: Er is hulp onderweg.
           meaning: Help is on its way.
+    ask-easy-route:
+      intent: ask_easy_route
+      target: Welke routes zijn makkelijk?
+      english: Which routes are easy?
+      responses:
+        - target: De groene route is kort en vlak.
+          meaning: The green route is short and flat.
+        - target: Ik wijs ze aan op de kaart.
+          meaning: I’ll show you on the map.
+    ask-restrain-dog:
+      intent: ask_restrain_dog
+      target: Wilt u uw hond even vasthouden?
+      english: Please hold on to your dog.
+      responses:
+        - target: Sorry, ik doe hem aan de lijn.
+          meaning: Sorry, I’ll put him on the lead.
+        - target: Hij doet niets, hoor.
+          meaning: Don’t worry, he’s harmless.
   Taking a break:
     ask-refill-water:
       intent: ask_refill_water
@@ -131,7 +149,7 @@ sections:
       english: Where can I fill my water bottle?
       responses:
         - target: Bij de ingang is een tappunt.
-          meaning: There’s a drinking tap at the entrance.
+          meaning: There’s a drinking-water tap at the entrance.
         - target: Vraag het even in het café.
           meaning: Ask in the café.
     ask-picnic:
@@ -202,7 +220,7 @@ sections:
       english: May I fly a drone here?
       responses:
         - target: Nee, dat is hier verboden.
-          meaning: No, that’s forbidden here.
+          meaning: No, that isn’t allowed here.
         - target: Kijk eerst op de officiële dronekaart.
           meaning: Check the official drone map first.
     walk-in-bulb-field:
@@ -213,7 +231,7 @@ sections:
         - target: Nee, blijf aan de rand.
           meaning: No, stay at the edge.
         - target: Alleen in de pluktuin.
-          meaning: Only in the picking garden.
+          meaning: Only in the pick-your-own garden.
     no-cycling:
       speakerRole: staff
       target: U mag hier niet fietsen.
@@ -223,3 +241,70 @@ sections:
           meaning: Sorry, I’ll get off.
         - target: Waar kan ik de fiets neerzetten?
           meaning: Where can I leave the bike?
+  Sports:
+    ask-equipment-hire:
+      intent: ask_equipment_hire
+      target: Kan ik het materiaal hier huren?
+      english: Can I hire the equipment here?
+      responses:
+        - target: Ja, voor hoe lang?
+          meaning: Yes, for how long?
+          answers:
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count}
+            - target: De hele dag.
+              english: The whole day.
+        - target: Nee, dat moet u zelf meenemen.
+          meaning: No, you have to bring your own.
+    ask-beginner-suitable:
+      intent: ask_beginner_suitable
+      target: Is het geschikt voor beginners?
+      english: Is it suitable for beginners?
+      responses:
+        - target: Ja, u krijgt eerst uitleg.
+          meaning: Yes, you’ll be shown what to do first.
+        - target: Nee, u heeft wat ervaring nodig.
+          meaning: No, you need some experience.
+    ask-lesson-in-english:
+      intent: ask_lesson_in_english
+      target: Kan ik een les in het Engels boeken?
+      english: Can I book a lesson in English?
+      responses:
+        - target: Ja, voor welke dag?
+          meaning: Yes, for which day?
+          answers:
+            - target: Voor {day}.
+              english: For {day}.
+              slots: {day: day=tomorrow}
+            - target: Dat maakt niet uit.
+              english: I don’t mind.
+        - target: Alle lessen zitten vol.
+          meaning: All the lessons are full.
+    ask-bigger-boots:
+      intent: ask_bigger_boots
+      target: Deze schoenen zitten te strak.
+      english: These boots are too tight.
+      responses:
+        - target: Ik haal een maat groter.
+          meaning: I’ll get the next size up.
+        - target: Groter hebben we ze niet.
+          meaning: We don’t have them any bigger.
+    ask-borrow-bike-pump:
+      intent: ask_borrow_bike_pump
+      target: Mijn fiets heeft een lekke band. Heeft u een pomp?
+      english: My bike has a flat tyre. Do you have a pump?
+      responses:
+        - target: Ja, ik pak hem even.
+          meaning: Yes, I’ll just get it.
+        - target: Nee, maar verderop zit een fietsenmaker.
+          meaning: No, but there’s a bike repair shop further on.
+    ask-lifeguard:
+      intent: ask_lifeguard
+      target: Is er hier een strandwacht of badmeester?
+      english: Is there a lifeguard here?
+      responses:
+        - target: Ja, tot zes uur.
+          meaning: Yes, until six.
+        - target: Nee, hier is geen toezicht.
+          meaning: No, there’s no lifeguard here.

@@ -108,18 +108,18 @@ sections:
             - target: Ja.
               english: Yes.
             - target: Nee, bijna niet.
-              english: No, hardly.
+              english: No, hardly at all.
     keep-coughing:
       target: Ik moet steeds hoesten.
       english: I keep coughing.
       responses:
         - target: Droog of met slijm?
-          meaning: Dry or with phlegm?
+          meaning: Is it dry or chesty?
           answers:
             - target: Droog.
               english: Dry.
             - target: Met slijm.
-              english: With phlegm.
+              english: Chesty.
         - target: Bent u ook benauwd?
           meaning: Are you short of breath too?
           answers:
@@ -140,14 +140,14 @@ sections:
       target: Mijn kind heeft koorts.
       english: My child has a fever.
       responses:
-        - target: Hoe oud en hoe zwaar?
-          meaning: What age and weight?
+        - target: Hoe oud is uw kind, en hoeveel weegt het?
+          meaning: How old is your child, and how much do they weigh?
           answers:
             - target: Mijn kind is {age} jaar en weegt {weight}.
               english: My child is {age} and weighs {weight}.
               slots: {age: child_age=3, weight: body_weight}
-            - target: Nog geen jaar oud, en {weight}.
-              english: Under a year old, and {weight}.
+            - target: Mijn kind is nog geen jaar en weegt {weight}.
+              english: My child is under a year old and weighs {weight}.
               slots: {weight: baby_weight}
         - target: Bel bij een baby altijd de dokter.
           meaning: With a baby, always ring the doctor.
@@ -199,8 +199,8 @@ sections:
           answers:
             - target: Ja, vaak.
               english: Yes, often.
-            - target: Nee, dit is nieuw.
-              english: No, this is new.
+            - target: Nee, dit is de eerste keer.
+              english: No, this is the first time.
     suffering-hay-fever:
       target: Ik heb last van hooikoorts.
       english: I’m suffering from hay fever.
@@ -242,6 +242,57 @@ sections:
               english: No.
         - target: Dit kan de klachten verlichten.
           meaning: This may ease the symptoms.
+  Your health:
+    state-diabetes:
+      intent: state_diabetes
+      target: Ik heb diabetes.
+      english: I have diabetes.
+      responses:
+        - target: Gebruikt u insuline?
+          meaning: Do you use insulin?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
+        - target: Daar houd ik rekening mee.
+          meaning: I’ll take that into account.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Ik denk dat ik een allergische reactie heb.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Bent u benauwd, of is uw keel of tong gezwollen?
+          meaning: Are you short of breath, or is your throat or tongue swollen?
+          answers:
+            - target: Ja, bel een ambulance!
+              english: Yes, call an ambulance!
+            - target: Nee.
+              english: No.
+        - target: Laat er meteen een dokter naar kijken.
+          meaning: Have a doctor look at it right away.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Mijn dochter heeft koorts.
+      english: My daughter has a fever.
+      responses:
+        - target: Hoe oud is ze?
+          meaning: How old is she?
+          answers:
+            - target: Ze is {age} jaar.
+              english: She’s {age}.
+              slots: {age: child_age=5}
+            - target: Nog geen jaar.
+              english: Under a year old.
+        - target: Hoe lang al?
+          meaning: For how long?
+          answers:
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count}
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=two_days}
   Skin and injuries:
     looking-blister-plasters:
       intent: ask_blister_plasters
@@ -269,7 +320,7 @@ sections:
             - target: Ja, natuurlijk.
               english: Yes, of course.
             - target: Liever niet.
-              english: I’d rather not.
+              english: I’d rather you didn’t.
     report-swollen-bite:
       intent: report_swollen_bite
       target: Ik ben door een insect gestoken en de plek is opgezwollen.
@@ -435,7 +486,7 @@ sections:
         - target: Ik schrijf de dosering voor u op.
           meaning: I’ll write down the dose for you.
         - target: Volg wat er op het etiket staat.
-          meaning: Follow what it says on the label.
+          meaning: Follow the instructions on the label.
     how-often-should:
       answerInput: dose
       target: Hoe vaak moet ik dit innemen?
@@ -520,7 +571,7 @@ sections:
         - target: Dat controleer ik eerst.
           meaning: I’ll check that first.
         - target: Nee, dat gaat niet samen.
-          meaning: No, they mustn’t be combined.
+          meaning: No, you mustn’t take them together.
   Other needs:
     need-emergency-contraception:
       intent: ask_morning_after_pill
@@ -530,11 +581,11 @@ sections:
         - target: Hoe lang is het geleden?
           meaning: How long ago was it?
           answers:
-            - target: '{hours}.'
-              english: '{hours}.'
+            - target: '{hours} geleden.'
+              english: '{hours} ago.'
               slots: {hours: hour_count}
-            - target: '{duration}.'
-              english: '{duration}.'
+            - target: '{duration} geleden.'
+              english: '{duration} ago.'
               slots: {duration: recent_duration}
         - target: Die kan zonder recept.
           meaning: That needs no prescription.

@@ -10,10 +10,10 @@ sections:
     prepaid-or-contract:
       speakerRole: staff
       target: Wilt u prepaid of een abonnement?
-      english: Would you like prepaid or a contract?
+      english: Would you like pay-as-you-go or a contract?
       responses:
         - target: Prepaid, graag.
-          meaning: Prepaid, please.
+          meaning: Pay-as-you-go, please.
         - target: Ik blijf maar {duration}.
           meaning: I’m only staying for {duration}.
           slots: {duration: duration}
@@ -80,7 +80,7 @@ sections:
       responses:
         - countryCodes: [NL]
           target: Voor prepaid niet.
-          meaning: Not for prepaid.
+          meaning: Not for pay-as-you-go.
         - countryCodes: [BE]
           target: Ja, registratie is verplicht.
           meaning: Yes, registration is compulsory.
@@ -118,7 +118,7 @@ sections:
             - target: Het laagste bedrag.
               english: The smallest amount.
         - target: Van welke provider?
-          meaning: With which network?
+          meaning: Which network are you on?
           answers:
             - target: Ik laat het u zien.
               english: I’ll show you.
@@ -132,7 +132,7 @@ sections:
         - target: Zet uw telefoon eens uit en weer aan.
           meaning: Try turning your phone off and on again.
         - target: Uw bundel is op.
-          meaning: Your bundle has run out.
+          meaning: You’ve used up your allowance.
   Accessories:
     which-phone:
       speakerRole: staff
@@ -163,13 +163,13 @@ sections:
       english: Do you sell plug adapters?
       responses:
         - target: Voor een stekker uit welk land?
-          meaning: For a plug from which country?
+          meaning: Which country is your plug from?
           answers:
             - target: Uit {country}.
               english: From {country}.
               slots: {country: country}
-            - target: Ik laat het u zien.
-              english: I’ll show you.
+            - target: Ik laat u de stekker zien.
+              english: I’ll show you the plug.
         - target: Probeer het op het station.
           meaning: Try the station.
     buy-power-bank:
@@ -178,7 +178,7 @@ sections:
       english: Do you sell power banks?
       responses:
         - target: Ja, ze hangen daar.
-          meaning: Yes, they’re hanging over there.
+          meaning: Yes, they’re over there.
         - target: Die zijn uitverkocht.
           meaning: They’ve sold out.
     bike-phone-holder:
@@ -242,9 +242,9 @@ sections:
           meaning: Not until tomorrow.
     keep-photos:
       target: Blijven mijn foto’s bewaard?
-      english: Will my photos be kept?
+      english: Will I still have my photos?
       responses:
         - target: Normaal gesproken wel.
-          meaning: Normally, yes.
+          meaning: Usually, yes.
         - target: Dat kan ik niet garanderen.
           meaning: I can’t guarantee that.

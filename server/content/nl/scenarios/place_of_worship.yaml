@@ -58,7 +58,7 @@ sections:
     ask-worship-step-free:
       intent: ask_worship_step_free
       target: Is er een ingang voor rolstoelen?
-      english: Is there a way in for wheelchairs?
+      english: Is there a wheelchair entrance?
       responses:
         - target: Ja, ik doe de zijdeur open.
           meaning: Yes, I’ll open the side door.
@@ -130,14 +130,14 @@ sections:
         - target: Ja, loopt u maar door.
           meaning: Yes, go on through.
         - target: Dat is alleen voor wie komt bidden.
-          meaning: That’s only for those who come to pray.
+          meaning: That’s reserved for worshippers.
     ask-building-age:
       intent: ask_building_age
       target: Hoe oud is dit gebouw?
       english: How old is this building?
       responses:
         - target: Ongeveer zeshonderd jaar.
-          meaning: About six hundred years.
+          meaning: About six hundred years old.
         - target: Het staat in deze folder.
           meaning: It’s in this leaflet.
     climb-tower:
@@ -164,7 +164,7 @@ sections:
         - target: In de collectebus bij de uitgang.
           meaning: In the collection box by the exit.
         - target: Het kan ook met de kaart.
-          meaning: You can do it by card too.
+          meaning: You can give by card too.
   Worship:
     ask-service-time:
       intent: ask_service_time

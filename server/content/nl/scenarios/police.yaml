@@ -125,6 +125,29 @@ sections:
           meaning: I’ll have a look for you.
         - target: Voor gevonden voorwerpen moet u bij de gemeente zijn.
           meaning: Lost property is handled by the council.
+    report-lost-dog:
+      intent: report_lost_dog
+      target: Mijn hond is weggelopen. Heeft u hem gezien?
+      english: My dog has run away. Have you seen it?
+      responses:
+        - target: Nee, bel het dierenasiel eens.
+          meaning: No, try ringing the animal shelter.
+        - target: Heeft u een foto?
+          meaning: Do you have a photo?
+          answers:
+            - target: Ja, op mijn telefoon.
+              english: Yes, on my phone.
+            - target: Nee, niet bij me.
+              english: No, not with me.
+    ask-security-cameras:
+      intent: ask_security_cameras
+      target: Hangen hier bewakingscamera’s?
+      english: Are there security cameras here?
+      responses:
+        - target: Ja, de politie kan de beelden opvragen.
+          meaning: Yes, the police can request the footage.
+        - target: Nee, hier niet.
+          meaning: No, not here.
   Details:
     when-happened:
       speakerRole: staff
@@ -171,7 +194,7 @@ sections:
     describe-item-colour:
       intent: describe_item_colour
       target: De kleur is {colour}.
-      english: The colour is {colour}.
+      english: It’s {colour}.
       slots: {colour: colour}
       responses:
         - target: Welk merk is het?
@@ -270,9 +293,42 @@ sections:
       english: I need a copy of the report for my insurance.
       responses:
         - target: Die krijgt u zo mee.
-          meaning: You can take one with you shortly.
+          meaning: I’ll give you one in a moment.
         - target: We sturen die per mail.
           meaning: We’ll send it by email.
+  Next steps:
+    ask-form-help:
+      intent: ask_form_help
+      target: Kunt u me helpen dit formulier in te vullen?
+      english: Could you help me fill in this form?
+      responses:
+        - target: Ja, we doen het samen.
+          meaning: Yes, we’ll do it together.
+        - target: Mijn collega helpt u zo.
+          meaning: My colleague will help you shortly.
+    ask-contact-if-found:
+      intent: ask_contact_if_found
+      target: Wilt u contact met me opnemen als het gevonden wordt?
+      english: Please contact me if it’s found.
+      responses:
+        - target: Ja, hoe kunnen we u bereiken?
+          meaning: Yes, how can we reach you?
+          answers:
+            - target: Ik schrijf mijn nummer op.
+              english: I’ll write down my number.
+            - target: Per mail, graag.
+              english: By email, please.
+        - target: U kunt beter zelf over een paar dagen bellen.
+          meaning: It’s best to ring us in a few days.
+    ask-passport-photos:
+      intent: ask_passport_photos
+      target: Waar kan ik pasfoto’s laten maken?
+      english: Where can I get passport photos?
+      responses:
+        - target: Bij de fotograaf in het centrum.
+          meaning: At the photographer’s in the centre.
+        - target: Op het station staat een fotohokje.
+          meaning: There’s a photo booth at the station.
   Being stopped:
     show-identification:
       speakerRole: staff

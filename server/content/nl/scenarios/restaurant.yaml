@@ -16,7 +16,7 @@ sections:
       slots: {people: person_count, day: day=tomorrow, time: time=20:00}
       responses:
         - target: Op welke naam?
-          meaning: In what name?
+          meaning: What name shall I put it under?
           answers:
             - target: Op naam van {name}.
               english: In the name of {name}.
@@ -24,7 +24,7 @@ sections:
             - target: Ik schrijf het op.
               english: I’ll write it down.
         - target: Dan zitten we helaas vol.
-          meaning: We’re full then, I’m afraid.
+          meaning: We’re fully booked then, I’m afraid.
     book-tomorrow-evening:
       target: Ik wil graag reserveren voor morgenavond.
       english: I’d like to book for tomorrow evening.
@@ -111,7 +111,7 @@ sections:
         - target: Ik zet er een stoel bij.
           meaning: I’ll add a chair.
         - target: Wilt u wachten met bestellen?
-          meaning: Do you want to wait to order?
+          meaning: Would you like to wait before ordering?
           answers:
             - target: Ja, graag.
               english: Yes, please.
@@ -135,6 +135,20 @@ sections:
           meaning: Yes, I’ll take a chair away.
         - target: Alleen op het terras.
           meaning: Only on the terrace.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Ik ben alleen.
+      english: It’s just me.
+      responses:
+        - target: Prima, loopt u maar mee.
+          meaning: That’s fine, follow me.
+        - target: Is een plek aan de bar ook goed?
+          meaning: Is a seat at the bar all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever aan een tafel.
+              english: I’d prefer a table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -186,7 +200,7 @@ sections:
         - target: Ja, van drie gangen.
           meaning: Yes, three courses.
         - target: Nee, alleen losse gerechten.
-          meaning: No, only individual dishes.
+          meaning: No, only à la carte.
     come-chips:
       target: Zit er friet bij?
       english: Does it come with chips?
@@ -218,14 +232,39 @@ sections:
       english: Could you make something plain for my child?
       responses:
         - target: Is pasta zonder saus goed?
-          meaning: Is pasta without sauce all right?
+          meaning: Is plain pasta all right?
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Liever niet.
-              english: I’d rather not.
+            - target: Liever iets anders.
+              english: Something else would be better.
         - target: Alleen wat er op de kaart staat.
           meaning: Only what’s on the menu.
+    ask-more-time-to-order:
+      intent: ask_more_time_to_order
+      target: We hebben nog een paar minuten nodig.
+      english: We need a few more minutes.
+      responses:
+        - target: Geen probleem, ik kom zo terug.
+          meaning: No problem, I’ll come back shortly.
+        - target: Wilt u alvast iets drinken?
+          meaning: Would you like a drink in the meantime?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Zit hier suiker in?
+      english: Is there sugar in this?
+      responses:
+        - target: Ja, er zit suiker in.
+          meaning: Yes, there’s sugar in it.
+        - target: Nee, er is geen suiker toegevoegd.
+          meaning: No, there’s no added sugar.
+        - target: Dat weet ik niet, ik vraag het in de keuken.
+          meaning: I don’t know, I’ll ask the kitchen.
   Drinks:
     drink-start:
       speakerRole: staff
@@ -240,7 +279,8 @@ sections:
       target: Een fles water, alstublieft.
       english: A bottle of water, please.
       responses:
-        - target: Plat of bruisend?
+        - countryCodes: [BE]
+          target: Plat of bruisend?
           meaning: Still or sparkling?
           answers:
             - target: Plat, graag.
@@ -254,7 +294,15 @@ sections:
               english: '{count}, please.'
               slots: {count: number}
             - target: Voor iedereen één.
-              english: One for everyone.
+              english: One each.
+        - countryCodes: [NL]
+          target: Met of zonder koolzuur?
+          meaning: Sparkling or still?
+          answers:
+            - target: Met koolzuur, graag.
+              english: Sparkling, please.
+            - target: Zonder koolzuur, graag.
+              english: Still, please.
     which-wine-goes:
       target: Welke wijn past hierbij?
       english: Which wine goes with this?
@@ -279,7 +327,8 @@ sections:
           meaning: We only serve bottled water.
     order-bottled-water:
       intent: order_bottled_water
-      target: Een fles plat water, graag.
+      countryCodes: [NL]
+      target: Een fles water zonder koolzuur, graag.
       english: A bottle of still water, please.
       responses:
         - target: Groot of klein?
@@ -289,6 +338,21 @@ sections:
               english: Large, please.
             - target: Klein, graag.
               english: Small, please.
+        - target: Komt eraan.
+          meaning: Coming up.
+    still-water-flanders:
+      intent: order_bottled_water
+      countryCodes: [BE]
+      target: Een fles plat water, graag.
+      english: A bottle of still water, please.
+      responses:
+        - target: Een kleine of een grote?
+          meaning: Small or large?
+          answers:
+            - target: Een kleine, graag.
+              english: Small, please.
+            - target: Een grote, graag.
+              english: Large, please.
         - target: Komt eraan.
           meaning: Coming up.
   Ordering:
@@ -337,7 +401,8 @@ sections:
       target: Ik wil graag de mosselen.
       english: I’d like the mussels.
       responses:
-        - target: Natuur of in witte wijn?
+        - countryCodes: [BE]
+          target: Natuur of in witte wijn?
           meaning: Plain or in white wine?
           answers:
             - target: Natuur, graag.
@@ -346,6 +411,14 @@ sections:
               english: In white wine, please.
         - target: Het is nog geen mosselseizoen.
           meaning: They’re not in season yet.
+        - countryCodes: [NL]
+          target: Naturel of in witte wijn?
+          meaning: Plain or in white wine?
+          answers:
+            - target: Naturel, graag.
+              english: Plain, please.
+            - target: In witte wijn, graag.
+              english: In white wine, please.
     how-steak:
       speakerRole: staff
       target: Hoe wilt u de biefstuk?
@@ -355,14 +428,6 @@ sections:
           meaning: Medium, please.
         - target: Doorbakken, graag.
           meaning: Well done, please.
-    sauce-come-side:
-      target: Kan de saus apart?
-      english: Can the sauce come on the side?
-      responses:
-        - target: Ik geef het door.
-          meaning: I’ll pass that on.
-        - target: Het vlees ligt er al in.
-          meaning: The meat’s already in it.
     share:
       intent: order_to_share
       target: Kunnen we dit delen?
@@ -420,14 +485,71 @@ sections:
       english: Medium rare, please.
       responses:
         - target: Dus nog rood van binnen?
-          meaning: So still red inside?
+          meaning: So still red in the middle?
           answers:
             - target: Ja, dat klopt.
               english: Yes, that’s right.
             - target: Iets meer doorbakken, graag.
-              english: A little more cooked, please.
+              english: Cooked a little more, please.
         - target: Dit serveren we alleen doorbakken.
           meaning: We only serve this well done.
+  Requests:
+    sauce-come-side:
+      intent: ask_sauce_on_side
+      target: Kan de saus apart?
+      english: Can the sauce come on the side?
+      responses:
+        - target: Ik geef het door.
+          meaning: I’ll pass that on.
+        - target: Het vlees ligt er al in.
+          meaning: The meat’s already in it.
+    ask-little-salt:
+      intent: ask_little_salt
+      target: Met heel weinig zout, alstublieft.
+      english: With very little salt, please.
+      responses:
+        - target: Ik geef het door aan de keuken.
+          meaning: I’ll tell the kitchen.
+        - target: Het zout zit er helaas al in.
+          meaning: It’s already salted, I’m afraid.
+    ask-move-chair:
+      intent: ask_move_chair
+      target: Wilt u deze stoel even weghalen?
+      english: Could you take this chair away, please?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Aan die tafel heeft u meer ruimte.
+          meaning: You’ll have more room at that table.
+    ask-dog-water:
+      intent: ask_dog_water
+      target: Heeft u wat water voor mijn hond?
+      english: Could my dog have some water?
+      responses:
+        - target: Ja, ik haal een bakje.
+          meaning: Yes, I’ll get a bowl.
+        - target: Bij de deur staat een waterbak.
+          meaning: There’s a water bowl by the door.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Alleen pasta of rijst, zonder saus, graag.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Ja, dat kan.
+          meaning: Yes, we can do that.
+        - target: Dat hebben we helaas niet.
+          meaning: We don’t have either, I’m afraid.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Kan ik een salade krijgen in plaats van het bijgerecht?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Ja, tegen een kleine toeslag.
+          meaning: Yes, for a small extra charge.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
   During the meal:
     everything-all-right:
       speakerRole: staff
@@ -509,6 +631,23 @@ sections:
               english: Yes, please.
             - target: Nee, dank u.
               english: No, thank you.
+    wish-good-meal:
+      target: Eet smakelijk!
+      english: Enjoy your meal!
+      responses:
+        - target: Dank u wel!
+          meaning: Thank you!
+        - target: Smakelijk!
+          meaning: Enjoy!
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Sorry voor de rommel.
+      english: Sorry about the mess.
+      responses:
+        - target: Geeft niet, dat ruimen we zo op.
+          meaning: Don’t worry, we’ll clear it up.
+        - target: Ik haal even een doekje.
+          meaning: I’ll just get a cloth.
   Problems:
     didn-order:
       intent: report_wrong_order
@@ -580,7 +719,7 @@ sections:
       english: This isn’t cooked through.
       responses:
         - target: Excuses, we maken het opnieuw.
-          meaning: Apologies, we’ll make it again.
+          meaning: I’m sorry, we’ll make you a fresh one.
         - target: Wilt u iets anders?
           meaning: Would you like something else?
           answers:
@@ -602,7 +741,7 @@ sections:
             - target: Ja, graag.
               english: Yes, please.
             - target: Nee, apart graag.
-              english: No, separately please.
+              english: No, separately, please.
     pay-separately:
       intent: ask_split_bill
       target: Kunnen we apart betalen?
@@ -658,6 +797,6 @@ sections:
       english: Is service included?
       responses:
         - target: Ja, die zit bij de prijs in.
-          meaning: Yes, it’s in the price.
+          meaning: Yes, it’s included in the price.
         - target: Ja, een fooi mag, maar hoeft niet.
           meaning: Yes, a tip is welcome but not expected.

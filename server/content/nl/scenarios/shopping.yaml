@@ -108,7 +108,7 @@ sections:
         - target: Ik haal ze even.
           meaning: I’ll fetch them.
         - target: Alleen een maat groter.
-          meaning: Only one size up.
+          meaning: Only in the next size up.
     ask-other-colour:
       intent: ask_other_colour
       target: Heeft u dit in het {colour}?
@@ -143,7 +143,7 @@ sections:
       english: Do you have a smaller size?
       responses:
         - target: Ja, die hangt hier.
-          meaning: Yes, it’s hanging here.
+          meaning: Yes, there’s one here.
         - target: Dit is de kleinste.
           meaning: This is the smallest.
   Paying:
@@ -230,7 +230,7 @@ sections:
             - target: Zoals op deze foto.
               english: Like in this photo.
         - target: We werken alleen op afspraak.
-          meaning: We only work by appointment.
+          meaning: It’s by appointment only.
     ask-repair-item:
       intent: ask_repair_item
       target: Kunt u {item} repareren?

@@ -21,7 +21,7 @@ sections:
           meaning: Great, and you?
           answers:
             - target: Ook goed.
-              english: Fine too.
+              english: I’m fine too.
             - target: Een beetje moe.
               english: A bit tired.
     say-fine-thanks:
@@ -30,7 +30,7 @@ sections:
       english: Fine, thanks. And you?
       responses:
         - target: Ook goed.
-          meaning: Fine too.
+          meaning: I’m fine too.
         - target: Ik mag niet klagen.
           meaning: Can’t complain.
     introduce-self:
@@ -94,6 +94,30 @@ sections:
           meaning: Pleased to meet you.
         - target: Welkom, allebei.
           meaning: Welcome, both of you.
+    ask-join:
+      intent: ask_join
+      target: Mag ik erbij komen?
+      english: May I join you?
+      responses:
+        - target: Natuurlijk, gezellig!
+          meaning: Of course, please do!
+        - target: Sorry, we wachten op iemand.
+          meaning: Sorry, we’re waiting for someone.
+    state-meeting-appointment:
+      intent: state_meeting_appointment
+      target: Ik heb een afspraak met deze persoon.
+      english: I have an appointment with this person.
+      responses:
+        - target: Wat is uw naam?
+          meaning: What’s your name?
+          answers:
+            - target: Mijn naam is {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - target: Ik laat weten dat u er bent.
+          meaning: I’ll let them know you’re here.
   About you:
     how-long-staying:
       speakerRole: staff
@@ -123,9 +147,9 @@ sections:
       slots: {age: age}
       responses:
         - target: Dat had ik niet gedacht.
-          meaning: I wouldn’t have thought so.
+          meaning: I’d never have guessed.
         - target: Een mooie leeftijd.
-          meaning: A good age.
+          meaning: That’s a good age.
     state-first-visit:
       intent: state_first_visit
       target: Ik ben hier voor het eerst.
@@ -217,7 +241,7 @@ sections:
       slots: {day: on_day=tomorrow, time: time=19:00}
       responses:
         - target: Goed, waar?
-          meaning: Fine, where?
+          meaning: All right, where?
           answers:
             - target: Bij {place}.
               english: At {place}.
@@ -225,7 +249,7 @@ sections:
             - target: Hier.
               english: Here.
         - target: Dan kan ik helaas niet.
-          meaning: I can’t then, I’m afraid.
+          meaning: I can’t make it then, I’m afraid.
     ask-keep-in-touch:
       intent: ask_keep_in_touch
       target: Zullen we contact houden?
@@ -258,3 +282,28 @@ sections:
           meaning: You too!
         - target: Nog een fijne vakantie!
           meaning: Enjoy the rest of your holiday!
+    ask-reschedule:
+      intent: ask_reschedule
+      target: Kunnen we op een ander moment afspreken?
+      english: Could we meet at another time?
+      responses:
+        - target: Ja, wanneer komt het u uit?
+          meaning: Yes, when would suit you?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: on_day=tomorrow}
+            - target: Om {time}.
+              english: At {time}.
+              slots: {time: time}
+        - target: Dat wordt lastig.
+          meaning: That will be difficult.
+    offer-to-pay:
+      intent: offer_to_pay
+      target: Ik trakteer.
+      english: It’s on me.
+      responses:
+        - target: Wat aardig, bedankt.
+          meaning: That’s kind, thanks.
+        - target: Nee, we delen de rekening.
+          meaning: No, let’s split the bill.

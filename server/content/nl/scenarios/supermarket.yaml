@@ -171,10 +171,10 @@ sections:
         - target: Deze hier?
           meaning: This one here?
           answers:
-            - target: Ja, graag.
-              english: Yes, please.
-            - target: Nee, die daar.
-              english: No, that one there.
+            - target: Ja, die.
+              english: Yes, that one.
+            - target: Nee, die ernaast.
+              english: No, the one next to it.
         - target: Ik haal een trapje.
           meaning: I’ll get a stepladder.
   Household and baby:
@@ -186,7 +186,7 @@ sections:
         - target: In het laatste gangpad.
           meaning: In the last aisle.
         - target: Flesvoeding krijgt u bij de balie.
-          meaning: You get formula at the desk.
+          meaning: Formula is kept at the service desk.
     where-nappies:
       target: Waar liggen de luiers?
       english: Where are the nappies?
@@ -214,7 +214,7 @@ sections:
       english: Do you sell stamps?
       responses:
         - target: Voor het buitenland?
-          meaning: For abroad?
+          meaning: To send abroad?
           answers:
             - target: Ja.
               english: Yes.
@@ -222,6 +222,15 @@ sections:
               english: No.
         - target: Vraag het bij de balie.
           meaning: Ask at the desk.
+    ask-batteries:
+      intent: ask_batteries
+      target: Heeft u zulke batterijen?
+      english: Do you have batteries like this one?
+      responses:
+        - target: Ja, ze hangen bij de kassa.
+          meaning: Yes, they’re by the till.
+        - target: Nee, dit type hebben we niet.
+          meaning: No, we don’t have that type.
   Labels and prices:
     weigh-fruit-myself:
       intent: ask_weigh_produce
@@ -280,12 +289,12 @@ sections:
       slots: {weight: weight=200, food: deli_food}
       responses:
         - target: Mag het iets meer zijn?
-          meaning: Is a little over all right?
+          meaning: Is it all right if it’s a little over?
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Liever niet.
-              english: I’d rather not.
+            - target: Nee, liever iets minder.
+              english: No, a little less, please.
         - target: Dat hebben we alleen voorverpakt.
           meaning: We only have that pre-packed.
   At the till:

@@ -63,7 +63,7 @@ sections:
               english: At {address}.
               slots: {address: address}
         - target: Dan hebben we niets meer vrij.
-          meaning: We have nothing free then.
+          meaning: We’re fully booked then.
     pick-up-five:
       target: Kunt u ons morgen om vijf uur ophalen?
       english: Can you pick us up at five tomorrow?
@@ -203,7 +203,7 @@ sections:
             - target: Zo snel mogelijk.
               english: As soon as possible.
         - target: Prima, stapt u maar in.
-          meaning: Fine, get in.
+          meaning: Fine, hop in.
     roughly-what-cost:
       intent: ask_taxi_fare
       target: Wat gaat het ongeveer kosten?
@@ -312,8 +312,8 @@ sections:
         - target: Voelt u zich niet goed?
           meaning: Are you feeling unwell?
           answers:
-            - target: Ik ben misselijk.
-              english: I feel sick.
+            - target: Ik ben een beetje misselijk.
+              english: I feel a bit sick.
             - target: Het gaat wel.
               english: I’m all right.
     open-window:
@@ -326,7 +326,7 @@ sections:
           meaning: I’ll put the air conditioning on.
     radio-go-off:
       target: Kan de radio uit?
-      english: Could the radio go off?
+      english: Could you turn the radio off?
       responses:
         - target: Zo beter?
           meaning: Is that better?
@@ -334,7 +334,7 @@ sections:
             - target: Ja, dank u.
               english: Yes, thank you.
             - target: Helemaal uit, graag.
-              english: Right off, please.
+              english: Off completely, please.
         - target: Natuurlijk, wilt u bellen?
           meaning: Of course, do you need to make a call?
           answers:
@@ -509,3 +509,12 @@ sections:
               english: No.
         - target: Ik bel de chauffeur.
           meaning: I’ll ring the driver.
+    ask-wait-until-inside:
+      intent: ask_wait_until_inside
+      target: Wilt u wachten tot ik binnen ben?
+      english: Please wait until I’m inside.
+      responses:
+        - target: Natuurlijk, ik wacht even.
+          meaning: Of course, I’ll wait.
+        - target: Ik mag hier maar heel even staan.
+          meaning: I can only stop here for a moment.

@@ -123,7 +123,7 @@ sections:
               english: For {day}.
               slots: {day: day=tomorrow}
             - target: Dat maakt niet uit.
-              english: It doesn’t matter.
+              english: I don’t mind.
         - target: Die is helaas vol.
           meaning: It’s full, I’m afraid.
     morning-or-afternoon:

@@ -86,8 +86,8 @@ sections:
             - target: Voor {day}.
               english: For {day}.
               slots: {day: day=tomorrow}
-            - target: Zo snel mogelijk.
-              english: As soon as possible.
+            - target: Voor dezelfde dag, maar later.
+              english: For the same day, but later.
         - target: Niet met dit tarief.
           meaning: Not on this fare.
     ask-ticket-office:
@@ -96,7 +96,7 @@ sections:
       english: Where’s the ticket office?
       responses:
         - target: In de hal, rechts.
-          meaning: In the concourse, on the right.
+          meaning: On the concourse, to the right.
         - target: Hier zijn alleen automaten.
           meaning: There are only machines here.
     buy-train-ticket:
@@ -144,10 +144,19 @@ sections:
             - target: '{day}.'
               english: '{day}.'
               slots: {day: on_day=tomorrow}
-            - target: Dat weet ik niet.
-              english: I don’t know.
+            - target: Dat weet ik nog niet.
+              english: I don’t know yet.
         - target: Alstublieft, goede reis.
           meaning: Here you are, have a good journey.
+  Seats:
+    need-reserve-seat:
+      target: Moet ik een zitplaats reserveren?
+      english: Do I need to reserve a seat?
+      responses:
+        - target: Nee, u mag gaan zitten waar u wilt.
+          meaning: No, sit where you like.
+        - target: Voor de trein naar Parijs wel.
+          meaning: For the Paris train you do.
     reserve-train-seat:
       intent: reserve_train_seat
       target: Ik wil graag een zitplaats reserveren.
@@ -162,6 +171,24 @@ sections:
               english: Window.
             - target: Aan het gangpad.
               english: Aisle.
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Een plaats bij het raam, graag.
+      english: A window seat, please.
+      responses:
+        - target: Ja, er is er nog één vrij.
+          meaning: Yes, there’s one left.
+        - target: In deze trein zijn geen vaste plaatsen.
+          meaning: There are no reserved seats on this train.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Een plaats aan het gangpad, graag.
+      english: An aisle seat, please.
+      responses:
+        - target: Ja, er is er nog één vrij.
+          meaning: Yes, there’s one left.
+        - target: In deze trein zijn geen vaste plaatsen.
+          meaning: There are no reserved seats on this train.
   Fares and rules:
     ask-validate-ticket:
       intent: ask_validate_ticket
@@ -170,7 +197,7 @@ sections:
       responses:
         - countryCodes: [NL]
           target: Ja, bij het poortje of de paal van NS.
-          meaning: Yes, at the NS gate or post.
+          meaning: Yes, at the NS gate or card reader.
         - countryCodes: [BE]
           target: Nee, toon het gewoon aan de treinbegeleider.
           meaning: No, just show it to the conductor.
@@ -214,14 +241,6 @@ sections:
         - countryCodes: [BE]
           target: Onder de twaalf gratis, met een betalende volwassene.
           meaning: Free under twelve, with a paying adult.
-    need-reserve-seat:
-      target: Moet ik een zitplaats reserveren?
-      english: Do I need to reserve a seat?
-      responses:
-        - target: Nee, u mag gaan zitten waar u wilt.
-          meaning: No, sit where you like.
-        - target: Voor de trein naar Parijs wel.
-          meaning: For the Paris train you do.
     pay-supplement:
       target: Moet ik toeslag betalen?
       english: Do I have to pay a supplement?
@@ -235,6 +254,7 @@ sections:
           target: Voor de luchthaven van Brussel wel.
           meaning: For Brussels Airport, yes.
     take-bike-train:
+      intent: ask_bike_on_board
       target: Mag mijn fiets mee in de trein?
       english: Can I take my bike on the train?
       responses:
@@ -245,6 +265,15 @@ sections:
           meaning: Not at rush hour.
         - target: Niet als de trein vol is.
           meaning: Not if the train is full.
+    ask-ticket-valid:
+      intent: ask_ticket_valid
+      target: Is dit kaartje hier geldig?
+      english: Is this ticket valid here?
+      responses:
+        - target: Ja, dat is geldig.
+          meaning: Yes, it’s valid.
+        - target: Nee, u heeft een ander kaartje nodig.
+          meaning: No, you need a different ticket.
   Finding the train:
     which-platform-train:
       intent: ask_platform
@@ -277,7 +306,7 @@ sections:
           meaning: Once, at Utrecht.
         - countryCodes: [BE]
           target: Eén keer, in Brussel.
-          meaning: Once, at Brussels.
+          meaning: Once, in Brussels.
     fast-train-stopping:
       countryCodes: [NL]
       target: Is dit de intercity of de sprinter?
@@ -359,6 +388,15 @@ sections:
           meaning: A fast one.
         - target: Deze stopt overal.
           meaning: This one stops everywhere.
+    ask-lockers:
+      intent: ask_lockers
+      target: Waar zijn de kluisjes?
+      english: Where are the lockers?
+      responses:
+        - target: In de hal, volg de borden.
+          meaning: On the concourse, follow the signs.
+        - target: Die zijn er niet op dit station.
+          meaning: There aren’t any at this station.
   On board:
     train-stop-leiden:
       intent: confirm_train
@@ -459,7 +497,7 @@ sections:
       english: Excuse me, I think this is my seat.
       responses:
         - target: Sorry, ik sta al op.
-          meaning: Sorry, I’m getting up.
+          meaning: Sorry, I’ll move.
         - target: In deze trein zijn geen vaste plaatsen.
           meaning: There are no reserved seats on this train.
   Delays:

@@ -468,3 +468,59 @@ hairdresser: kapper
 playground: speeltuin
 beach: strand
 town_centre: centrum
+fruit: fruit
+vegetables: groente
+ice_cream: roomijs
+pasta: pasta
+biscuit: koekjes
+crisps: chips
+olive_oil: olijfolie
+jam: jam
+tofu: tofu
+fish_stock: visbouillon
+meat_stock: vleesbouillon
+ice_cubes: ijsblokjes
+thumb: duim
+shortness_of_breath: kortademigheid
+palpitations: hartkloppingen
+nosebleed: bloedneus
+conjunctivitis: bindvliesontsteking
+cough_syrup: hoestsiroop
+shower_gel: douchegel
+after_sun: aftersun
+lip_balm: lippenbalsem
+tweezers: pincet
+comb: kam
+baby_bottle: zuigfles
+laundry_detergent: wasmiddel
+incontinence_pads: incontinentieverband
+contact_lenses: contactlenzen
+helmet: helm
+ski_boots: skischoenen
+car_key: autosleutel
+water_bottle: waterfles
+pen: pen
+crutches: krukken
+skis: ski’s
+tent: tent
+gas_canister: gasblikje
+padlock: hangslot
+soft_toy: knuffel
+warning_light: waarschuwingslampje
+jump_leads: startkabels
+lift: lift
+remote_control: afstandsbediening
+corkscrew: kurkentrekker
+coffee_machine: koffiezetapparaat
+restaurant: restaurant
+convenience_store: buurtwinkel
+swimming_pool: zwembad
+repair_garage: autogarage
+bike_shop: fietsenwinkel
+optician: opticien
+sweetener: kunstmatige zoetstof
+childrens_paracetamol: paracetamol voor kinderen
+childrens_ibuprofen: ibuprofen voor kinderen
+glucose_test_strips: teststrips voor bloedsuiker
+knee_support: kniebrace
+insulin_needles: naalden voor een insulinepen
