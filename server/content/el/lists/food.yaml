@@ -21,7 +21,7 @@ items:
     english: apricots
   cherry:
     label: Cherries
-    target: κεράσια
+    target: κεράσια ή βύσσινα
     english: cherries
   plum:
     label: Plums
@@ -197,7 +197,7 @@ items:
     english: broad beans
   pea:
     label: Peas
-    target: αρακά
+    target: αρακά ή μπιζέλια
     english: peas
   chickpea:
     label: Chickpeas
@@ -281,7 +281,7 @@ items:
     english: poppy seeds
   mustard:
     label: Mustard
-    target: μουστάρδα
+    target: μουστάρδα ή σινάπι
     english: mustard
   chilli:
     label: Chilli
@@ -373,7 +373,7 @@ items:
     english: bacon
   lard:
     label: Lard
-    target: λαρδί
+    target: λαρδί ή χοιρινό λίπος
     english: lard
   beef:
     label: Beef
@@ -425,15 +425,15 @@ items:
     english: cod
   mackerel:
     label: Mackerel
-    target: σκουμπρί
+    target: σκουμπρί ή κολιό
     english: mackerel
   anchovy:
     label: Anchovies
-    target: αντζούγιες
+    target: γαύρο ή αντζούγιες
     english: anchovies
   fish_roe:
     label: Fish roe
-    target: αυγά ψαριού
+    target: αυγά ψαριού ή ταραμά
     english: fish roe
   shellfish:
     label: Shellfish
@@ -457,7 +457,7 @@ items:
     english: mussels
   clam:
     label: Clams
-    target: αχιβάδες
+    target: αχιβάδες ή παρόμοια όστρακα
     english: clams
   oyster:
     label: Oysters
@@ -465,7 +465,7 @@ items:
     english: oysters
   squid:
     label: Squid
-    target: καλαμάρι
+    target: καλαμάρι ή θράψαλο
     english: squid
   octopus:
     label: Octopus
@@ -563,3 +563,7 @@ items:
     label: Meat stock
     target: ζωμό κρέατος
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: τεχνητά γλυκαντικά
+    english: artificial sweetener

@@ -731,3 +731,7 @@ items:
     label: Incontinence pads
     target: σερβιέτες ακράτειας
     english: incontinence pads
+  sweetener:
+    label: Artificial sweetener
+    target: γλυκαντικό
+    english: artificial sweetener

@@ -223,6 +223,14 @@ items:
     label: Cough syrup
     target: σιρόπι για τον βήχα
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: παρακεταμόλη για παιδιά
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ιβουπροφαίνη για παιδιά
+    english: children’s ibuprofen
 typed:
   target: το φάρμακο {text}
   english: the medicine {text}

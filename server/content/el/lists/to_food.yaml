@@ -21,7 +21,7 @@ items:
     english: apricots
   cherry:
     label: Cherries
-    target: στα κεράσια
+    target: στα κεράσια και στα βύσσινα
     english: cherries
   plum:
     label: Plums
@@ -197,7 +197,7 @@ items:
     english: broad beans
   pea:
     label: Peas
-    target: στον αρακά
+    target: στον αρακά και στα μπιζέλια
     english: peas
   chickpea:
     label: Chickpeas
@@ -281,7 +281,7 @@ items:
     english: poppy seeds
   mustard:
     label: Mustard
-    target: στη μουστάρδα
+    target: στη μουστάρδα και στο σινάπι
     english: mustard
   chilli:
     label: Chilli
@@ -369,7 +369,7 @@ items:
     english: bacon
   lard:
     label: Lard
-    target: στο λαρδί
+    target: στο λαρδί και στο χοιρινό λίπος
     english: lard
   beef:
     label: Beef
@@ -421,15 +421,15 @@ items:
     english: cod
   mackerel:
     label: Mackerel
-    target: στο σκουμπρί
+    target: στο σκουμπρί και στον κολιό
     english: mackerel
   anchovy:
     label: Anchovies
-    target: στις αντζούγιες
+    target: στον γαύρο και στις αντζούγιες
     english: anchovies
   fish_roe:
     label: Fish roe
-    target: στα αυγά ψαριού
+    target: στα αυγά ψαριού και στον ταραμά
     english: fish roe
   shellfish:
     label: Shellfish
@@ -453,7 +453,7 @@ items:
     english: mussels
   clam:
     label: Clams
-    target: στις αχιβάδες
+    target: στις αχιβάδες και στα παρόμοια όστρακα
     english: clams
   oyster:
     label: Oysters
@@ -461,7 +461,7 @@ items:
     english: oysters
   squid:
     label: Squid
-    target: στο καλαμάρι
+    target: στο καλαμάρι και στο θράψαλο
     english: squid
   octopus:
     label: Octopus
@@ -555,3 +555,7 @@ items:
     label: Meat stock
     target: στον ζωμό κρέατος
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: στα τεχνητά γλυκαντικά
+    english: artificial sweetener

@@ -147,3 +147,15 @@ items:
     label: Contact lenses
     target: φακούς επαφής
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: ταινίες μέτρησης σακχάρου
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: ελαστική επιγονατίδα
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: βελόνες για πένα ινσουλίνης
+    english: insulin pen needles

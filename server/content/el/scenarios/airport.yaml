@@ -371,6 +371,20 @@ sections:
           meaning: We’ll file a damage report right away.
         - target: Θα σας δώσουμε ένα προσωρινά.
           meaning: We’ll give you one for the time being.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Το παιδικό μας καρότσι δεν ήρθε.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Κοιτάξτε στις ογκώδεις αποσκευές.
+          meaning: Check at oversized baggage.
+        - target: Έχετε το απόκομμα της αποσκευής;
+          meaning: Do you have the baggage tag?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Όχι, το δώσαμε στην πύλη χωρίς απόκομμα.
+              english: No, we handed it in at the gate without a tag.
   Problems:
     bag-missing:
       intent: report_lost_luggage

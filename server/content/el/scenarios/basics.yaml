@@ -323,6 +323,20 @@ sections:
           meaning: Never mind.
         - target: Θα ρωτήσω κάποιον άλλον.
           meaning: I’ll ask someone else.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Μπορείτε να μιλάτε πιο δυνατά, παρακαλώ;
+      english: Could you speak louder, please?
+      responses:
+        - target: Βεβαίως. Με ακούτε τώρα;
+          meaning: Certainly. Can you hear me now?
+          answers:
+            - target: Ναι, τώρα σας ακούω.
+              english: Yes, I can hear you now.
+            - target: Όχι, γράψτε το, παρακαλώ.
+              english: No, please write it down.
+        - target: Πάμε κάπου πιο ήσυχα.
+          meaning: Let’s go somewhere quieter.
   Getting by:
     toilets:
       intent: ask_toilet
@@ -543,6 +557,20 @@ sections:
           meaning: Never mind.
         - target: Να προσέχετε την επόμενη φορά.
           meaning: Be careful next time.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Πρέπει να καθίσω.
+      english: I need to sit down.
+      responses:
+        - target: Καθίστε εδώ.
+          meaning: Sit here.
+        - target: Είστε καλά;
+          meaning: Are you all right?
+          answers:
+            - target: Ναι, θέλω μόνο να ξεκουραστώ.
+              english: Yes, I just want to rest.
+            - target: Όχι, δεν νιώθω καλά.
+              english: No, I don’t feel well.
   Paying:
     how-much:
       intent: ask_price
@@ -603,6 +631,15 @@ sections:
               english: Unfortunately not.
         - target: Δυστυχώς όχι.
           meaning: Unfortunately not.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Μπορώ να πληρώσω σε άλλο νόμισμα;
+      english: Can I pay in another currency?
+      responses:
+        - target: Δυστυχώς δεχόμαστε μόνο ευρώ.
+          meaning: I’m afraid we only take euros.
+        - target: Όχι, αλλά μπορείτε να πληρώσετε με κάρτα.
+          meaning: No, but you can pay by card.
   Problems:
     report-not-working:
       intent: report_not_working

@@ -217,7 +217,7 @@ sections:
           meaning: In half an hour.
     buy-ski-pass:
       intent: buy_ski_pass
-      target: Μια κάρτα για τους αναβατήρες του σκι για {duration}, παρακαλώ.
+      target: Μια κάρτα για τους αναβατήρες για {duration}, παρακαλώ.
       english: A ski pass for {duration}, please.
       slots: {duration: duration=three_days}
       responses:

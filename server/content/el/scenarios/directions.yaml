@@ -103,6 +103,21 @@ sections:
           meaning: Yes, come with me.
         - target: Συγγνώμη, βιάζομαι.
           meaning: Sorry, I’m in a hurry.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Πού είναι η πρεσβεία ή το προξενείο της χώρας μου;
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Από ποια χώρα είστε;
+          meaning: Which country are you from?
+          answers:
+            - target: '{from_country}.'
+              english: '{from_country}.'
+              slots: {from_country: from_country}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+        - target: Οι πρεσβείες είναι στην Αθήνα.
+          meaning: The embassies are in Athens.
   How far:
     ask-is-far:
       intent: ask_is_far

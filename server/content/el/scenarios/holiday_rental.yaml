@@ -113,7 +113,7 @@ sections:
       english: Can we have a barbecue here?
       responses:
         - target: Ναι, αλλά μόνο στην ψησταριά.
-          meaning: Yes, but only on the built-in grill.
+          meaning: Yes, but only on the barbecue provided.
         - target: Όχι, υπάρχει κίνδυνος πυρκαγιάς.
           meaning: No, there’s a risk of wildfire.
     ask-deposit-return:

@@ -107,6 +107,17 @@ sections:
           meaning: Eighty centimetres.
         - target: Μισό λεπτό να τη μετρήσω.
           meaning: Just a moment while I measure it.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Έχετε δωμάτιο με ντους χωρίς σκαλοπάτι;
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Ναι, το ντους είναι στο ίδιο επίπεδο με το πάτωμα.
+          meaning: Yes, the shower is level with the floor.
+        - target: Το ντους έχει ένα μικρό σκαλοπάτι.
+          meaning: The shower has a small step.
+        - target: Δυστυχώς έχουμε μόνο μπανιέρες.
+          meaning: I’m afraid we only have baths.
   Your booking:
     state-already-paid:
       intent: state_already_paid

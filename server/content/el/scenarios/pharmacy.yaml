@@ -225,22 +225,6 @@ sections:
               english: Yes, please.
             - target: Όχι, ευχαριστώ.
               english: No, thank you.
-    fever:
-      intent: report_child_fever
-      target: Το παιδί μου έχει πυρετό.
-      english: My child has a temperature.
-      responses:
-        - target: Τι ηλικία έχει και πόσα κιλά είναι;
-          meaning: What age, and how many kilos?
-          answers:
-            - target: Είναι {child_age} και ζυγίζει {kilo_count}.
-              english: My child is {child_age} and weighs {kilo_count}.
-              slots: {child_age: child_age, kilo_count: kilo_count}
-            - target: Είναι {month_age} και ζυγίζει {kilo_count}.
-              english: My baby is {month_age} old and weighs {kilo_count}.
-              slots: {month_age: month_age, kilo_count: baby_kilo_count=8}
-        - target: Καλύτερα να το δει παιδίατρος.
-          meaning: A paediatrician had better see them.
     diarrhoea:
       target: Έχω διάρροια και εμετούς.
       english: I have diarrhoea and vomiting.
@@ -343,6 +327,53 @@ sections:
               english: Yes.
             - target: Όχι.
               english: No.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Νομίζω ότι έχω αλλεργική αντίδραση.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Δυσκολεύεστε να αναπνεύσετε ή να καταπιείτε;
+          meaning: Are you having trouble breathing or swallowing?
+          answers:
+            - target: Ναι, καλέστε ασθενοφόρο!
+              english: Yes, call an ambulance!
+            - target: Όχι, έχω μόνο εξάνθημα και φαγούρα.
+              english: No, I only have a rash and itching.
+        - target: Πρέπει να σας δει γιατρός αμέσως.
+          meaning: You need to see a doctor right away.
+  Children:
+    fever:
+      intent: report_child_fever
+      target: Το παιδί μου έχει πυρετό.
+      english: My child has a temperature.
+      responses:
+        - target: Τι ηλικία έχει και πόσα κιλά είναι;
+          meaning: What age, and how many kilos?
+          answers:
+            - target: Είναι {child_age} και ζυγίζει {kilo_count}.
+              english: My child is {child_age} and weighs {kilo_count}.
+              slots: {child_age: child_age, kilo_count: kilo_count}
+            - target: Είναι {month_age} και ζυγίζει {kilo_count}.
+              english: My baby is {month_age} old and weighs {kilo_count}.
+              slots: {month_age: month_age, kilo_count: baby_kilo_count=8}
+        - target: Καλύτερα να το δει παιδίατρος.
+          meaning: A paediatrician had better see them.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Η κόρη μου έχει πυρετό.
+      english: My daughter has a fever.
+      responses:
+        - target: Τι ηλικία έχει και πόσα κιλά είναι;
+          meaning: How old is she, and how much does she weigh?
+          answers:
+            - target: Είναι {child_age} και ζυγίζει {kilo_count}.
+              english: She is {child_age} and weighs {kilo_count}.
+              slots: {child_age: child_age, kilo_count: kilo_count}
+            - target: Είναι {month_age} και ζυγίζει {kilo_count}.
+              english: She is {month_age} old and weighs {kilo_count}.
+              slots: {month_age: month_age, kilo_count: baby_kilo_count=8}
+        - target: Καλύτερα να τη δει παιδίατρος.
+          meaning: A paediatrician had better see her.
   Sun, sea and injuries:
     sunburn:
       intent: report_sunburn
@@ -628,3 +659,19 @@ sections:
           meaning: Yes, it’s allowed while breastfeeding.
         - target: Όχι, ρωτήστε πρώτα τον γιατρό σας.
           meaning: No, ask your doctor first.
+    state-diabetes:
+      intent: state_diabetes
+      target: Έχω διαβήτη.
+      english: I have diabetes.
+      responses:
+        - target: Κάνετε ινσουλίνη;
+          meaning: Do you use insulin?
+          answers:
+            - target: Ναι, κάνω ινσουλίνη.
+              english: Yes, I use insulin.
+            - target: Όχι, παίρνω χάπια.
+              english: No, I take tablets.
+            - target: Όχι, δεν παίρνω φάρμακα.
+              english: No, I don’t take any medicine.
+        - target: Θα σας δώσω κάτι χωρίς ζάχαρη.
+          meaning: I’ll give you something sugar-free.

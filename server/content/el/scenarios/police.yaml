@@ -176,7 +176,7 @@ sections:
       target: Υπάρχουν κάμερες ασφαλείας εδώ;
       english: Are there security cameras here?
       responses:
-        - target: Ναι, θα δούμε τι έγραψαν.
+        - target: Ναι, θα δούμε τι κατέγραψαν.
           meaning: Yes, we’ll see what they recorded.
         - target: Δυστυχώς όχι.
           meaning: Unfortunately not.

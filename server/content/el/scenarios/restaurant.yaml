@@ -133,6 +133,15 @@ sections:
               english: I’ll write it down for you.
         - target: Δυστυχώς εκείνη την ώρα είμαστε γεμάτοι.
           meaning: I’m afraid we’re full at that time.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Είμαι μόνο εγώ.
+      english: It’s just me.
+      responses:
+        - target: Καθίστε όπου θέλετε.
+          meaning: Sit wherever you like.
+        - target: Έχω ένα μικρό τραπέζι εδώ.
+          meaning: I have a small table here.
   Choosing:
     ask-menu:
       intent: ask_menu
@@ -411,6 +420,40 @@ sections:
           meaning: Yes, I’ll bring a bowl.
         - target: Έχει ένα μπολ στην είσοδο.
           meaning: There’s a bowl at the entrance.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Σκέτα μακαρόνια ή σκέτο ρύζι, χωρίς σάλτσα, παρακαλώ.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Βεβαίως. Θέλετε τυρί από πάνω;
+          meaning: Certainly. Would you like cheese on top?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, χωρίς τίποτα.
+              english: No, with nothing on it.
+        - target: Δυστυχώς δεν έχουμε σκέτα.
+          meaning: I’m afraid we don’t have them plain.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Μπορώ να έχω σαλάτα αντί για τη γαρνιτούρα;
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Η σαλάτα χρεώνεται χωριστά.
+          meaning: The salad is charged separately.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Αυτό περιέχει ζάχαρη;
+      english: Is there sugar in this?
+      responses:
+        - target: Ναι, έχει ζάχαρη.
+          meaning: Yes, it has sugar in it.
+        - target: Ζάχαρη δεν έχει, αλλά έχει μέλι.
+          meaning: It has no sugar, but it has honey.
+        - target: Όχι, δεν βάζουμε ζάχαρη.
+          meaning: No, we don’t add sugar.
   Drinks:
     drinks:
       speakerRole: staff
@@ -558,6 +601,15 @@ sections:
           meaning: Good health to you!
         - target: Χαίρομαι που σας άρεσε.
           meaning: I’m glad you liked it.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Συγγνώμη που λερώσαμε.
+      english: Sorry about the mess.
+      responses:
+        - target: Δεν πειράζει, θα το καθαρίσω.
+          meaning: Never mind, I’ll clean it up.
+        - target: Σας φέρνω χαρτοπετσέτες.
+          meaning: I’ll bring you some napkins.
   Problems:
     wrong-dish:
       intent: report_wrong_order

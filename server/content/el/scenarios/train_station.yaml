@@ -125,6 +125,7 @@ sections:
         - target: Πόση είναι η διαφορά;
           meaning: What’s the difference in price?
     window:
+      intent: ask_window_seat
       target: Προτιμώ θέση στο παράθυρο.
       english: I’d prefer a window seat.
       responses:
@@ -132,6 +133,15 @@ sections:
           meaning: I’ve put you in coach three.
         - target: Έχει μόνο στον διάδρομο.
           meaning: There are only aisle seats.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Μια θέση στον διάδρομο, παρακαλώ.
+      english: An aisle seat, please.
+      responses:
+        - target: Εντάξει, σας έβαλα στον διάδρομο.
+          meaning: All right, I’ve put you on the aisle.
+        - target: Έχει μόνο στο παράθυρο.
+          meaning: There are only window seats.
     discount:
       target: Υπάρχει έκπτωση για νέους;
       english: Is there a young person’s discount?
@@ -267,6 +277,15 @@ sections:
           meaning: At a quarter past two.
         - target: Δεν έχει τρένο, πάρτε το ΚΤΕΛ.
           meaning: There’s no train. Take the coach.
+    ask-lockers:
+      intent: ask_lockers
+      target: Πού είναι οι θυρίδες φύλαξης;
+      english: Where are the lockers?
+      responses:
+        - target: Στο βάθος, δίπλα στην έξοδο.
+          meaning: At the far end, next to the exit.
+        - target: Δυστυχώς δεν έχουμε θυρίδες.
+          meaning: I’m afraid we don’t have lockers.
   Access:
     ramp:
       target: Χρειάζομαι ράμπα για αναπηρικό αμαξίδιο.

@@ -69,6 +69,17 @@ Doors and buildings:
     target: θερμοσίφωνας
     english: water heater
     description: Switch it off before you shower.
+  telos_anthektikotitas:
+    target: τέλος ανθεκτικότητας στην κλιματική κρίση
+    english: tourist tax
+    description: The climate resilience levy, charged per room per night and usually paid at the property.
+  foros_diamonis:
+    target: φόρος διαμονής
+    english: accommodation tax
+    description: The older name of the tourist tax, still seen on bills.
+  min_enochleite:
+    target: μην ενοχλείτε
+    english: do not disturb
 Opening hours and shops:
   anoichta:
     target: ανοιχτά
@@ -229,6 +240,22 @@ Stations and ports:
   aerodromio:
     target: αεροδρόμιο
     english: airport
+  antikatastasi_me_leoforeio:
+    target: αντικατάσταση με λεωφορείο
+    english: replacement bus
+    description: A coach runs instead of the train, so ask where it leaves from.
+  thyrides_aposkeyon:
+    target: θυρίδες αποσκευών
+    english: luggage lockers
+  fylaxi_aposkeyon:
+    target: φύλαξη αποσκευών
+    english: left luggage
+  vagoni:
+    target: βαγόνι
+    english: carriage
+  metepivivasi:
+    target: μετεπιβίβαση
+    english: change of train or bus
 Roads:
   kentro:
     target: κέντρο

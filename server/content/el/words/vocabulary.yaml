@@ -2,7 +2,7 @@ apple: μήλα
 pear: αχλάδια
 peach: ροδάκινα
 apricot: βερίκοκα
-cherry: κεράσια
+cherry: κεράσια και βύσσινα
 plum: δαμάσκηνα
 strawberry: φράουλες
 raspberry: σμέουρα
@@ -46,7 +46,7 @@ seaweed: φύκια
 pulses: όσπρια
 bean: φασόλια
 broad_bean: κουκιά
-pea: αρακάς
+pea: αρακάς και μπιζέλια
 chickpea: ρεβίθια
 lentil: φακές
 soy: σόγια
@@ -67,7 +67,7 @@ chestnut: κάστανα
 sesame: σουσάμι
 sunflower_seed: ηλιόσποροι
 poppy_seed: παπαρουνόσπορος
-mustard: μουστάρδα
+mustard: μουστάρδα και σινάπι
 chilli: καυτερή πιπεριά
 black_pepper: μαύρο πιπέρι
 coriander: κόλιανδρος
@@ -90,7 +90,7 @@ meat: κρέας
 pork: χοιρινό
 ham: ζαμπόν
 bacon: μπέικον
-lard: λαρδί
+lard: λαρδί και χοιρινό λίπος
 beef: μοσχαρίσιο ή βοδινό κρέας
 veal: μοσχάρι
 lamb: αρνί
@@ -103,17 +103,17 @@ fish: ψάρι
 salmon: σολομός
 tuna: τόνος
 cod: μπακαλιάρος
-mackerel: σκουμπρί
-anchovy: αντζούγιες
-fish_roe: αυγά ψαριού
+mackerel: σκουμπρί και κολιός
+anchovy: γαύρος και αντζούγιες
+fish_roe: αυγά ψαριού και ταραμάς
 shellfish: θαλασσινά
 prawn: γαρίδες
 crab: καβούρι
 lobster: αστακός
 mussel: μύδια
-clam: αχιβάδες
+clam: αχιβάδες και παρόμοια όστρακα
 oyster: στρείδια
-squid: καλαμάρι
+squid: καλαμάρι και θράψαλο
 octopus: χταπόδι
 milk: γάλα
 cheese: τυρί
@@ -185,7 +185,7 @@ blocked_nose: βουλωμένη μύτη
 earache: πόνος στο αυτί
 toothache: πονόδοντος
 stomach_ache: πόνος στην κοιλιά
-back_pain: πόνος στην πλάτη
+back_pain: πόνος στην πλάτη ή στη μέση
 period_pain: πόνοι περιόδου
 nausea: ναυτία
 vomiting: εμετός
@@ -518,3 +518,9 @@ swimming_pool: πισίνα
 repair_garage: συνεργείο αυτοκινήτων
 bike_shop: ποδηλατάδικο
 optician: κατάστημα οπτικών
+sweetener: τεχνητά γλυκαντικά
+childrens_paracetamol: παρακεταμόλη για παιδιά
+childrens_ibuprofen: ιβουπροφαίνη για παιδιά
+glucose_test_strips: ταινίες μέτρησης σακχάρου
+knee_support: ελαστική επιγονατίδα
+insulin_needles: βελόνες για πένα ινσουλίνης
