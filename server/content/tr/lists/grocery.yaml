@@ -446,3 +446,6 @@ items:
     label: Ice cubes
     target: buz
     english: ice cubes
+  sweetener:
+    target: yapay tatlandırıcı
+    english: artificial sweetener

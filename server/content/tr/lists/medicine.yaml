@@ -224,6 +224,12 @@ items:
     label: Cough syrup
     target: öksürük şurubu
     english: cough syrup
+  childrens_paracetamol:
+    target: çocuklar için parasetamol
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    target: çocuklar için ibuprofen
+    english: children’s ibuprofen
 typed:
   target: '{text}'
   english: '{text}'

@@ -147,3 +147,13 @@ items:
     label: Contact lenses
     target: kontakt lens
     english: contact lenses
+  glucose_test_strips:
+    target: kan şekeri ölçüm çubuğu
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: dizlik
+    english: a knee support
+  insulin_needles:
+    target: insülin kalemi iğnesi
+    english: insulin pen needles

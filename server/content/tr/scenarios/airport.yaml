@@ -411,43 +411,6 @@ sections:
           meaning: Number seven.
         - target: Ekranda yazacak.
           meaning: It’ll be on the screen.
-    case-hasnt-come-out:
-      intent: report_lost_luggage
-      target: Bavulum çıkmadı.
-      english: My case hasn’t come out.
-      responses:
-        - target: Bagaj fişiniz var mı?
-          meaning: Have you got the bag tag?
-          answers:
-            - target: Evet, buyurun.
-              english: Yes, here you are.
-            - target: Bulamıyorum.
-              english: I can’t find it.
-        - target: Bu formu doldurun.
-          meaning: Fill in this form.
-    case-has-been-broken:
-      intent: report_damaged_luggage
-      target: Bavulum kırılmış.
-      english: My case has been broken.
-      responses:
-        - target: Tutanak tutalım.
-          meaning: We’ll file a report.
-        - target: Hangi uçakla geldiniz?
-          meaning: Which flight were you on?
-          answers:
-            - target: Biniş kartım burada.
-              english: Here’s my boarding pass.
-            - target: Yazayım.
-              english: I’ll write it down.
-    send-hotel:
-      intent: ask_luggage_delivery
-      target: Otele gönderir misiniz?
-      english: Will you send it to the hotel?
-      responses:
-        - target: Evet, adresi yazın.
-          meaning: Yes, write the address.
-        - target: Bulunca sizi ararız.
-          meaning: We’ll ring when we find it.
     where-trolleys:
       target: Bagaj arabası nerede?
       english: Where are the trolleys?
@@ -521,6 +484,58 @@ sections:
           meaning: A bus leaves from the exit.
         - target: Bu saatte sadece taksi var.
           meaning: There are only taxis at this hour.
+  Lost or damaged:
+    case-hasnt-come-out:
+      intent: report_lost_luggage
+      target: Bavulum çıkmadı.
+      english: My case hasn’t come out.
+      responses:
+        - target: Bagaj fişiniz var mı?
+          meaning: Have you got the bag tag?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Bulamıyorum.
+              english: I can’t find it.
+        - target: Bu formu doldurun.
+          meaning: Fill in this form.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Bebek arabamız gelmedi.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Büyük bagaj bölümüne bakın.
+          meaning: Check at oversized baggage.
+        - target: Bagaj etiketi yanınızda mı?
+          meaning: Do you have the baggage tag with you?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Hayır, kapıda etiket vermediler.
+              english: No, they didn’t give us a tag at the gate.
+    send-hotel:
+      intent: ask_luggage_delivery
+      target: Otele gönderir misiniz?
+      english: Will you send it to the hotel?
+      responses:
+        - target: Evet, adresi yazın.
+          meaning: Yes, write the address.
+        - target: Bulunca sizi ararız.
+          meaning: We’ll ring when we find it.
+    case-has-been-broken:
+      intent: report_damaged_luggage
+      target: Bavulum kırılmış.
+      english: My case has been broken.
+      responses:
+        - target: Tutanak tutalım.
+          meaning: We’ll file a report.
+        - target: Hangi uçakla geldiniz?
+          meaning: Which flight were you on?
+          answers:
+            - target: Biniş kartım burada.
+              english: Here’s my boarding pass.
+            - target: Yazayım.
+              english: I’ll write it down.
     report-wheelchair-damage:
       intent: report_wheelchair_damage
       target: Tekerlekli sandalyem hasar görmüş.

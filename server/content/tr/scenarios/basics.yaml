@@ -344,6 +344,20 @@ sections:
           meaning: No problem.
         - target: Başkasına sorayım.
           meaning: I’ll ask someone else.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Biraz daha yüksek sesle konuşur musunuz lütfen?
+      english: Could you speak louder, please?
+      responses:
+        - target: Tabii. Şimdi duyuyor musunuz?
+          meaning: Of course. Can you hear me now?
+          answers:
+            - target: Evet, şimdi duyuyorum.
+              english: Yes, I can hear you now.
+            - target: Hayır, yazar mısınız lütfen?
+              english: No, could you write it down, please?
+        - target: Daha sessiz bir yere geçelim.
+          meaning: Let’s move somewhere quieter.
   Getting by:
     where-toilets:
       intent: ask_toilet
@@ -582,6 +596,20 @@ sections:
           meaning: It doesn’t matter.
         - target: Bir dahaki sefere dikkat edin.
           meaning: Be careful next time.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Oturmam lazım.
+      english: I need to sit down.
+      responses:
+        - target: Buyurun, buraya oturun.
+          meaning: Here, sit down.
+        - target: İyi misiniz?
+          meaning: Are you all right?
+          answers:
+            - target: İyiyim, sadece yoruldum.
+              english: I’m fine, just tired.
+            - target: Hayır, kendimi iyi hissetmiyorum.
+              english: No, I don’t feel well.
   Paying:
     ask-pay-by-card:
       intent: ask_pay_by_card
@@ -633,6 +661,15 @@ sections:
               english: I don’t have it with me.
         - target: Maalesef indirim yok.
           meaning: I’m afraid there’s no discount.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Dövizle ödeyebilir miyim?
+      english: Can I pay in another currency?
+      responses:
+        - target: Olur, ama para üstünü lira olarak veririm.
+          meaning: Yes, but I’ll give you the change in lira.
+        - target: Maalesef sadece Türk lirası alıyoruz.
+          meaning: I’m afraid we only take Turkish lira.
   Problems:
     report-not-working:
       intent: report_not_working
@@ -813,7 +850,7 @@ sections:
         - target: Siz de görün.
           meaning: And may you live to see it. (the set reply)
         - target: Hep beraber.
-          meaning: All of us together. (the set reply)
+          meaning: May we all. (another set reply)
     good-journey:
       target: İyi yolculuklar!
       english: Have a good journey!

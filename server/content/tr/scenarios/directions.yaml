@@ -108,6 +108,20 @@ sections:
           meaning: Down the stairs, on the right.
         - target: Geldiğiniz yönde.
           meaning: The way you came.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Ülkemin büyükelçiliği ya da konsolosluğu nerede?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Hangi ülkedensiniz?
+          meaning: Which country are you from?
+          answers:
+            - target: Pasaportumu göstereyim.
+              english: I’ll show you my passport.
+            - target: Yazayım.
+              english: I’ll write it down.
+        - target: Bilmiyorum, haritadan bakalım.
+          meaning: I don’t know; let’s look on the map.
   Distance and access:
     ask-is-far:
       intent: ask_is_far

@@ -351,6 +351,7 @@ sections:
         - target: Hemen ambulans çağırıyorum.
           meaning: I’m calling an ambulance now.
     im-diabetic:
+      intent: state_diabetes
       target: Şeker hastasıyım.
       english: I’m diabetic.
       responses:

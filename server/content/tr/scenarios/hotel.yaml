@@ -208,15 +208,6 @@ sections:
           meaning: Of course, your room has one.
         - target: İki yatağı birleştirebiliriz.
           meaning: We can push two beds together.
-    ask-accessible-room:
-      intent: ask_accessible_room
-      target: Tekerlekli sandalyeye uygun, duşu eşiksiz bir oda lazım.
-      english: I need a wheelchair-accessible room with a roll-in shower.
-      responses:
-        - target: Engelli odamız var, duşu eşiksiz.
-          meaning: We have an accessible room with a roll-in shower.
-        - target: Oda uygun ama duşta eşik var.
-          meaning: The room is accessible, but the shower has a step.
     ask-adjacent-rooms:
       intent: ask_adjacent_rooms
       target: Odalarımız yan yana olabilir mi?
@@ -226,6 +217,16 @@ sections:
           meaning: Of course, we’ll arrange it.
         - target: Yan yana yok ama aynı katta var.
           meaning: Not side by side, but we have some on the same floor.
+  Access:
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Tekerlekli sandalyeye uygun, duşu eşiksiz bir oda lazım.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Engelli odamız var, duşu eşiksiz.
+          meaning: We have an accessible room with a roll-in shower.
+        - target: Oda uygun ama duşta eşik var.
+          meaning: The room is accessible, but the shower has a step.
     ask-ground-floor-room:
       intent: ask_ground_floor_room
       target: Zemin katta bir oda verebilir misiniz?
@@ -244,6 +245,17 @@ sections:
           meaning: Eighty centimetres.
         - target: Ölçüp size söyleyeyim.
           meaning: Let me measure it and tell you.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Duşu zeminle aynı seviyede olan bir odanız var mı?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Var, duşun girişinde eşik yok.
+          meaning: Yes, there’s no step into the shower.
+        - target: Duşun girişinde küçük bir basamak var.
+          meaning: There’s a small step into the shower.
+        - target: Maalesef bütün odalarda küvet var.
+          meaning: I’m afraid all the rooms have baths.
   Your stay:
     breakfast-included:
       intent: ask_breakfast_included

@@ -263,7 +263,7 @@ sections:
           meaning: No, you need experience.
     ask-lesson-in-english:
       intent: ask_lesson_in_english
-      target: İngilizce ders ayarlayabilir miyim?
+      target: İngilizce konuşan bir hocayla ders ayarlayabilir miyim?
       english: Can I book a lesson in English?
       responses:
         - target: Tabii, hangi gün?
@@ -273,7 +273,7 @@ sections:
               english: '{day}.'
               slots: {day: day}
             - target: Fark etmez.
-              english: Either is fine.
+              english: Any day is fine.
         - target: İngilizce bilen hocamız yok.
           meaning: We don’t have an instructor who speaks English.
     ask-bigger-boots:

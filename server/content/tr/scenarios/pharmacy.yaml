@@ -246,6 +246,35 @@ sections:
               english: Yes.
             - target: Hayır.
               english: No.
+    report-urine-burning:
+      intent: report_urine_burning
+      target: İdrar yaparken yanma oluyor.
+      english: It burns when I pee.
+      responses:
+        - target: Tahlil için doktora gitmeniz lazım.
+          meaning: You need to see a doctor for a test.
+        - target: Ateşiniz ya da bel ağrınız var mı?
+          meaning: Do you have a fever or lower back pain?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Sanırım alerjik reaksiyon geçiriyorum.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Nefes almakta ya da yutkunmakta zorlanıyor musunuz?
+          meaning: Are you having trouble breathing or swallowing?
+          answers:
+            - target: Evet, ambulans çağırın!
+              english: Yes, call an ambulance!
+            - target: Hayır, sadece döküntü ve kaşıntı var.
+              english: No, there’s only a rash and itching.
+        - target: Hemen acile gitmeniz gerekiyor.
+          meaning: You need to go to the emergency department right away.
+  Children:
     report-child-fever:
       intent: report_child_fever
       target: Çocuğumun ateşi var.
@@ -261,20 +290,21 @@ sections:
               english: Under a year old.
         - target: Bugün bir doktora gösterin.
           meaning: Have a doctor see the child today.
-    report-urine-burning:
-      intent: report_urine_burning
-      target: İdrar yaparken yanma oluyor.
-      english: It burns when I pee.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Kızımın ateşi var.
+      english: My daughter has a fever.
       responses:
-        - target: Tahlil için doktora gitmeniz lazım.
-          meaning: You need to see a doctor for a test.
-        - target: Ateşiniz ya da bel ağrınız var mı?
-          meaning: Do you have a fever or lower back pain?
+        - target: Kaç yaşında?
+          meaning: How old is she?
           answers:
-            - target: Evet.
-              english: Yes.
-            - target: Hayır.
-              english: No.
+            - target: '{age} yaşında.'
+              english: She’s {age}.
+              slots: {age: child_age}
+            - target: Henüz bir yaşında değil.
+              english: She’s under a year old.
+        - target: Bugün bir doktora gösterin.
+          meaning: Have a doctor see her today.
   Bites and injuries:
     ive-got-sunburnt:
       intent: report_sunburn

@@ -118,6 +118,15 @@ sections:
           meaning: Yes, I’ll take that chair away.
         - target: İçeride basamak var, bahçeye alalım.
           meaning: There are steps inside; we’ll seat you in the garden.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Tek kişiyim.
+      english: It’s just me.
+      responses:
+        - target: İstediğiniz yere oturabilirsiniz.
+          meaning: You can sit wherever you like.
+        - target: Sizi şu küçük masaya alayım.
+          meaning: Let me put you at that small table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -407,6 +416,35 @@ sections:
           meaning: Of course, I’ll bring some right away.
         - target: Kapının önünde su kabı var.
           meaning: There’s a water bowl outside the door.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Sade makarna ya da sade pilav lütfen, sossuz olsun.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Tabii, sade hazırlatırım.
+          meaning: Of course, I’ll have it made plain.
+        - target: Makarna yok ama tereyağlı pilav var.
+          meaning: There’s no pasta, but there’s buttered rice.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Garnitür yerine salata alabilir miyim?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Tabii, salatayla getiririm.
+          meaning: Of course, I’ll bring it with salad.
+        - target: Salata ayrıca ücretli.
+          meaning: The salad costs extra.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Bunun içinde şeker var mı?
+      english: Is there sugar in this?
+      responses:
+        - target: Evet, şeker var.
+          meaning: Yes, it has sugar in it.
+        - target: Şeker yok ama pekmez var.
+          meaning: It has no sugar, but it has grape molasses.
+        - target: Hayır, şeker koymuyoruz.
+          meaning: No, we don’t add sugar.
   During the meal:
     these-house:
       target: Bunlar ikram mı?
@@ -526,6 +564,15 @@ sections:
           meaning: I’ll bring them now.
         - target: Masadaki sepette var.
           meaning: They’re in the basket on the table.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Kusura bakmayın, ortalığı kirlettik.
+      english: Sorry about the mess.
+      responses:
+        - target: Hiç önemli değil, hemen silerim.
+          meaning: It doesn’t matter at all; I’ll wipe it up.
+        - target: Size peçete getireyim.
+          meaning: I’ll bring you some napkins.
   Paying:
     the-bill-please:
       intent: ask_bill

@@ -192,6 +192,33 @@ sections:
           meaning: Two seats are left.
         - target: Hepsi dolu.
           meaning: They’re all full.
+    sleeping-car:
+      target: Yataklı vagon var mı?
+      english: Is there a sleeping car?
+      responses:
+        - target: Var, iki kişilik.
+          meaning: Yes, two-berth.
+        - target: Sadece kuşetli.
+          meaning: Only couchettes.
+    ask-last-train:
+      intent: ask_last_train
+      target: Dönüşte son tren kaçta?
+      english: When’s the last train back?
+      responses:
+        - target: Akşam dokuzda.
+          meaning: At nine in the evening.
+        - target: Bugün dönüş treni yok.
+          meaning: There’s no train back today.
+  Seats:
+    reserve-train-seat:
+      intent: reserve_train_seat
+      target: Yer ayırtmak istiyorum.
+      english: I’d like to reserve a seat.
+      responses:
+        - target: Koltuk numarası bilete dahil.
+          meaning: A numbered seat comes with the ticket.
+        - target: Bu trende koltuklar numarasız.
+          meaning: Seats aren’t numbered on this train.
     window-or-aisle:
       speakerRole: staff
       target: Cam kenarı mı, koridor mu?
@@ -201,6 +228,24 @@ sections:
           meaning: Window.
         - target: Fark etmez.
           meaning: It doesn’t matter.
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Cam kenarı bir koltuk lütfen.
+      english: A window seat, please.
+      responses:
+        - target: Tamam, cam kenarı verdim.
+          meaning: All right, I’ve given you a window seat.
+        - target: Sadece koridor tarafı kaldı.
+          meaning: There are only aisle seats left.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Koridor tarafında bir koltuk lütfen.
+      english: An aisle seat, please.
+      responses:
+        - target: Tamam, koridor tarafı verdim.
+          meaning: All right, I’ve given you an aisle seat.
+        - target: Sadece cam kenarı kaldı.
+          meaning: There are only window seats left.
     wed-sit-together:
       target: Yan yana oturmak istiyoruz.
       english: We’d like to sit together.
@@ -222,32 +267,6 @@ sections:
               english: Yes, please.
             - target: Gerek yok, sağ olun.
               english: No need, thanks.
-    sleeping-car:
-      target: Yataklı vagon var mı?
-      english: Is there a sleeping car?
-      responses:
-        - target: Var, iki kişilik.
-          meaning: Yes, two-berth.
-        - target: Sadece kuşetli.
-          meaning: Only couchettes.
-    ask-last-train:
-      intent: ask_last_train
-      target: Dönüşte son tren kaçta?
-      english: When’s the last train back?
-      responses:
-        - target: Akşam dokuzda.
-          meaning: At nine in the evening.
-        - target: Bugün dönüş treni yok.
-          meaning: There’s no train back today.
-    reserve-train-seat:
-      intent: reserve_train_seat
-      target: Yer ayırtmak istiyorum.
-      english: I’d like to reserve a seat.
-      responses:
-        - target: Koltuk numarası bilete dahil.
-          meaning: A numbered seat comes with the ticket.
-        - target: Bu trende koltuklar numarasız.
-          meaning: Seats aren’t numbered on this train.
   In the station:
     which-platform-train-leave:
       intent: ask_platform
@@ -357,6 +376,15 @@ sections:
           meaning: Yes, scan it as you go on to the platform.
         - target: Hayır, trende görevliye gösterin.
           meaning: No, show it to the guard on the train.
+    ask-lockers:
+      intent: ask_lockers
+      target: Emanet dolapları nerede?
+      english: Where are the lockers?
+      responses:
+        - target: Alt katta, çıkışın yanında.
+          meaning: Downstairs, beside the exit.
+        - target: Maalesef burada dolap yok.
+          meaning: I’m afraid there are no lockers here.
   On board:
     train-konya:
       target: Bu tren {destination} gidiyor mu?

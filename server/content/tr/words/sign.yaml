@@ -76,6 +76,9 @@ Doors and buildings:
   ziyaretci_girisi:
     target: Ziyaretçi girişi
     english: Visitors’ entrance
+  rahatsiz_etmeyiniz:
+    target: Rahatsız etmeyiniz
+    english: Do not disturb
 Hours and paying:
   acik:
     target: Açık
@@ -147,6 +150,10 @@ Hours and paying:
   satilik:
     target: Satılık
     english: For sale
+  konaklama_vergisi:
+    target: Konaklama vergisi
+    english: Accommodation tax
+    description: A percentage of the room price, shown separately on hotel bills.
 Stations and airports:
   gar:
     target: Gar
@@ -215,6 +222,19 @@ Stations and airports:
     target: Duracak
     english: Bus stopping
     description: It lights up when someone has pressed the bell.
+  otobus_aktarmali:
+    target: Otobüs aktarmalı
+    english: Part of the journey by bus
+    description: A connecting or replacement bus covers part of the route.
+  emanet_dolabi:
+    target: Emanet dolabı
+    english: Luggage locker
+  vagon:
+    target: Vagon
+    english: Carriage
+  rotar:
+    target: Rötar
+    english: Delay
 Roads:
   dur:
     target: Dur

@@ -2,7 +2,7 @@ apple: elma
 pear: armut
 peach: şeftali
 apricot: kayısı
-cherry: kiraz
+cherry: kiraz ve vişne
 plum: erik
 strawberry: çilek
 raspberry: ahududu
@@ -44,7 +44,7 @@ mushroom: mantar
 olive: zeytin
 seaweed: deniz yosunu
 pulses: baklagil
-bean: fasulye
+bean: fasulye ve barbunya
 broad_bean: bakla
 pea: bezelye
 chickpea: nohut
@@ -66,7 +66,7 @@ pine_nut: çam fıstığı
 chestnut: kestane
 sesame: susam
 sunflower_seed: ay çekirdeği
-poppy_seed: haşhaş tohumu
+poppy_seed: haşhaş tohumu ve ezmesi
 mustard: hardal
 chilli: acı biber
 black_pepper: karabiber
@@ -86,14 +86,14 @@ maize: mısır
 rice: pirinç
 bread: ekmek
 yeast: maya
-meat: et
+meat: kırmızı ve beyaz et
 pork: domuz eti
 ham: domuz jambonu
 bacon: domuz pastırması
 lard: domuz yağı
-beef: dana eti
+beef: dana ve sığır eti
 veal: süt danası eti
-lamb: kuzu eti
+lamb: kuzu ve koyun eti
 chicken: tavuk
 duck: ördek
 horse_meat: at eti
@@ -101,12 +101,12 @@ offal: sakatat
 gelatine: jelatin
 fish: balık
 salmon: somon
-tuna: ton balığı
+tuna: ton balığı ve orkinos
 cod: morina
-mackerel: uskumru
-anchovy: hamsi
-fish_roe: balık yumurtası
-shellfish: kabuklu deniz ürünü
+mackerel: uskumru ve kolyoz
+anchovy: hamsi ve ançüez
+fish_roe: balık yumurtası ve havyar
+shellfish: kabuklu deniz ürünü ve yumuşakça
 prawn: karides
 crab: yengeç
 lobster: ıstakoz
@@ -118,7 +118,7 @@ octopus: ahtapot
 milk: süt
 cheese: peynir
 butter: tereyağı
-cream: krema
+cream: krema ve kaymak
 yoghurt: yoğurt
 egg: yumurta
 mayonnaise: mayonez
@@ -185,7 +185,7 @@ blocked_nose: burun tıkanıklığı
 earache: kulak ağrısı
 toothache: diş ağrısı
 stomach_ache: karın ağrısı
-back_pain: sırt ağrısı
+back_pain: sırt veya bel ağrısı
 period_pain: regl ağrısı
 nausea: mide bulantısı
 vomiting: kusma
@@ -524,3 +524,9 @@ swimming_pool: yüzme havuzu
 repair_garage: oto tamircisi
 bike_shop: bisikletçi
 optician: gözlükçü
+sweetener: yapay tatlandırıcı
+childrens_paracetamol: çocuklar için parasetamol
+childrens_ibuprofen: çocuklar için ibuprofen
+glucose_test_strips: kan şekeri ölçüm çubuğu
+knee_support: dizlik
+insulin_needles: insülin kalemi iğnesi
