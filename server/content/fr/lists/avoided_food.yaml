@@ -32,8 +32,8 @@ items:
     pronunciation: dah-voh-kah
     english: avocado
   bacon:
-    target: de bacon ni de lardons
-    pronunciation: duh bay-kon nee duh lahr-dohn
+    target: de bacon, de lard ni de lardons
+    pronunciation: duh bay-kon, duh lahr nee duh lahr-dohn
     english: bacon
   banana:
     target: de bananes
@@ -136,8 +136,8 @@ items:
     pronunciation: dah-grewm
     english: citrus fruit
   clam:
-    target: de palourdes
-    pronunciation: duh pah-loord
+    target: de palourdes, de praires ni de coques
+    pronunciation: duh pah-loord, duh prehr nee duh kok
     english: clams
   coconut:
     target: de noix de coco
@@ -232,8 +232,8 @@ items:
     pronunciation: duh kee-wee
     english: kiwi fruit
   lamb:
-    target: d’agneau
-    pronunciation: dah-nyoh
+    target: d’agneau ni de mouton
+    pronunciation: dah-nyoh nee duh moo-tohn
     english: lamb
   lard:
     target: de saindoux
@@ -256,8 +256,8 @@ items:
     pronunciation: duh leh-tew
     english: lettuce
   lobster:
-    target: de homard
-    pronunciation: duh oh-mahr
+    target: de homard ni de langouste
+    pronunciation: duh oh-mahr nee duh lahn-goost
     english: lobster
   lupin:
     target: de lupin
@@ -356,8 +356,8 @@ items:
     pronunciation: duh pwahr
     english: pears
   pea:
-    target: de petits pois
-    pronunciation: duh puh-tee pwah
+    target: de petits pois ni de pois cassés
+    pronunciation: duh puh-tee pwah nee duh pwah kah-say
     english: peas
   pecan:
     target: de noix de pécan
@@ -376,8 +376,8 @@ items:
     pronunciation: duh pees-tahsh
     english: pistachios
   plum:
-    target: de prunes
-    pronunciation: duh prewn
+    target: de prunes ni de pruneaux
+    pronunciation: duh prewn nee duh prew-noh
     english: plums
   poppy_seed:
     target: de graines de pavot
@@ -392,16 +392,16 @@ items:
     pronunciation: duh pom duh tehr
     english: potatoes
   prawn:
-    target: de crevettes
-    pronunciation: duh kruh-veht
+    target: de crevettes ni de gambas
+    pronunciation: duh kruh-veht nee duh gahn-bahs
     english: prawns
   pulses:
     target: de légumineuses
     pronunciation: duh lay-gew-mee-nuhz
     english: pulses
   pumpkin:
-    target: de potiron
-    pronunciation: duh poh-tee-rohn
+    target: de potiron ni d’autres courges
+    pronunciation: duh poh-tee-rohn nee dohtr koorzh
     english: pumpkin
   raisin:
     target: de raisins secs
@@ -452,8 +452,8 @@ items:
     pronunciation: day-pee-nahr
     english: spinach
   squid:
-    target: de calamars
-    pronunciation: duh kah-lah-mahr
+    target: de calamars ni d’encornets
+    pronunciation: duh kah-lah-mahr nee dahn-kor-neh
     english: squid
   strawberry:
     target: de fraises
@@ -560,6 +560,11 @@ items:
     pronunciation: duh boo-yohn nee duh few-meh duh pwah-sohn
     english: fish stock
   meat_stock:
-    target: de bouillon ni de fond de viande
-    pronunciation: duh boo-yohn nee duh fohn duh vyahnd
+    target: de bouillon ni de fond de viande ou de volaille
+    pronunciation: duh boo-yohn nee duh fohn duh vyahnd oo duh voh-lahy
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: d’édulcorants
+    pronunciation: day-dewl-koh-rahn
+    english: artificial sweeteners

@@ -160,8 +160,8 @@ items:
     english: I have a stoma
   arthritis:
     label: Arthritis
-    target: j’ai de l’arthrite
-    pronunciation: zhay duh lahr-treet
+    target: j’ai de l’arthrite ou de l’arthrose
+    pronunciation: zhay duh lahr-treet oo duh lahr-trohz
     english: I have arthritis
   migraine:
     label: Migraine

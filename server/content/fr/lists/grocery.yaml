@@ -784,3 +784,8 @@ items:
     target: des protections pour l’incontinence
     pronunciation: day proh-tehk-syohn poor lan-kohn-tee-nahns
     english: incontinence pads
+  sweetener:
+    label: Artificial sweetener
+    target: de l’édulcorant
+    pronunciation: duh lay-dewl-koh-rahn
+    english: artificial sweetener

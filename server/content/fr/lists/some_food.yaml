@@ -32,8 +32,8 @@ items:
     pronunciation: duh lah-voh-kah
     english: avocado
   bacon:
-    target: du bacon ou des lardons
-    pronunciation: dew bay-kon oo day lahr-dohn
+    target: du bacon, du lard ou des lardons
+    pronunciation: dew bay-kon, dew lahr oo day lahr-dohn
     english: bacon
   banana:
     target: des bananes
@@ -136,8 +136,8 @@ items:
     pronunciation: day zah-grewm
     english: citrus fruit
   clam:
-    target: des palourdes
-    pronunciation: day pah-loord
+    target: des palourdes, des praires ou des coques
+    pronunciation: day pah-loord, day prehr oo day kok
     english: clams
   coconut:
     target: de la noix de coco
@@ -232,8 +232,8 @@ items:
     pronunciation: dew kee-wee
     english: kiwi fruit
   lamb:
-    target: de l’agneau
-    pronunciation: duh lah-nyoh
+    target: de l’agneau ou du mouton
+    pronunciation: duh lah-nyoh oo dew moo-tohn
     english: lamb
   lard:
     target: du saindoux
@@ -256,8 +256,8 @@ items:
     pronunciation: duh lah leh-tew
     english: lettuce
   lobster:
-    target: du homard
-    pronunciation: dew oh-mahr
+    target: du homard ou de la langouste
+    pronunciation: dew oh-mahr oo duh lah lahn-goost
     english: lobster
   lupin:
     target: du lupin
@@ -356,8 +356,8 @@ items:
     pronunciation: day pwahr
     english: pears
   pea:
-    target: des petits pois
-    pronunciation: day puh-tee pwah
+    target: des petits pois ou des pois cassés
+    pronunciation: day puh-tee pwah oo day pwah kah-say
     english: peas
   pecan:
     target: des noix de pécan
@@ -376,8 +376,8 @@ items:
     pronunciation: day pees-tahsh
     english: pistachios
   plum:
-    target: des prunes
-    pronunciation: day prewn
+    target: des prunes ou des pruneaux
+    pronunciation: day prewn oo day prew-noh
     english: plums
   poppy_seed:
     target: des graines de pavot
@@ -392,16 +392,16 @@ items:
     pronunciation: day pom duh tehr
     english: potatoes
   prawn:
-    target: des crevettes
-    pronunciation: day kruh-veht
+    target: des crevettes ou des gambas
+    pronunciation: day kruh-veht oo day gahn-bahs
     english: prawns
   pulses:
     target: des légumineuses
     pronunciation: day lay-gew-mee-nuhz
     english: pulses
   pumpkin:
-    target: du potiron
-    pronunciation: dew poh-tee-rohn
+    target: du potiron ou une autre courge
+    pronunciation: dew poh-tee-rohn oo ewn ohtr koorzh
     english: pumpkin
   raisin:
     target: des raisins secs
@@ -452,8 +452,8 @@ items:
     pronunciation: day zay-pee-nahr
     english: spinach
   squid:
-    target: des calamars
-    pronunciation: day kah-lah-mahr
+    target: des calamars ou des encornets
+    pronunciation: day kah-lah-mahr oo day zahn-kor-neh
     english: squid
   strawberry:
     target: des fraises
@@ -560,6 +560,11 @@ items:
     pronunciation: dew boo-yohn oo dew few-meh duh pwah-sohn
     english: fish stock
   meat_stock:
-    target: du bouillon ou du fond de viande
-    pronunciation: dew boo-yohn oo dew fohn duh vyahnd
+    target: du bouillon ou du fond de viande ou de volaille
+    pronunciation: dew boo-yohn oo dew fohn duh vyahnd oo duh voh-lahy
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: un édulcorant
+    pronunciation: an nay-dewl-koh-rahn
+    english: artificial sweetener

@@ -262,3 +262,13 @@ items:
     target: du sirop contre la toux
     pronunciation: dew see-roh kohntr lah too
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: du paracétamol pour enfants
+    pronunciation: dew pah-rah-say-tah-mol poor ahn-fahn
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: de l’ibuprofène pour enfants
+    pronunciation: duh lee-bew-proh-fehn poor ahn-fahn
+    english: children’s ibuprofen

@@ -32,8 +32,8 @@ items:
     pronunciation: ah lah-voh-kah
     english: avocado
   bacon:
-    target: au bacon et aux lardons
-    pronunciation: oh bay-kon ay oh lahr-dohn
+    target: au bacon, au lard et aux lardons
+    pronunciation: oh bay-kon, oh lahr ay oh lahr-dohn
     english: bacon
   banana:
     target: aux bananes
@@ -136,8 +136,8 @@ items:
     pronunciation: oh zah-grewm
     english: citrus fruit
   clam:
-    target: aux palourdes
-    pronunciation: oh pah-loord
+    target: aux palourdes, aux praires et aux coques
+    pronunciation: oh pah-loord, oh prehr ay oh kok
     english: clams
   coconut:
     target: à la noix de coco
@@ -232,8 +232,8 @@ items:
     pronunciation: oh kee-wee
     english: kiwi fruit
   lamb:
-    target: à l’agneau
-    pronunciation: ah lah-nyoh
+    target: à l’agneau et au mouton
+    pronunciation: ah lah-nyoh ay oh moo-tohn
     english: lamb
   lard:
     target: au saindoux
@@ -256,8 +256,8 @@ items:
     pronunciation: ah lah leh-tew
     english: lettuce
   lobster:
-    target: au homard
-    pronunciation: oh oh-mahr
+    target: au homard et à la langouste
+    pronunciation: oh oh-mahr ay ah lah lahn-goost
     english: lobster
   lupin:
     target: au lupin
@@ -356,8 +356,8 @@ items:
     pronunciation: oh pwahr
     english: pears
   pea:
-    target: aux petits pois
-    pronunciation: oh puh-tee pwah
+    target: aux petits pois et aux pois cassés
+    pronunciation: oh puh-tee pwah ay oh pwah kah-say
     english: peas
   pecan:
     target: aux noix de pécan
@@ -376,8 +376,8 @@ items:
     pronunciation: oh pees-tahsh
     english: pistachios
   plum:
-    target: aux prunes
-    pronunciation: oh prewn
+    target: aux prunes et aux pruneaux
+    pronunciation: oh prewn ay oh prew-noh
     english: plums
   poppy_seed:
     target: aux graines de pavot
@@ -392,16 +392,16 @@ items:
     pronunciation: oh pom duh tehr
     english: potatoes
   prawn:
-    target: aux crevettes
-    pronunciation: oh kruh-veht
+    target: aux crevettes et aux gambas
+    pronunciation: oh kruh-veht ay oh gahn-bahs
     english: prawns
   pulses:
     target: aux légumineuses
     pronunciation: oh lay-gew-mee-nuhz
     english: pulses
   pumpkin:
-    target: au potiron
-    pronunciation: oh poh-tee-rohn
+    target: au potiron et aux autres courges
+    pronunciation: oh poh-tee-rohn ay oh zohtr koorzh
     english: pumpkin
   raisin:
     target: aux raisins secs
@@ -452,8 +452,8 @@ items:
     pronunciation: oh zay-pee-nahr
     english: spinach
   squid:
-    target: aux calamars
-    pronunciation: oh kah-lah-mahr
+    target: aux calamars et aux encornets
+    pronunciation: oh kah-lah-mahr ay oh zahn-kor-neh
     english: squid
   strawberry:
     target: aux fraises
@@ -560,6 +560,11 @@ items:
     pronunciation: oh boo-yohn ay oh few-meh duh pwah-sohn
     english: fish stock
   meat_stock:
-    target: au bouillon et au fond de viande
-    pronunciation: oh boo-yohn ay oh fohn duh vyahnd
+    target: au bouillon et au fond de viande ou de volaille
+    pronunciation: oh boo-yohn ay oh fohn duh vyahnd oo duh voh-lahy
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: aux édulcorants
+    pronunciation: oh zay-dewl-koh-rahn
+    english: artificial sweeteners

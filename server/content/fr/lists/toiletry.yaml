@@ -178,3 +178,18 @@ items:
     target: des lentilles de contact
     pronunciation: day lahn-teey duh kohn-tahkt
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: des bandelettes de glycémie
+    pronunciation: day bahnd-leht duh glee-say-mee
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: une genouillère
+    pronunciation: ewn zhuh-noo-yehr
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: des aiguilles pour stylo à insuline
+    pronunciation: day zay-gweey poor stee-loh ah an-sew-leen
+    english: insulin pen needles

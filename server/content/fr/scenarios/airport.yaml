@@ -517,6 +517,25 @@ sections:
         - target: Ouvrez votre valise, s’il vous plaît.
           pronunciation: oo-vray votr vah-leez, seel voo pleh
           meaning: Open your suitcase, please.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Notre poussette n’est pas arrivée.
+      pronunciation: notr poo-seht neh pah ah-ree-vay
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Allez voir aux bagages hors format.
+          pronunciation: ah-lay vwahr oh bah-gahzh or for-mah
+          meaning: Try the oversized baggage area.
+        - target: Vous avez le reçu du bagage ?
+          pronunciation: voo zah-vay luh ruh-sew dew bah-gahzh
+          meaning: Do you have the baggage receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, on l’a laissée à la porte de l’avion.
+              pronunciation: nohn, ohn lah leh-say ah lah port duh lah-vyohn
+              english: No, we left it at the door of the plane.
   Problems:
     cancelled:
       intent: report_flight_cancelled

@@ -167,7 +167,7 @@ sections:
           meaning: Fine, thanks.
         - target: On fait aller.
           pronunciation: ohn feh ah-lay
-          meaning: Can’t complain.
+          meaning: Getting by.
     say-see-you-soon:
       target: À bientôt !
       pronunciation: ah byan-toh
@@ -510,6 +510,25 @@ sections:
         - target: Je préfère l’écrire sur un papier.
           pronunciation: zhuh pray-fehr lay-kreer sewr an pah-pyay
           meaning: I’d rather write it on paper.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Vous pouvez parler plus fort, s’il vous plaît ?
+      pronunciation: voo poo-vay pahr-lay plew for, seel voo pleh
+      english: Could you speak louder, please?
+      responses:
+        - target: Vous m’entendez mieux, là ?
+          pronunciation: voo mahn-tahn-day myuh, lah
+          meaning: Can you hear me better now?
+          answers:
+            - target: Oui, merci.
+              pronunciation: wee, mehr-see
+              english: Yes, thank you.
+            - target: Non, vous pouvez l’écrire ?
+              pronunciation: nohn, voo poo-vay lay-kreer
+              english: No, could you write it down?
+        - target: Bien sûr, je répète.
+          pronunciation: byan sewr, zhuh ray-peht
+          meaning: Of course, I’ll say it again.
   Getting by:
     toilets:
       intent: ask_toilet
@@ -785,6 +804,32 @@ sections:
         - target: Non, c’est le même tarif pour tous.
           pronunciation: nohn, seh luh mehm tah-reef poor toos
           meaning: No, it’s the same price for everyone.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Je peux payer dans une autre devise ?
+      pronunciation: zhuh puh pay-yay dahn zewn ohtr duh-veez
+      english: Can I pay in another currency?
+      responses:
+        - target: Non, mais on prend la carte.
+          pronunciation: nohn, meh zohn prahn lah kahrt
+          meaning: No, but we take cards.
+        - target: Laquelle ?
+          pronunciation: lah-kehl
+          meaning: Which one?
+          answers:
+            - target: En livres sterling.
+              pronunciation: ahn leevr stehr-leeng
+              english: In pounds.
+            - target: En dollars.
+              pronunciation: ahn doh-lahr
+              english: In dollars.
+            - target: Celle-ci, je vous montre.
+              pronunciation: sehl see, zhuh voo mohntr
+              english: This one. I’ll show you.
+        - countryCodes: [CH]
+          target: On prend les euros, mais on rend la monnaie en francs.
+          pronunciation: ohn prahn lay zuh-roh, meh zohn rahn lah moh-neh ahn frahn
+          meaning: We take euros, but give change in francs.
   Favours:
     ask-permission:
       intent: ask_permission
@@ -1170,6 +1215,25 @@ sections:
         - target: Vous avez raison, je vous écoute.
           pronunciation: voo zah-vay reh-zohn, zhuh voo zay-koot
           meaning: You’re right, I’m listening.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: J’ai besoin de m’asseoir.
+      pronunciation: zhay buh-zwan duh mah-swahr
+      english: I need to sit down.
+      responses:
+        - target: Asseyez-vous ici.
+          pronunciation: ah-say-yay voo ee-see
+          meaning: Sit down here.
+        - target: Vous voulez que j’appelle un médecin ?
+          pronunciation: voo voo-lay kuh zhah-pehl an mayd-san
+          meaning: Do you want me to call a doctor?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, j’ai juste besoin de me reposer.
+              pronunciation: nohn, zhay zhewst buh-zwan duh muh ruh-poh-zay
+              english: No, I just need a rest.
   Everyday wishes:
     say-enjoy-meal:
       target: Bon appétit !

@@ -127,6 +127,26 @@ sections:
         - target: Je n’ai pas le temps, désolé.
           pronunciation: zhuh nay pah luh tahn, day-zoh-lay
           meaning: I haven’t got time, sorry.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Où se trouve l’ambassade ou le consulat de mon pays ?
+      pronunciation: oo suh troov lahn-bah-sahd oo luh kohn-sew-lah duh mohn pay-ee
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Vous venez d’où ?
+          pronunciation: voo vuh-nay doo
+          meaning: Where are you from?
+          answers:
+            - target: Je viens {country}.
+              pronunciation: zhuh vyan {country}
+              english: I’m {country}.
+              slots: {country: from_country}
+            - target: Voici l’adresse que je cherche.
+              pronunciation: vwah-see lah-drehs kuh zhuh shehrsh
+              english: Here’s the address I’m looking for.
+        - target: Il n’y en a pas dans cette ville.
+          pronunciation: eel nyahn nah pah dahn seht veel
+          meaning: There isn’t one in this town.
   How far:
     on-foot:
       speakerRole: staff

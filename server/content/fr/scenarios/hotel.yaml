@@ -337,6 +337,21 @@ sections:
         - target: Je vais la mesurer.
           pronunciation: zhuh veh lah muh-zew-ray
           meaning: I’ll go and measure it.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Vous avez une chambre avec une douche à l’italienne ?
+      pronunciation: voo zah-vay ewn shahnbr ah-vehk ewn doosh ah lee-tah-lyehn
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Oui, il m’en reste une.
+          pronunciation: wee, eel mahn rehst ewn
+          meaning: Yes, I have one left.
+        - target: Il y a une douche, mais avec une petite marche.
+          pronunciation: eel yah ewn doosh, meh ah-vehk ewn puh-teet mahrsh
+          meaning: There’s a shower, but it has a small step.
+        - target: Non, on n’a que des baignoires.
+          pronunciation: nohn, ohn nah kuh day beh-nwahr
+          meaning: No, we only have baths.
   Breakfast:
     breakfast-included:
       intent: ask_breakfast_included

@@ -339,9 +339,9 @@ sections:
       pronunciation: ohn puh loo-ay luh mah-tay-ryehl ee-see
       english: Can I hire the equipment here?
       responses:
-        - target: Oui, c’est trente la journée.
-          pronunciation: wee, seh trahnt lah zhoor-nay
-          meaning: Yes, it’s thirty for the day.
+        - target: Oui, à l’heure ou à la journée.
+          pronunciation: wee, ah luhr oo ah lah zhoor-nay
+          meaning: Yes, by the hour or by the day.
         - target: Non, au magasin d’à côté.
           pronunciation: nohn, oh mah-gah-zan dah koh-tay
           meaning: No, at the shop next door.

@@ -249,6 +249,37 @@ sections:
         - target: Si vous avez de la fièvre, voyez un médecin.
           pronunciation: see voo zah-vay duh lah fyehvr, vwah-yay an mayd-san
           meaning: If you have a temperature, see a doctor.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Ma fille a de la fièvre.
+      pronunciation: mah feey ah duh lah fyehvr
+      english: My daughter has a fever.
+      responses:
+        - target: Elle pèse combien ?
+          pronunciation: ehl pehz kohn-byan
+          meaning: How much does she weigh?
+          answers:
+            - target: '{weight}.'
+              pronunciation: '{weight}'
+              english: '{weight}.'
+              slots: {weight: body_weight=15}
+            - target: Je ne sais pas.
+              pronunciation: zhuh nuh seh pah
+              english: I don’t know.
+        - target: Depuis quand ?
+          pronunciation: duh-pwee kahn
+          meaning: Since when?
+          answers:
+            - target: Depuis {elapsed}.
+              pronunciation: duh-pwee {elapsed}
+              english: For {elapsed}.
+              slots: {elapsed: elapsed}
+            - target: Depuis ce matin.
+              pronunciation: duh-pwee suh mah-tan
+              english: Since this morning.
+        - target: Si elle a moins de trois mois, il faut voir un médecin tout de suite.
+          pronunciation: see ehl ah mwan duh trwah mwah, eel foh vwahr an mayd-san toot sweet
+          meaning: If she’s under three months old, she must see a doctor straight away.
   Symptoms:
     diarrhoea:
       intent: report_diarrhoea
@@ -402,6 +433,25 @@ sections:
             - target: Non, mais ça brûle.
               pronunciation: nohn, meh sah brewl
               english: No, but it stings.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Je crois que je fais une réaction allergique.
+      pronunciation: zhuh krwah kuh zhuh feh ewn ray-ahk-syohn ah-lehr-zheek
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Vous avez du mal à respirer, ou la gorge qui gonfle ?
+          pronunciation: voo zah-vay dew mahl ah rehs-pee-ray, oo lah gorzh kee gohnfl
+          meaning: Are you having trouble breathing, or is your throat swelling?
+          answers:
+            - target: Oui, appelez une ambulance !
+              pronunciation: wee, ah-play ewn ahn-bew-lahns
+              english: Yes, call an ambulance!
+            - target: Non, c’est seulement sur la peau.
+              pronunciation: nohn, seh suhl-mahn sewr lah poh
+              english: No, it’s only on my skin.
+        - target: Il faut voir un médecin tout de suite.
+          pronunciation: eel foh vwahr an mayd-san toot sweet
+          meaning: You need to see a doctor straight away.
   Asking for something:
     paracetamol:
       target: Une boîte de paracétamol, s’il vous plaît.
@@ -840,6 +890,28 @@ sections:
         - target: Demandez d’abord à un médecin.
           pronunciation: duh-mahn-day dah-bor ah an mayd-san
           meaning: Ask a doctor first.
+    state-diabetes:
+      intent: state_diabetes
+      target: Je suis diabétique.
+      pronunciation: zhuh swee dyah-bay-teek
+      english: I have diabetes.
+      responses:
+        - target: Vous prenez de l’insuline ?
+          pronunciation: voo pruh-nay duh lan-sew-leen
+          meaning: Do you take insulin?
+          answers:
+            - target: Oui, je prends de l’insuline.
+              pronunciation: wee, zhuh prahn duh lan-sew-leen
+              english: Yes, I take insulin.
+            - target: Non, je prends des comprimés.
+              pronunciation: nohn, zhuh prahn day kohn-pree-may
+              english: No, I take tablets.
+            - target: Non, je n’en prends pas.
+              pronunciation: nohn, zhuh nahn prahn pah
+              english: No, I don’t.
+        - target: Je vérifie que ce médicament vous convient.
+          pronunciation: zhuh vay-ree-fee kuh suh may-dee-kah-mahn voo kohn-vyan
+          meaning: I’ll check that this medicine is suitable for you.
   Paying and further help:
     health-card:
       speakerRole: staff

@@ -189,6 +189,25 @@ sections:
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: C’est pour une personne.
+      pronunciation: seh poor ewn pehr-son
+      english: It’s just me.
+      responses:
+        - target: Très bien, suivez-moi.
+          pronunciation: treh byan, swee-vay mwah
+          meaning: Very well, follow me.
+        - target: Au comptoir, ça vous va ?
+          pronunciation: oh kohn-twahr, sah voo vah
+          meaning: Is the counter all right for you?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Je préfère une table.
+              pronunciation: zhuh pray-fehr ewn tahbl
+              english: I’d prefer a table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -565,6 +584,55 @@ sections:
         - target: Il y a une gamelle à l’entrée.
           pronunciation: eel yah ewn gah-mehl ah lahn-tray
           meaning: There’s a bowl by the entrance.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Des pâtes ou du riz nature, sans sauce, s’il vous plaît.
+      pronunciation: day paht oo dew ree nah-tewr, sahn sohs, seel voo pleh
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Avec un peu de beurre ?
+          pronunciation: ah-vehk an puh duh buhr
+          meaning: With a little butter?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, sans rien.
+              pronunciation: nohn, sahn ryan
+              english: No, with nothing on it.
+        - target: On n’a ni pâtes ni riz, seulement des frites.
+          pronunciation: ohn nah nee paht nee ree, suhl-mahn day freet
+          meaning: We have no pasta or rice, only chips.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Je peux avoir de la salade à la place de l’accompagnement ?
+      pronunciation: zhuh puh ah-vwahr duh lah sah-lahd ah lah plahs duh lah-kohn-pah-nyuh-mahn
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Oui, pas de problème.
+          pronunciation: wee, pah duh proh-blehm
+          meaning: Yes, no problem.
+        - target: Oui, mais il y a un supplément.
+          pronunciation: wee, meh zeel yah an sew-play-mahn
+          meaning: Yes, but it costs extra.
+        - target: Non, on ne change pas les garnitures.
+          pronunciation: nohn, ohn nuh shahnzh pah lay gahr-nee-tewr
+          meaning: No, we don’t change the side dishes.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Est-ce qu’il y a du sucre dedans ?
+      pronunciation: ehs keel yah dew sewkr duh-dahn
+      english: Is there sugar in this?
+      responses:
+        - target: Oui, il y en a.
+          pronunciation: wee, eel yahn nah
+          meaning: Yes, there is.
+        - target: Il n’y a pas de sucre ajouté.
+          pronunciation: eel nyah pah duh sewkr ah-zhoo-tay
+          meaning: There’s no added sugar.
+        - target: Je vais demander en cuisine.
+          pronunciation: zhuh veh duh-mahn-day ahn kwee-zeen
+          meaning: I’ll ask the kitchen.
   Drinks:
     tap-water:
       intent: ask_tap_water
@@ -742,6 +810,18 @@ sections:
         - target: Ça fait plaisir.
           pronunciation: sah feh pleh-zeer
           meaning: That’s nice to hear.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Excusez-nous, on en a mis partout.
+      pronunciation: ehks-kew-zay noo, ohn nahn nah mee pahr-too
+      english: Sorry about the mess.
+      responses:
+        - target: Ce n’est rien, ça arrive.
+          pronunciation: suh neh ryan, sah ah-reev
+          meaning: Never mind, these things happen.
+        - target: Laissez, je vais nettoyer.
+          pronunciation: leh-say, zhuh veh neh-twah-yay
+          meaning: Leave it, I’ll clean it up.
   Paying:
     bill:
       intent: ask_bill

@@ -212,6 +212,37 @@ sections:
         - target: Il n’y a pas de réservation sur ce train.
           pronunciation: eel nyah pah duh ray-zehr-vah-syohn sewr suh tran
           meaning: There are no reservations on this train.
+  Seats:
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Une place côté fenêtre, s’il vous plaît.
+      pronunciation: ewn plahs koh-tay fuh-nehtr, seel voo pleh
+      english: A window seat, please.
+      responses:
+        - target: Voilà, c’est réservé.
+          pronunciation: vwah-lah, seh ray-zehr-vay
+          meaning: There you are, it’s reserved.
+        - target: Il ne reste que des places côté couloir.
+          pronunciation: eel nuh rehst kuh day plahs koh-tay koo-lwahr
+          meaning: There are only aisle seats left.
+        - target: Le placement est libre dans ce train.
+          pronunciation: luh plahs-mahn eh leebr dahn suh tran
+          meaning: You can sit anywhere on this train.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Une place côté couloir, s’il vous plaît.
+      pronunciation: ewn plahs koh-tay koo-lwahr, seel voo pleh
+      english: An aisle seat, please.
+      responses:
+        - target: Voilà, c’est réservé.
+          pronunciation: vwah-lah, seh ray-zehr-vay
+          meaning: There you are, it’s reserved.
+        - target: Il ne reste que des places côté fenêtre.
+          pronunciation: eel nuh rehst kuh day plahs koh-tay fuh-nehtr
+          meaning: There are only window seats left.
+        - target: Le placement est libre dans ce train.
+          pronunciation: luh plahs-mahn eh leebr dahn suh tran
+          meaning: You can sit anywhere on this train.
   Times and routes:
     ask-next-train:
       intent: ask_next_train
@@ -297,6 +328,31 @@ sections:
         - target: Vers midi, avec le retard.
           pronunciation: vehr mee-dee, ah-vehk luh ruh-tahr
           meaning: About noon, with the delay.
+  Luggage:
+    lockers:
+      intent: ask_luggage_lockers
+      target: Il y a une consigne à bagages ?
+      pronunciation: eel yah ewn kohn-seeny ah bah-gahzh
+      english: Is there a left-luggage office?
+      responses:
+        - target: Oui, au sous-sol.
+          pronunciation: wee, oh soo-sol
+          meaning: Yes, on the lower level.
+        - target: Pas dans cette gare.
+          pronunciation: pah dahn seht gahr
+          meaning: Not at this station.
+    ask-lockers:
+      intent: ask_lockers
+      target: Où sont les consignes automatiques ?
+      pronunciation: oo sohn lay kohn-seeny oh-toh-mah-teek
+      english: Where are the luggage lockers?
+      responses:
+        - target: Au sous-sol, suivez les panneaux.
+          pronunciation: oh soo sol, swee-vay lay pah-noh
+          meaning: On the lower level. Follow the signs.
+        - target: Il n’y en a pas dans cette gare.
+          pronunciation: eel nyahn nah pah dahn seht gahr
+          meaning: There aren’t any at this station.
   Finding your train:
     platform:
       intent: ask_platform
@@ -355,18 +411,6 @@ sections:
         - target: Non, le vôtre est en face.
           pronunciation: nohn, luh vohtr eh tahn fahs
           meaning: No, yours is opposite.
-    lockers:
-      intent: ask_luggage_lockers
-      target: Il y a une consigne à bagages ?
-      pronunciation: eel yah ewn kohn-seeny ah bah-gahzh
-      english: Is there a left-luggage office?
-      responses:
-        - target: Oui, au sous-sol.
-          pronunciation: wee, oh soo-sol
-          meaning: Yes, on the lower level.
-        - target: Pas dans cette gare.
-          pronunciation: pah dahn seht gahr
-          meaning: Not at this station.
     assistance:
       target: J’ai besoin d’aide pour monter dans le train.
       pronunciation: zhay buh-zwan dehd poor mohn-tay dahn luh tran

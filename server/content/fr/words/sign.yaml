@@ -116,6 +116,19 @@ Doors and buildings:
     target: à louer
     pronunciation: ah loo-ay
     english: to let or for hire
+  taxe_de_sejour:
+    target: taxe de séjour
+    pronunciation: tahks duh say-zhoor
+    english: tourist tax
+    description: A local charge per person per night, often paid on top of the room price.
+  bagagerie:
+    target: bagagerie
+    pronunciation: bah-gahzh-ree
+    english: luggage room
+  ne_pas_deranger:
+    target: ne pas déranger
+    pronunciation: nuh pah day-rahn-zhay
+    english: do not disturb
 Opening hours and shops:
   ouvert:
     target: ouvert
@@ -293,6 +306,35 @@ Stations and airports:
     target: places prioritaires
     pronunciation: plahs pree-yoh-ree-tehr
     english: priority seats
+  car_de_substitution:
+    target: car de substitution
+    pronunciation: kahr duh sewp-stee-tew-syohn
+    english: replacement bus
+    description: A coach runs instead of the train. It usually leaves from outside the station.
+  bus_de_remplacement:
+    target: bus de remplacement
+    pronunciation: bews duh rahn-plahs-mahn
+    english: replacement bus
+    description: A bus runs instead of the train, tram or metro. Follow the signs to its stop.
+  composition_du_train:
+    target: composition du train
+    pronunciation: kohn-poh-zee-syohn dew tran
+    english: order of the carriages
+    description: The diagram shows which lettered marker on the platform your carriage stops at.
+  composition_modifiee:
+    target: composition modifiée
+    pronunciation: kohn-poh-zee-syohn moh-dee-fyay
+    english: carriage order changed
+    description: Check the platform screen for where your carriage will stop.
+  repere:
+    target: repère
+    pronunciation: ruh-pehr
+    english: platform marker
+    description: A letter on the platform that shows where to wait for your carriage.
+  consigne_automatique:
+    target: consigne automatique
+    pronunciation: kohn-seeny oh-toh-mah-teek
+    english: luggage lockers
 Roads:
   cedez_le_passage:
     target: cédez le passage

@@ -14,8 +14,8 @@ cherry:
   target: cerises
   pronunciation: suh-reez
 plum:
-  target: prunes
-  pronunciation: prewn
+  target: prunes et pruneaux
+  pronunciation: prewn ay prew-noh
 strawberry:
   target: fraises
   pronunciation: frehz
@@ -116,8 +116,8 @@ beetroot:
   target: betterave
   pronunciation: beht-rahv
 pumpkin:
-  target: potiron
-  pronunciation: poh-tee-rohn
+  target: potiron et autres courges
+  pronunciation: poh-tee-rohn ay ohtr koorzh
 yam:
   target: igname
   pronunciation: ee-nyahm
@@ -143,8 +143,8 @@ broad_bean:
   target: fèves
   pronunciation: fehv
 pea:
-  target: petits pois
-  pronunciation: puh-tee pwah
+  target: petits pois et pois cassés
+  pronunciation: puh-tee pwah ay pwah kah-say
 chickpea:
   target: pois chiches
   pronunciation: pwah sheesh
@@ -161,8 +161,8 @@ lupin:
   target: lupin
   pronunciation: lew-pan
 peanuts:
-  target: arachides
-  pronunciation: ah-rah-sheed
+  target: arachides et cacahuètes
+  pronunciation: ah-rah-sheed ay kah-kah-weht
 tree_nuts:
   target: fruits à coque
   pronunciation: frwee ah kok
@@ -194,8 +194,8 @@ pine_nut:
   target: pignons de pin
   pronunciation: pee-nyohn duh pan
 chestnut:
-  target: châtaignes
-  pronunciation: shah-tehny
+  target: châtaignes et marrons
+  pronunciation: shah-tehny ay mah-rohn
 sesame:
   target: sésame
   pronunciation: say-zahm
@@ -236,8 +236,8 @@ gluten:
   target: gluten
   pronunciation: glew-tehn
 wheat:
-  target: blé
-  pronunciation: blay
+  target: blé ou froment
+  pronunciation: blay oo froh-mahn
 barley:
   target: orge
   pronunciation: orzh
@@ -248,8 +248,8 @@ oats:
   target: avoine
   pronunciation: ah-vwahnn
 buckwheat:
-  target: sarrasin
-  pronunciation: sah-rah-zan
+  target: sarrasin ou blé noir
+  pronunciation: sah-rah-zan oo blay nwahr
 maize:
   target: maïs
   pronunciation: mah-ees
@@ -272,8 +272,8 @@ ham:
   target: jambon
   pronunciation: zhahn-bohn
 bacon:
-  target: lardons
-  pronunciation: lahr-dohn
+  target: bacon, lard et lardons
+  pronunciation: bay-kon, lahr ay lahr-dohn
 lard:
   target: saindoux
   pronunciation: san-doo
@@ -284,8 +284,8 @@ veal:
   target: veau
   pronunciation: voh
 lamb:
-  target: agneau
-  pronunciation: ah-nyoh
+  target: agneau et mouton
+  pronunciation: ah-nyoh ay moo-tohn
 chicken:
   target: poulet
   pronunciation: poo-leh
@@ -311,8 +311,8 @@ tuna:
   target: thon
   pronunciation: tohn
 cod:
-  target: cabillaud
-  pronunciation: kah-bee-yoh
+  target: cabillaud et morue
+  pronunciation: kah-bee-yoh ay moh-rew
 mackerel:
   target: maquereau
   pronunciation: mahk-roh
@@ -326,26 +326,26 @@ shellfish:
   target: crustacés et mollusques
   pronunciation: krews-tah-say ay moh-lewsk
 prawn:
-  target: crevettes
-  pronunciation: kruh-veht
+  target: crevettes et gambas
+  pronunciation: kruh-veht ay gahn-bahs
 crab:
   target: crabe
   pronunciation: krahb
 lobster:
-  target: homard
-  pronunciation: oh-mahr
+  target: homard et langouste
+  pronunciation: oh-mahr ay lahn-goost
 mussel:
   target: moules
   pronunciation: mool
 clam:
-  target: palourdes
-  pronunciation: pah-loord
+  target: palourdes, praires et coques
+  pronunciation: pah-loord, prehr ay kok
 oyster:
   target: huîtres
   pronunciation: weetr
 squid:
-  target: calamars
-  pronunciation: kah-lah-mahr
+  target: calamars et encornets
+  pronunciation: kah-lah-mahr ay ahn-kor-neh
 octopus:
   target: poulpe
   pronunciation: poolp
@@ -705,8 +705,8 @@ stoma:
   target: stomie
   pronunciation: stoh-mee
 arthritis:
-  target: arthrite
-  pronunciation: ahr-treet
+  target: arthrite ou arthrose
+  pronunciation: ahr-treet oo ahr-trohz
 migraine:
   target: migraine
   pronunciation: mee-grehn
@@ -1416,8 +1416,8 @@ vegetables:
   target: légumes
   pronunciation: lay-gewm
 ice_cream:
-  target: glace
-  pronunciation: glahs
+  target: crème glacée
+  pronunciation: krehm glah-say
 pasta:
   target: pâtes
   pronunciation: paht
@@ -1437,11 +1437,11 @@ tofu:
   target: tofu
   pronunciation: toh-foo
 fish_stock:
-  target: bouillon de poisson
-  pronunciation: boo-yohn duh pwah-sohn
+  target: bouillon et fumet de poisson
+  pronunciation: boo-yohn ay few-meh duh pwah-sohn
 meat_stock:
-  target: bouillon de viande
-  pronunciation: boo-yohn duh vyahnd
+  target: bouillon et fond de viande ou de volaille
+  pronunciation: boo-yohn ay fohn duh vyahnd oo duh voh-lahy
 ice_cubes:
   target: glaçons
   pronunciation: glah-sohn
@@ -1559,3 +1559,21 @@ bike_shop:
 optician:
   target: opticien
   pronunciation: op-tee-syan
+sweetener:
+  target: édulcorant
+  pronunciation: ay-dewl-koh-rahn
+childrens_paracetamol:
+  target: paracétamol pour enfants
+  pronunciation: pah-rah-say-tah-mol poor ahn-fahn
+childrens_ibuprofen:
+  target: ibuprofène pour enfants
+  pronunciation: ee-bew-proh-fehn poor ahn-fahn
+glucose_test_strips:
+  target: bandelettes de glycémie
+  pronunciation: bahnd-leht duh glee-say-mee
+knee_support:
+  target: genouillère
+  pronunciation: zhuh-noo-yehr
+insulin_needles:
+  target: aiguilles pour stylo à insuline
+  pronunciation: ay-gweey poor stee-loh ah an-sew-leen
