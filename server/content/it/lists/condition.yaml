@@ -120,7 +120,7 @@ items:
     english: a stoma
   arthritis:
     label: Arthritis
-    target: l’artrite
+    target: l’artrite o l’artrosi
     english: arthritis
   migraine:
     label: Migraine

@@ -194,3 +194,7 @@ items:
     label: Laundry detergent
     target: il detersivo per il bucato
     english: laundry detergent
+  sweetener:
+    label: Artificial sweetener
+    target: il dolcificante
+    english: artificial sweetener

@@ -198,3 +198,11 @@ items:
     label: Cough syrup
     target: uno sciroppo per la tosse
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: il paracetamolo per bambini
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: l’ibuprofene per bambini
+    english: children’s ibuprofen

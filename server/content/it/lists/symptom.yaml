@@ -121,7 +121,7 @@ items:
     english: shortness of breath
   nosebleed:
     label: Nosebleed
-    target: sangue dal naso
+    target: perdite di sangue dal naso
     english: a nosebleed
   conjunctivitis:
     label: Conjunctivitis

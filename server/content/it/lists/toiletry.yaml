@@ -139,3 +139,15 @@ items:
     label: Contact lenses
     target: delle lenti a contatto
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: delle strisce per la glicemia
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: una ginocchiera
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: degli aghi per penna da insulina
+    english: insulin pen needles

@@ -430,6 +430,20 @@ sections:
               english: Yes, please.
             - target: No, grazie.
               english: No, thank you.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Il nostro passeggino non è arrivato.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Provi al ritiro dei bagagli fuori misura.
+          meaning: Try the oversized baggage area.
+        - target: Ha la ricevuta del bagaglio?
+          meaning: Do you have the baggage receipt?
+          answers:
+            - target: Sì, eccola.
+              english: Yes, here it is.
+            - target: No, l’abbiamo lasciato alla porta dell’aereo.
+              english: No, we left it at the door of the plane.
   Arriving:
     anything-declare:
       speakerRole: staff

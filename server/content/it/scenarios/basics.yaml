@@ -192,8 +192,8 @@ sections:
       responses:
         - target: Ciao!
           meaning: Hi!
-        - target: Ciao, ben arrivati!
-          meaning: Hi, welcome!
+        - target: Ciao, che piacere!
+          meaning: Hi, good to see you!
     enjoy-your-meal:
       target: Buon appetito!
       english: Enjoy your meal!
@@ -333,6 +333,20 @@ sections:
           meaning: It doesn’t matter.
         - target: Allora controlliamo.
           meaning: Let’s check, then.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Può parlare più forte, per favore?
+      english: Could you speak louder, please?
+      responses:
+        - target: Così mi sente?
+          meaning: Can you hear me now?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, thank you.
+            - target: No, me lo può scrivere?
+              english: No, could you write it down?
+        - target: Certo, ripeto.
+          meaning: Of course, I’ll say it again.
   Getting about:
     wheres-toilet:
       intent: ask_toilet
@@ -475,7 +489,7 @@ sections:
           meaning: I’d rather write it on paper.
     ask-watch-belongings:
       intent: ask_watch_belongings
-      target: Mi guarda le cose un momento?
+      target: Può tenere d’occhio le mie cose un momento?
       english: Could you watch my things for a moment?
       responses:
         - target: Certo, vada pure.
@@ -652,6 +666,25 @@ sections:
           meaning: All right, leave me your name and number.
         - target: Mi dispiace, deve pagare adesso.
           meaning: Sorry, you have to pay now.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Posso pagare in un’altra valuta?
+      english: Can I pay in another currency?
+      responses:
+        - target: No, ma può pagare con la carta.
+          meaning: No, but you can pay by card.
+        - target: In quale?
+          meaning: Which one?
+          answers:
+            - target: In sterline.
+              english: In pounds.
+            - target: In dollari.
+              english: In dollars.
+            - target: In questa, guardi.
+              english: This one, look.
+        - countryCodes: [CH]
+          target: Accettiamo gli euro, ma il resto è in franchi.
+          meaning: We take euros, but the change is in francs.
   Problems:
     report-not-working:
       intent: report_not_working
@@ -808,7 +841,21 @@ sections:
       target: C’è una riduzione per le persone con disabilità?
       english: Is there a discount for disabled people?
       responses:
-        - target: Sì, con un documento che la attesti.
+        - target: Sì, con un certificato di disabilità.
           meaning: Yes, with proof of disability.
         - target: No, il prezzo è uguale per tutti.
           meaning: No, the price is the same for everyone.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Ho bisogno di sedermi.
+      english: I need to sit down.
+      responses:
+        - target: Prego, si sieda qui.
+          meaning: Please, sit here.
+        - target: Vuole che chiami un medico?
+          meaning: Do you want me to call a doctor?
+          answers:
+            - target: Sì, per favore.
+              english: Yes, please.
+            - target: No, devo solo riposare un po’.
+              english: No, I just need a short rest.

@@ -114,6 +114,21 @@ sections:
           meaning: At the end, on the left.
         - target: Al piano di sotto.
           meaning: Downstairs.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Dov’è l’ambasciata o il consolato del mio paese?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Da dove viene?
+          meaning: Where are you from?
+          answers:
+            - target: Vengo {country}.
+              english: I’m {country}.
+              slots: {country: from_country}
+            - target: Ecco l’indirizzo che cerco.
+              english: Here’s the address I’m looking for.
+        - target: In questa città non c’è.
+          meaning: There isn’t one in this town.
   How far:
     ask-is-far:
       intent: ask_is_far

@@ -227,6 +227,17 @@ sections:
           meaning: Eighty centimetres.
         - target: Non lo so, vado a misurarla.
           meaning: I don’t know; I’ll go and measure it.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Avete una camera con doccia a filo pavimento?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Sì, ce n’è una libera.
+          meaning: Yes, there’s one free.
+        - target: C’è la doccia, ma con un piccolo gradino.
+          meaning: There’s a shower, but it has a small step.
+        - target: No, abbiamo solo camere con vasca.
+          meaning: No, we only have rooms with a bath.
   Changes and payment:
     state-already-paid:
       intent: state_already_paid
@@ -240,7 +251,7 @@ sections:
           answers:
             - target: Sì, ecco.
               english: Yes, here you are.
-            - target: Glielo mostro sul telefono.
+            - target: Gliela mostro sul telefono.
               english: I’ll show you on my phone.
     cancel-booking:
       intent: cancel_booking

@@ -200,6 +200,20 @@ sections:
           meaning: I’ll give you a painkiller.
         - target: C’è un dentista qui vicino.
           meaning: There’s a dentist nearby.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Credo di avere una reazione allergica.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Fa fatica a respirare o ha la gola gonfia?
+          meaning: Are you having trouble breathing, or is your throat swollen?
+          answers:
+            - target: Sì, chiami un’ambulanza!
+              english: Yes, call an ambulance!
+            - target: No, è solo sulla pelle.
+              english: No, it’s only on my skin.
+        - target: Deve farsi vedere subito da un medico.
+          meaning: You need to see a doctor straight away.
   Stomach:
     had-diarrhoea-since-yesterday:
       intent: report_diarrhoea
@@ -322,6 +336,7 @@ sections:
         - target: Lo faccia vedere da un medico.
           meaning: Have a doctor see him.
     daughter-temperature:
+      intent: report_daughter_fever
       target: Mia figlia ha la febbre.
       english: My daughter has a temperature.
       responses:
@@ -465,6 +480,22 @@ sections:
               english: No, I have nothing with me.
         - target: Serve la ricetta, le indico un medico.
           meaning: You need a prescription. I’ll direct you to a doctor.
+    state-diabetes:
+      intent: state_diabetes
+      target: Ho il diabete.
+      english: I have diabetes.
+      responses:
+        - target: Usa l’insulina?
+          meaning: Do you take insulin?
+          answers:
+            - target: Sì, uso l’insulina.
+              english: Yes, I take insulin.
+            - target: No, prendo delle compresse.
+              english: No, I take tablets.
+            - target: No, non la uso.
+              english: No, I don’t.
+        - target: Controllo se questo farmaco va bene per lei.
+          meaning: I’ll check whether this medicine is suitable for you.
   Taking it:
     ask-dose:
       intent: ask_dose

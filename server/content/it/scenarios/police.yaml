@@ -147,7 +147,7 @@ sections:
       english: Are there security cameras here?
       responses:
         - target: Sì, ma le immagini può chiederle solo la polizia.
-          meaning: Yes, but the police have to request the footage.
+          meaning: Yes, but only the police can request the footage.
         - target: No, qui non ce ne sono.
           meaning: No, there are none here.
   The details:

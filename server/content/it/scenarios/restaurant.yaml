@@ -122,6 +122,21 @@ sections:
           meaning: Yes, I’ll take a chair away.
         - target: Solo fuori, dentro ci sono i gradini.
           meaning: Only outside. There are steps inside.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Sono da solo.
+      feminineForm: Sono da sola.
+      english: It’s just me.
+      responses:
+        - target: Prego, da questa parte.
+          meaning: This way, please.
+        - target: Va bene questo tavolino?
+          meaning: Is this small table all right?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Ne preferirei un altro.
+              english: I’d prefer another one.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -427,6 +442,47 @@ sections:
           meaning: All right, I’ll tell the kitchen.
         - target: Questo è già salato, meglio qualcosa alla griglia.
           meaning: This dish is already salted; something grilled would be better.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Pasta o riso in bianco, senza sugo, per favore.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Con olio o con burro?
+          meaning: With oil or with butter?
+          answers:
+            - target: Con olio.
+              english: With oil.
+            - target: Con burro.
+              english: With butter.
+            - target: Senza niente, neanche il formaggio.
+              english: With nothing on it, not even cheese.
+        - target: Il riso non c’è, le faccio la pasta.
+          meaning: There’s no rice; I’ll make you pasta.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Posso avere un’insalata al posto del contorno?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Certo, verde o mista?
+          meaning: Of course, green or mixed?
+          answers:
+            - target: Verde, grazie.
+              english: Green, please.
+            - target: Mista, grazie.
+              english: Mixed, please.
+        - target: L’insalata si paga a parte.
+          meaning: Salad is charged separately.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: C’è dello zucchero qui dentro?
+      english: Is there sugar in this?
+      responses:
+        - target: Sì, c’è lo zucchero.
+          meaning: Yes, there’s sugar in it.
+        - target: Non ci sono zuccheri aggiunti.
+          meaning: There’s no added sugar.
+        - target: Chiedo in cucina.
+          meaning: I’ll ask the kitchen.
   During the meal:
     more-bread:
       intent: ask_more_bread
@@ -539,6 +595,15 @@ sections:
           meaning: Of course, I’ll bring a bowl.
         - target: Sì, c’è una ciotola all’ingresso.
           meaning: Yes, there’s a bowl at the entrance.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Scusi per il disordine.
+      english: Sorry about the mess.
+      responses:
+        - target: Non si preoccupi, capita.
+          meaning: Don’t worry, it happens.
+        - target: Lasci pure, ci penso io.
+          meaning: Leave it; I’ll see to it.
   Problems:
     didnt-order:
       intent: report_wrong_order

@@ -177,6 +177,29 @@ sections:
           meaning: You just pay the difference.
         - target: Questa tariffa non si cambia.
           meaning: This fare can’t be changed.
+  Seats:
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Un posto lato finestrino, per favore.
+      english: A window seat, please.
+      responses:
+        - target: Ecco, è prenotato.
+          meaning: There you are, it’s reserved.
+        - target: Sono rimasti solo posti lato corridoio.
+          meaning: There are only aisle seats left.
+        - target: Su questo treno i posti non si prenotano.
+          meaning: Seats can’t be reserved on this train.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Un posto lato corridoio, per favore.
+      english: An aisle seat, please.
+      responses:
+        - target: Ecco, è prenotato.
+          meaning: There you are, it’s reserved.
+        - target: Sono rimasti solo posti lato finestrino.
+          meaning: There are only window seats left.
+        - target: Su questo treno i posti non si prenotano.
+          meaning: Seats can’t be reserved on this train.
   Times:
     ask-next-train:
       intent: ask_next_train
@@ -230,6 +253,27 @@ sections:
           meaning: At eleven forty.
         - target: Verso l’una, siamo in ritardo.
           meaning: At about one. We’re running late.
+  Luggage:
+    left-luggage-office:
+      intent: ask_luggage_lockers
+      target: C’è un deposito bagagli?
+      english: Is there a left-luggage office?
+      responses:
+        - target: Lungo il primo binario.
+          meaning: Along platform one.
+        - target: No, ce n’è uno privato fuori.
+          meaning: No, there’s a private one outside.
+    ask-lockers:
+      intent: ask_lockers
+      target: Dove sono gli armadietti per i bagagli?
+      english: Where are the luggage lockers?
+      responses:
+        - target: In fondo, vicino all’uscita.
+          meaning: At the far end, near the exit.
+        - target: Non ci sono, ma c’è il deposito bagagli.
+          meaning: There aren’t any, but there’s a left-luggage office.
+        - target: In questa stazione non ci sono.
+          meaning: There aren’t any at this station.
   Finding the train:
     need-validate-ticket:
       intent: ask_validate_ticket
@@ -275,15 +319,6 @@ sections:
           meaning: At the front of the train.
         - target: In coda.
           meaning: At the rear.
-    left-luggage-office:
-      intent: ask_luggage_lockers
-      target: C’è un deposito bagagli?
-      english: Is there a left-luggage office?
-      responses:
-        - target: Lungo il primo binario.
-          meaning: Along platform one.
-        - target: No, ce n’è uno privato fuori.
-          meaning: No, there’s a private one outside.
     booked-wheelchair-assistance:
       target: Ho prenotato l’assistenza per la sedia a rotelle.
       english: I’ve booked wheelchair assistance.

@@ -77,6 +77,13 @@ Doors and buildings:
   guardaroba:
     target: guardaroba
     english: cloakroom
+  imposta_di_soggiorno:
+    target: imposta di soggiorno
+    english: tourist tax
+    description: A local charge per person per night, often paid on top of the room price. Also called “tassa di soggiorno”.
+  non_disturbare:
+    target: non disturbare
+    english: do not disturb
 Hours and shops:
   aperto:
     target: aperto
@@ -235,6 +242,31 @@ Stations and airports:
   dogana:
     target: dogana
     english: customs
+  autobus_sostitutivo:
+    target: autobus sostitutivo
+    english: replacement bus
+    description: A bus runs instead of the train. It usually leaves from outside the station.
+  composizione_del_treno:
+    target: composizione del treno
+    english: order of the carriages
+    description: The display shows where along the platform each carriage stops.
+  composizione_invertita:
+    target: composizione invertita
+    english: carriages in reverse order
+    description: Check the platform displays for where your carriage will stop.
+  in_testa:
+    target: in testa
+    english: at the front of the train
+  in_coda:
+    target: in coda
+    english: at the rear of the train
+  variazione_di_binario:
+    target: variazione di binario
+    english: platform change
+    description: Check the departures board for the new platform.
+  armadietti:
+    target: armadietti
+    english: lockers
 Roads:
   zona_a_traffico_limitato:
     countryCodes: [IT]

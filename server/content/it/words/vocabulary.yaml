@@ -3,7 +3,7 @@ pear: pere
 peach: pesche
 apricot: albicocche
 cherry: ciliegie
-plum: prugne
+plum: prugne o susine
 strawberry: fragole
 raspberry: lamponi
 grape: uva
@@ -16,7 +16,7 @@ kiwi: kiwi
 mango: mango
 pineapple: ananas
 melon: melone
-watermelon: anguria
+watermelon: anguria o cocomero
 fig: fichi
 raisin: uvetta
 coconut: cocco
@@ -33,7 +33,7 @@ courgette: zucchine
 cucumber: cetriolo
 lettuce: lattuga
 spinach: spinaci
-cabbage: cavolo
+cabbage: cavolo o verza
 broccoli: broccoli
 asparagus: asparagi
 beetroot: barbabietola
@@ -63,13 +63,13 @@ pecan: noci pecan
 brazil_nut: noci del Brasile
 macadamia: noci macadamia
 pine_nut: pinoli
-chestnut: castagne
+chestnut: castagne o marroni
 sesame: sesamo
 sunflower_seed: semi di girasole
 poppy_seed: semi di papavero
 mustard: senape
 chilli: peperoncino
-black_pepper: pepe nero
+black_pepper: pepe
 coriander: coriandolo
 parsley: prezzemolo
 cinnamon: cannella
@@ -77,7 +77,7 @@ ginger: zenzero
 salt: sale
 sugar: zucchero
 gluten: glutine
-wheat: grano
+wheat: grano o frumento
 barley: orzo
 rye: segale
 oats: avena
@@ -88,10 +88,10 @@ bread: pane
 yeast: lievito
 meat: carne
 pork: maiale
-ham: prosciutto
-bacon: pancetta
-lard: strutto
-beef: manzo
+ham: prosciutto o speck
+bacon: pancetta, guanciale o bacon
+lard: strutto o lardo
+beef: carne bovina
 veal: vitello
 lamb: agnello
 chicken: pollo
@@ -102,19 +102,19 @@ gelatine: gelatina
 fish: pesce
 salmon: salmone
 tuna: tonno
-cod: merluzzo
+cod: merluzzo, baccalà o stoccafisso
 mackerel: sgombro
-anchovy: acciughe
-fish_roe: uova di pesce
-shellfish: crostacei e molluschi
-prawn: gamberi
+anchovy: acciughe o alici
+fish_roe: uova di pesce o bottarga
+shellfish: crostacei o molluschi
+prawn: gamberi, gamberetti o mazzancolle
 crab: granchio
-lobster: astice e aragosta
+lobster: astice o aragosta
 mussel: cozze
-clam: vongole
+clam: vongole, arselle o telline
 oyster: ostriche
-squid: calamari
-octopus: polpo
+squid: calamari o totani
+octopus: polpo o moscardini
 milk: latte
 cheese: formaggio
 butter: burro
@@ -233,7 +233,7 @@ hiv: infezione da HIV
 crohns_disease: morbo di Crohn
 ulcerative_colitis: colite ulcerosa
 stoma: stomia
-arthritis: artrite
+arthritis: artrite o artrosi
 migraine: emicrania
 multiple_sclerosis: sclerosi multipla
 parkinsons_disease: morbo di Parkinson
@@ -518,3 +518,9 @@ swimming_pool: piscina
 repair_garage: officina
 bike_shop: negozio di biciclette
 optician: ottico
+sweetener: dolcificante
+childrens_paracetamol: paracetamolo per bambini
+childrens_ibuprofen: ibuprofene per bambini
+glucose_test_strips: strisce per la glicemia
+knee_support: ginocchiera
+insulin_needles: aghi per penna da insulina
