@@ -125,8 +125,8 @@ items:
     english: heart
   lung:
     label: Lung
-    target: plíce
-    english: lung
+    target: na plicích
+    english: lung area
   kidney:
     label: Kidney
     target: ledvina

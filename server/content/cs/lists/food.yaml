@@ -173,7 +173,7 @@ items:
     english: celery
   mushroom:
     label: Mushrooms
-    target: houby včetně žampionů
+    target: houby nebo žampiony
     english: mushrooms
   olive:
     label: Olives

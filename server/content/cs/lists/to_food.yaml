@@ -546,4 +546,4 @@ items:
   sweetener:
     label: Artificial sweetener
     target: na umělá sladidla
-    english: to artificial sweetener
+    english: to artificial sweeteners

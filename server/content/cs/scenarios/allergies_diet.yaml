@@ -47,7 +47,7 @@ sections:
       english: I have a severe allergy {food}. Does this dish contain any, even traces?
       slots: {food: to_food}
       responses:
-        - target: Neobsahuje, ani ve stopách.
+        - target: Neobsahuje, ani ve stopovém množství.
           meaning: It doesn’t, not even traces.
         - target: Obsahuje nebo může obsahovat, to nejezte.
           meaning: It does, or it may. Don’t eat it.
@@ -59,7 +59,7 @@ sections:
       english: My child has a severe allergy {food}. Does this dish contain any, even traces?
       slots: {food: to_food=egg}
       responses:
-        - target: Neobsahuje, ani ve stopách.
+        - target: Neobsahuje, ani ve stopovém množství.
           meaning: It doesn’t, not even traces.
         - target: Obsahuje nebo může obsahovat, to dítěti nedávejte.
           meaning: It does, or it may. Don’t give it to your child.
@@ -103,8 +103,8 @@ sections:
               english: A small amount is all right.
     state-food-avoided:
       intent: state_food_avoided
-      target: Nejím {food}.
-      english: I don’t eat {food}.
+      target: Nejím nic, co obsahuje {food}.
+      english: I don’t eat anything that contains {food}.
       slots: {food: food=pork}
       responses:
         - target: Ukážu vám, co si můžete dát.
@@ -132,10 +132,10 @@ sections:
   Gluten:
     coeliac-disease-gluten-meaning:
       dietaryRestriction: coeliac
-      target: Mám celiakii a nesmím lepek, tedy pšenici, žito, ječmen ani oves. Je tohle jídlo bez lepku, i bez jeho stop?
+      target: Mám celiakii a nesmím lepek, tedy pšenici, žito, ječmen ani oves. Je tohle jídlo úplně bez lepku, i bez stopového množství?
       english: I have coeliac disease and can’t have gluten, meaning wheat, rye, barley or oats. Is this dish free of gluten, even traces?
       responses:
-        - target: Není v tom lepek, ani ve stopách.
+        - target: Není v tom lepek, ani ve stopovém množství.
           meaning: It has no gluten, not even traces.
           suitability: unknown
         - target: Obsahuje lepek, to nejezte.
@@ -341,10 +341,10 @@ sections:
           suitability: unknown
     allergic-shellfish-such-as:
       dietaryRestriction: shellfish
-      target: Mám alergii na korýše a měkkýše, třeba krevety, mušle, kalamáry a chobotnice. Jsou v tomhle jídle, byť jen ve stopách?
+      target: Mám alergii na korýše a měkkýše, třeba krevety, mušle, kalamáry a chobotnice. Jsou v tomhle jídle, třeba jen ve stopovém množství?
       english: I’m allergic to shellfish, such as prawns, mussels, squid and octopus. Are there any in this dish, even traces?
       responses:
-        - target: Korýši ani měkkýši v tom nejsou, ani ve stopách.
+        - target: Korýši ani měkkýši v tom nejsou, ani ve stopovém množství.
           meaning: It has no crustaceans or molluscs, not even traces.
           suitability: unknown
         - target: Jsou v tom krevety, to nemůžete.
