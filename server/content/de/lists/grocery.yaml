@@ -438,3 +438,7 @@ items:
     label: Ice cubes
     target: Eiswürfel
     english: ice cubes
+  sweetener:
+    label: Artificial sweetener
+    target: Süßstoff
+    english: artificial sweetener

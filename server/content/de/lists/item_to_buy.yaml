@@ -119,3 +119,15 @@ items:
     label: Baby’s bottle
     target: eine Babyflasche
     english: a baby’s bottle
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: Blutzuckerteststreifen
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: eine Kniebandage
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: Nadeln für den Insulinpen
+    english: insulin pen needles

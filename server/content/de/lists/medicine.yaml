@@ -210,3 +210,11 @@ items:
     label: Cough syrup
     target: Hustensaft
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: Paracetamol für Kinder
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: Ibuprofen für Kinder
+    english: children’s ibuprofen

@@ -150,3 +150,15 @@ items:
     label: Contact lenses
     target: Kontaktlinsen
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: Blutzuckerteststreifen
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: eine Kniebandage
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: Nadeln für den Insulinpen
+    english: insulin pen needles

@@ -540,3 +540,17 @@ sections:
               english: Yes, but only with difficulty.
             - target: Nein, ich brauche einen Ersatz.
               english: No, I need a replacement.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Unser Kinderwagen ist nicht angekommen.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Schauen Sie bitte beim Sperrgepäck nach.
+          meaning: Please check at oversized baggage.
+        - target: Haben Sie den Gepäckabschnitt?
+          meaning: Do you have the baggage receipt?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.

@@ -202,7 +202,7 @@ sections:
       english: Could I have an invoice in my company’s name?
       responses:
         - target: Gern. Wie lauten Name und Adresse der Firma?
-          meaning: Gladly. What are the company’s name and address?
+          meaning: Certainly. What’s the company’s name and address?
           answers:
             - target: Ich schreibe es Ihnen auf.
               english: I’ll write it down for you.

@@ -383,9 +383,23 @@ sections:
       english: Could you show me how to do it?
       responses:
         - target: 'Gern, schauen Sie: so.'
-          meaning: 'Gladly. Look: like this.'
+          meaning: Of course. Look, like this.
         - target: Das weiß ich leider auch nicht.
           meaning: I’m afraid I don’t know either.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Könnten Sie bitte lauter sprechen?
+      english: Could you speak louder, please?
+      responses:
+        - target: Natürlich. Ist es so besser?
+          meaning: Of course. Is this better?
+          answers:
+            - target: Ja, danke.
+              english: Yes, thank you.
+            - target: Nein, bitte schreiben Sie es auf.
+              english: No, please write it down.
+        - target: Gehen wir dorthin, da ist es ruhiger.
+          meaning: Let’s go over there; it’s quieter.
   Getting by:
     toilets:
       intent: ask_toilet
@@ -492,7 +506,7 @@ sections:
     ask-item-available:
       intent: ask_item_available
       target: Haben Sie so etwas?
-      english: Do you have this?
+      english: Do you have something like this?
       responses:
         - target: Ja, ich zeige es Ihnen.
           meaning: Yes, I’ll show you.
@@ -522,7 +536,7 @@ sections:
       english: Could you phone them for me?
       responses:
         - target: Gern. Haben Sie die Nummer?
-          meaning: Gladly. Do you have the number?
+          meaning: Of course. Do you have the number?
           answers:
             - target: Ja, hier bitte.
               english: Yes, here you are.
@@ -545,9 +559,9 @@ sections:
       english: Could you help me carry this?
       responses:
         - target: Natürlich, gern.
-          meaning: Of course, gladly.
+          meaning: Of course, I’d be glad to.
         - target: Ich darf leider nicht schwer heben.
-          meaning: I’m afraid I mustn’t lift anything heavy.
+          meaning: I’m afraid I’m not allowed to lift anything heavy.
     ask-toilet-key:
       intent: ask_toilet_key
       target: Brauche ich für die Toilette einen Schlüssel oder einen Code?
@@ -689,6 +703,19 @@ sections:
               english: No, I’m afraid not.
         - target: Nein, leider nicht.
           meaning: No, I’m afraid not.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Kann ich in einer anderen Währung bezahlen?
+      english: Can I pay in another currency?
+      responses:
+        - countryCodes: [DE, AT]
+          target: Nein, nur in Euro.
+          meaning: No, only in euros.
+        - countryCodes: [CH]
+          target: Ja, in Euro. Das Wechselgeld bekommen Sie in Franken.
+          meaning: Yes, in euros. You’ll get your change in francs.
+        - target: Nein, aber Sie können mit Karte zahlen.
+          meaning: No, but you can pay by card.
   Problems:
     report-not-working:
       intent: report_not_working
@@ -859,6 +886,20 @@ sections:
           meaning: Of course, I apologise.
         - target: Sie haben recht.
           meaning: You’re right.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Ich muss mich hinsetzen.
+      english: I need to sit down.
+      responses:
+        - target: Hier, nehmen Sie diesen Stuhl.
+          meaning: Here, take this chair.
+        - target: Brauchen Sie einen Arzt?
+          meaning: Do you need a doctor?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, ich brauche nur eine Pause.
+              english: No, I just need a rest.
   Good wishes:
     enjoy-your-meal:
       target: Guten Appetit!

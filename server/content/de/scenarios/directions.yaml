@@ -98,6 +98,21 @@ sections:
           meaning: This is Bahnhofstrasse.
         - target: An der Ecke hängt ein Schild.
           meaning: There’s a sign on the corner.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Wo ist die Botschaft oder das Konsulat meines Landes?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Aus welchem Land kommen Sie?
+          meaning: Which country are you from?
+          answers:
+            - target: Ich komme {country}.
+              english: I’m {country}.
+              slots: {country: from_country}
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
+        - target: Ich suche Ihnen die Adresse heraus.
+          meaning: I’ll look up the address for you.
   How far:
     ask-is-far:
       intent: ask_is_far

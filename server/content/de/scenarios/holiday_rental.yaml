@@ -76,7 +76,7 @@ sections:
       target: Wann bekomme ich die Kaution zurück?
       english: When do I get the deposit back?
       responses:
-        - target: Bei der Rückgabe, wenn alles in Ordnung ist.
+        - target: Bei der Übergabe, wenn alles in Ordnung ist.
           meaning: At the handover, if everything is in order.
         - target: Wir überweisen sie in den nächsten Tagen.
           meaning: We’ll transfer it in the next few days.

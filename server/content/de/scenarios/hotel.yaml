@@ -285,6 +285,15 @@ sections:
           meaning: Yes, right behind you.
         - target: Nein, aber wir helfen mit dem Gepäck.
           meaning: No, but we’ll help with the luggage.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Haben Sie ein Zimmer mit ebenerdiger Dusche?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Ja, eins ist noch frei.
+          meaning: Yes, there’s still one free.
+        - target: Leider nicht, unsere Duschen haben alle eine Stufe.
+          meaning: I’m afraid not; all our showers have a step.
   During your stay:
     breakfast:
       intent: ask_breakfast_time
@@ -442,7 +451,7 @@ sections:
     ask-dry-clothes:
       intent: ask_dry_clothes
       target: Wo kann ich nasse Kleidung und Schuhe trocknen?
-      english: Where can I dry wet clothes and boots?
+      english: Where can I dry wet clothes and shoes?
       responses:
         - target: Im Keller gibt es einen Trockenraum.
           meaning: There’s a drying room in the cellar.

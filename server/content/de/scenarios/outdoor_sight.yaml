@@ -274,7 +274,7 @@ sections:
           meaning: No, you need experience for that.
     ask-lesson-in-english:
       intent: ask_lesson_in_english
-      target: Kann ich eine Stunde auf Englisch buchen?
+      target: Kann ich eine Unterrichtsstunde auf Englisch buchen?
       english: Can I book a lesson in English?
       responses:
         - target: Ja. Für wann?

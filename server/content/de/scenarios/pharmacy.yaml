@@ -121,6 +121,23 @@ sections:
           meaning: On the shelf over there.
         - target: Das führen wir leider nicht.
           meaning: We don’t stock that, I’m afraid.
+    state-diabetes:
+      intent: state_diabetes
+      isWidgetEligible: false
+      target: Ich habe Diabetes.
+      english: I have diabetes.
+      responses:
+        - target: Spritzen Sie Insulin?
+          meaning: Do you inject insulin?
+          answers:
+            - target: Ja, ich spritze Insulin.
+              english: Yes, I inject insulin.
+            - target: Nein, ich nehme Tabletten.
+              english: No, I take tablets.
+            - target: Nein, ich nehme keine Medikamente.
+              english: No, I don’t take any medicine.
+        - target: Dann schaue ich, ob das für Sie geeignet ist.
+          meaning: Then I’ll check whether this is suitable for you.
   Colds and stomach:
     report-cold:
       intent: report_cold
@@ -263,6 +280,22 @@ sections:
               english: Yes.
             - target: Nein.
               english: No.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Meine Tochter hat Fieber.
+      english: My daughter has a fever.
+      responses:
+        - target: Wie alt und wie schwer ist sie?
+          meaning: How old is she, and what does she weigh?
+          answers:
+            - target: Sie ist {age} und wiegt {weight}.
+              english: She’s {age} and weighs {weight}.
+              slots: {age: child_age, weight: body_weight}
+            - target: Sie ist noch kein Jahr alt und wiegt {weight}.
+              english: She’s under a year old and weighs {weight}.
+              slots: {weight: baby_weight}
+        - target: Mit einem Baby bitte gleich zum Arzt.
+          meaning: With a baby, please see a doctor at once.
   Skin and pain:
     blisters:
       intent: ask_blister_plasters
@@ -383,6 +416,20 @@ sections:
               english: Yes, I’m having trouble breathing.
             - target: Nein, es brennt nur.
               english: No, it just stings.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Ich glaube, ich habe eine allergische Reaktion.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Haben Sie Atemnot oder eine Schwellung im Mund oder Hals?
+          meaning: Are you short of breath, or is there any swelling in your mouth or throat?
+          answers:
+            - target: Ja. Bitte rufen Sie einen Krankenwagen.
+              english: Yes. Please call an ambulance.
+            - target: Nein, es ist nur die Haut.
+              english: No, it’s only my skin.
+        - target: Wenn Sie schlecht Luft bekommen, rufen Sie sofort den Notruf an.
+          meaning: If you have trouble breathing, call the emergency number at once.
   Prescriptions:
     prescription:
       intent: ask_prescription_needed

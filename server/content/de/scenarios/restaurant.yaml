@@ -119,6 +119,20 @@ sections:
           meaning: Yes, I’ll take a chair away.
         - target: Ohne Stufen erreichen Sie nur die Terrasse.
           meaning: Only the terrace can be reached without steps.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Ich bin allein.
+      english: It’s just me.
+      responses:
+        - target: Gern, der kleine Tisch dort ist frei.
+          meaning: Certainly, that small table is free.
+        - target: Möchten Sie an der Theke sitzen?
+          meaning: Would you like to sit at the bar?
+          answers:
+            - target: Ja, gern.
+              english: Yes, I’d like that.
+            - target: Lieber an einem Tisch.
+              english: I’d rather have a table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -406,7 +420,7 @@ sections:
               english: No, not yet.
     ask-sauce-on-side:
       intent: ask_sauce_on_side
-      target: Könnte ich die Soße extra bekommen?
+      target: Könnte ich die Soße separat bekommen?
       english: Could I have the sauce on the side?
       responses:
         - target: Ja, die bringe ich Ihnen extra.
@@ -440,6 +454,40 @@ sections:
           meaning: Sure, I’ll bring a bowl.
         - target: Am Eingang steht ein Napf.
           meaning: There’s a bowl at the entrance.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Einfach nur Nudeln oder Reis, ohne Soße, bitte.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Gern. Mit etwas Butter?
+          meaning: Certainly. With a little butter?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Wir haben leider weder Nudeln noch Reis.
+          meaning: I’m afraid we have neither pasta nor rice.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Könnte ich statt der Beilage einen Salat bekommen?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Ja, ohne Aufpreis.
+          meaning: Yes, at no extra charge.
+        - target: Ja, aber das kostet etwas mehr.
+          meaning: Yes, but it costs a little more.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Ist da Zucker drin?
+      english: Is there sugar in this?
+      responses:
+        - target: Ja, da ist Zucker drin.
+          meaning: Yes, there’s sugar in it.
+        - target: Nein, wir geben keinen Zucker dazu.
+          meaning: No, we don’t add any sugar.
+        - target: Ich frage in der Küche nach.
+          meaning: I’ll ask in the kitchen.
   During the meal:
     bread:
       intent: ask_more_bread
@@ -512,6 +560,15 @@ sections:
               english: A coffee, please.
             - target: Nur die Rechnung, bitte.
               english: Just the bill, please.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Entschuldigen Sie die Unordnung.
+      english: Sorry about the mess.
+      responses:
+        - target: Das macht doch nichts.
+          meaning: It really doesn’t matter.
+        - target: Lassen Sie nur, ich mache das sauber.
+          meaning: Leave it; I’ll clean it up.
   Problems:
     wrong:
       intent: report_wrong_order

@@ -271,6 +271,44 @@ sections:
           meaning: No, the date is already on it.
         - target: Ja, vor dem Einsteigen am Bahnsteig.
           meaning: Yes, on the platform before you board.
+  Seats:
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Einen Fensterplatz, bitte.
+      english: A window seat, please.
+      responses:
+        - target: Gern, der Platz ist für Sie reserviert.
+          meaning: Certainly, the seat is reserved for you.
+        - target: Es gibt nur noch Plätze am Gang.
+          meaning: There are only aisle seats left.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Einen Platz am Gang, bitte.
+      english: An aisle seat, please.
+      responses:
+        - target: Gern, der Platz ist für Sie reserviert.
+          meaning: Certainly, the seat is reserved for you.
+        - target: In diesem Zug kann man nicht reservieren.
+          meaning: You can’t reserve seats on this train.
+  Luggage:
+    lockers:
+      intent: ask_lockers
+      target: Wo sind die Schließfächer?
+      english: Where are the luggage lockers?
+      responses:
+        - target: Hinten in der Halle.
+          meaning: At the back of the concourse.
+        - target: Hier gibt es keine.
+          meaning: There aren’t any here.
+    ask-luggage-lockers:
+      intent: ask_luggage_lockers
+      target: Wo kann ich mein Gepäck aufbewahren?
+      english: Where can I leave my luggage?
+      responses:
+        - target: In den Schließfächern in der Halle.
+          meaning: In the lockers on the concourse.
+        - target: An diesem Bahnhof geht das leider nicht.
+          meaning: I’m afraid you can’t at this station.
   Finding the train:
     next:
       intent: ask_next_train
@@ -325,15 +363,6 @@ sections:
           meaning: Just before midnight.
         - target: Schon um zehn.
           meaning: As early as ten.
-    lockers:
-      intent: ask_luggage_lockers
-      target: Wo sind die Schließfächer?
-      english: Where are the luggage lockers?
-      responses:
-        - target: Hinten in der Halle.
-          meaning: At the back of the concourse.
-        - target: Hier gibt es keine.
-          meaning: There aren’t any here.
     lift:
       intent: ask_platform_lift
       target: Gibt es einen Aufzug zum Bahnsteig?

@@ -78,6 +78,17 @@ Doors and buildings:
     target: Textilfrei
     english: Nude area
     description: Swimwear is not allowed, but bring a towel.
+  kurtaxe:
+    target: Kurtaxe
+    english: Tourist tax
+    description: Charged per person per night, often on top of the room price.
+  ortstaxe:
+    target: Ortstaxe
+    english: Tourist tax
+    description: The usual name in Austria.
+  bitte_nicht_stoeren:
+    target: Bitte nicht stören
+    english: Do not disturb
 Shops and opening hours:
   geoeffnet:
     target: Geöffnet
@@ -252,6 +263,24 @@ Stations and airports:
   haltestelle:
     target: Haltestelle
     english: Bus or tram stop
+  schienenersatzverkehr:
+    target: Schienenersatzverkehr
+    english: Rail replacement bus
+    description: Often shortened to SEV. The bus usually leaves from outside the station.
+  geaenderte_wagenreihung:
+    target: Geänderte Wagenreihung
+    english: Changed carriage order
+    description: Check the platform display to see where your carriage will stop.
+  umgekehrte_wagenreihung:
+    target: Umgekehrte Wagenreihung
+    english: Carriages in reverse order
+  zug_wird_geteilt:
+    target: Zug wird geteilt
+    english: Train divides
+    description: The parts go to different places, so check that you are in the right one.
+  gepaeckaufbewahrung:
+    target: Gepäckaufbewahrung
+    english: Left luggage
 Roads:
   einbahnstrasse:
     target: Einbahnstraße

@@ -3,7 +3,7 @@ pear: Birnen
 peach: Pfirsiche
 apricot: Aprikosen
 cherry: Kirschen
-plum: Pflaumen
+plum: Pflaumen oder Zwetschgen
 strawberry: Erdbeeren
 raspberry: Himbeeren
 grape: Trauben
@@ -45,7 +45,7 @@ olive: Oliven
 seaweed: Algen
 pulses: Hülsenfrüchte
 bean: Bohnen
-broad_bean: Saubohnen
+broad_bean: Saubohnen oder Dicke Bohnen
 pea: Erbsen
 chickpea: Kichererbsen
 lentil: Linsen
@@ -53,7 +53,7 @@ soy: Soja
 soy_sauce: Sojasoße
 lupin: Lupinen
 peanuts: Erdnüsse
-tree_nuts: Nüsse
+tree_nuts: Nüsse einschließlich Mandeln
 almond: Mandeln
 hazelnut: Haselnüsse
 walnut: Walnüsse
@@ -63,7 +63,7 @@ pecan: Pekannüsse
 brazil_nut: Paranüsse
 macadamia: Macadamianüsse
 pine_nut: Pinienkerne
-chestnut: Esskastanien
+chestnut: Esskastanien oder Maronen
 sesame: Sesam
 sunflower_seed: Sonnenblumenkerne
 poppy_seed: Mohn
@@ -102,23 +102,23 @@ gelatine: Gelatine
 fish: Fisch
 salmon: Lachs
 tuna: Thunfisch
-cod: Kabeljau
+cod: Kabeljau oder Dorsch
 mackerel: Makrele
 anchovy: Sardellen
 fish_roe: Fischrogen
 shellfish: Meeresfrüchte
-prawn: Garnelen
-crab: Krebse
-lobster: Hummer
+prawn: Garnelen oder Krabben
+crab: Krebse oder Krabben
+lobster: Hummer oder Langusten
 mussel: Miesmuscheln
-clam: Venusmuscheln
+clam: Venusmuscheln oder ähnliche Muscheln
 oyster: Austern
 squid: Tintenfisch
 octopus: Oktopus
 milk: Milch
 cheese: Käse
 butter: Butter
-cream: Sahne
+cream: Sahne oder Rahm
 yoghurt: Joghurt
 egg: Eier
 mayonnaise: Mayonnaise
@@ -477,8 +477,8 @@ crisps: Chips
 olive_oil: Olivenöl
 jam: Marmelade
 tofu: Tofu
-fish_stock: Fischbrühe
-meat_stock: Fleischbrühe
+fish_stock: Fischbrühe oder Fischfond
+meat_stock: Brühe oder Fond aus Fleisch oder Geflügel
 ice_cubes: Eiswürfel
 thumb: Daumen
 shortness_of_breath: Atemnot
@@ -518,3 +518,9 @@ swimming_pool: Schwimmbad
 repair_garage: Autowerkstatt
 bike_shop: Fahrradladen
 optician: Optiker
+sweetener: Süßstoff
+childrens_paracetamol: Paracetamol für Kinder
+childrens_ibuprofen: Ibuprofen für Kinder
+glucose_test_strips: Blutzuckerteststreifen
+knee_support: Kniebandage
+insulin_needles: Nadeln für den Insulinpen
