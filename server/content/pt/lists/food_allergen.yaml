@@ -112,7 +112,7 @@ items:
     target: a espinafres
     english: spinach
   cabbage:
-    target: à couve
+    target: à couve e ao repolho
     english: cabbage
   broccoli:
     target: a brócolos
@@ -217,7 +217,7 @@ items:
     target: à mostarda
     english: mustard
   chilli:
-    target: à malagueta
+    target: à malagueta e ao piripíri
     english: chilli
   black_pepper:
     target: à pimenta preta
@@ -268,7 +268,7 @@ items:
     target: ao pão
     english: bread
   yeast:
-    target: à levedura
+    target: à levedura e ao fermento de padeiro
     english: yeast
   meat:
     target: à carne
@@ -280,7 +280,7 @@ items:
     target: ao fiambre e ao presunto
     english: ham
   bacon:
-    target: ao bacon
+    target: ao bacon e ao toucinho
     english: bacon
   lard:
     target: à banha
@@ -292,10 +292,10 @@ items:
     target: à vitela
     english: veal
   lamb:
-    target: ao borrego
+    target: ao borrego e ao cordeiro
     english: lamb
   chicken:
-    target: ao frango
+    target: ao frango e à galinha
     english: chicken
   duck:
     target: ao pato
@@ -304,7 +304,7 @@ items:
     target: à carne de cavalo
     english: horse meat
   offal:
-    target: a miudezas
+    target: a miudezas e vísceras
     english: offal
   gelatine:
     target: à gelatina
@@ -319,13 +319,13 @@ items:
     target: ao atum
     english: tuna
   cod:
-    target: ao bacalhau
+    target: ao bacalhau, fresco ou salgado
     english: cod
   mackerel:
-    target: à cavala
+    target: à cavala e à sarda
     english: mackerel
   anchovy:
-    target: a anchovas
+    target: a anchovas e biqueirão
     english: anchovies
   fish_roe:
     target: a ovas de peixe
@@ -334,25 +334,25 @@ items:
     target: a marisco e moluscos
     english: shellfish
   prawn:
-    target: ao camarão
+    target: a camarão e gambas
     english: prawns
   crab:
-    target: ao caranguejo
+    target: a caranguejo, sapateira e santola
     english: crab
   lobster:
-    target: à lagosta
+    target: a lagosta e lavagante
     english: lobster
   mussel:
     target: ao mexilhão
     english: mussels
   clam:
-    target: a amêijoas
+    target: a amêijoas e conquilhas
     english: clams
   oyster:
     target: a ostras
     english: oysters
   squid:
-    target: a lulas
+    target: a lulas e potas
     english: squid
   octopus:
     target: ao polvo
@@ -411,5 +411,9 @@ items:
     english: fish stock
   meat_stock:
     label: Meat stock
-    target: ao caldo de carne
+    target: aos caldos de carne e de galinha
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: a adoçantes artificiais
+    english: artificial sweeteners

@@ -459,3 +459,7 @@ items:
     label: Ice cubes
     target: cubos de gelo
     english: ice cubes
+  sweetener:
+    label: Artificial sweetener
+    target: adoçante
+    english: artificial sweetener

@@ -214,3 +214,11 @@ items:
     label: Cough syrup
     target: xarope para a tosse
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: paracetamol para crianças
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ibuprofeno para crianças
+    english: children’s ibuprofen

@@ -100,8 +100,8 @@ items:
     english: stamps
   water_bottle:
     label: Water bottle
-    target: uma garrafa de água
-    english: a water bottle
+    target: uma garrafa de água reutilizável
+    english: a reusable water bottle
   pen:
     label: Pen
     target: uma caneta
@@ -142,3 +142,15 @@ items:
     label: Baby’s bottle
     target: um biberão
     english: a baby’s bottle
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: tiras de teste de glicemia
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: uma joelheira elástica
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: agulhas para caneta de insulina
+    english: insulin pen needles

@@ -150,3 +150,15 @@ items:
     label: Contact lenses
     target: lentes de contacto
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: tiras de teste de glicemia
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: uma joelheira elástica
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: agulhas para caneta de insulina
+    english: insulin pen needles

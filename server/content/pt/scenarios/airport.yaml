@@ -498,6 +498,20 @@ sections:
           meaning: I’ll see if there’s a seat on the next one.
         - target: Tem de comprar um bilhete novo.
           meaning: You’ll have to buy a new ticket.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: O nosso carrinho de bebé não chegou.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Veja no tapete da bagagem fora de formato.
+          meaning: Check the oversized baggage belt.
+        - target: Tem o talão da bagagem?
+          meaning: Do you have the baggage receipt?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
   Rebooking:
     missed-connecting-flight:
       target: Perdi o voo de ligação.

@@ -365,6 +365,20 @@ sections:
           meaning: Of course, like this.
         - target: Também não sei.
           meaning: I don’t know either.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: Pode falar mais alto, por favor?
+      english: Could you speak louder, please?
+      responses:
+        - target: Claro. Assim ouve melhor?
+          meaning: Of course. Can you hear better now?
+          answers:
+            - target: Agora sim.
+              english: Yes, now I can.
+            - target: Não. Pode escrever?
+              english: No. Could you write it down?
+        - target: Vamos para ali, há menos barulho.
+          meaning: Let’s go over there; it’s less noisy.
   Getting by:
     where-toilet:
       intent: ask_toilet
@@ -646,6 +660,15 @@ sections:
               english: I don’t have one.
         - target: Não, o preço é igual.
           meaning: No, the price is the same.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: Posso pagar em moeda estrangeira?
+      english: Can I pay in a foreign currency?
+      responses:
+        - target: Não, só aceitamos euros.
+          meaning: No, we only take euros.
+        - target: Não, mas pode pagar com cartão.
+          meaning: No, but you can pay by card.
   Problems:
     report-not-working:
       intent: report_not_working
@@ -818,6 +841,20 @@ sections:
           meaning: Of course, I apologise.
         - target: Tem toda a razão.
           meaning: You’re quite right.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Preciso de me sentar.
+      english: I need to sit down.
+      responses:
+        - target: Sente-se aqui nesta cadeira.
+          meaning: Sit here on this chair.
+        - target: Quer que chame um médico?
+          meaning: Shall I call a doctor?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, só preciso de descansar.
+              english: No, I just need a rest.
   Good wishes:
     enjoy-your-meal:
       target: Bom apetite!

@@ -91,6 +91,15 @@ sections:
           meaning: Come along; it’s on my way.
         - target: Desculpe, estou com pressa.
           meaning: Sorry, I’m in a hurry.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: Onde fica a embaixada ou o consulado do meu país?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Vou procurar-lhe a morada.
+          meaning: I’ll look up the address for you.
+        - target: Não sei, pergunte no posto de turismo.
+          meaning: I don’t know; ask at the tourist office.
   How far:
     ask-is-far:
       intent: ask_is_far

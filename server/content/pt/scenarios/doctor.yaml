@@ -644,7 +644,7 @@ sections:
   The vet:
     need-vet:
       intent: need_vet
-      target: O meu animal está doente. Onde há um veterinário?
+      target: O meu animal de estimação está doente. Onde há um veterinário?
       english: My pet is ill. Where can I find a vet?
       responses:
         - target: Vou escrever-lhe a morada.

@@ -451,6 +451,15 @@ sections:
           meaning: Someone’s on the way.
         - target: Só amanhã de manhã.
           meaning: Not until tomorrow morning.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: Tem algum quarto com duche sem degrau?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Sim, ainda tenho um livre.
+          meaning: Yes, I still have one free.
+        - target: Lamento, só temos quartos com banheira.
+          meaning: I’m sorry, we only have rooms with a bath.
   Problems:
     no-hot-water:
       intent: report_no_hot_water

@@ -483,7 +483,7 @@ sections:
           meaning: At the customer service desk.
     report-missed-stop:
       intent: report_missed_stop
-      target: Já passei a minha paragem. Como volto para trás?
+      target: Deixei passar a minha paragem. Como volto para trás?
       english: I’ve missed my stop. How do I get back?
       responses:
         - target: Saia na próxima e apanhe o do sentido contrário.

@@ -279,7 +279,7 @@ sections:
       target: Há alguma coisa mais cedo?
       english: Is there anything earlier?
       responses:
-        - target: Há, uma hora antes.
+        - target: Sim, uma hora antes.
           meaning: Yes, an hour earlier.
         - target: Mais cedo não há nada.
           meaning: There’s nothing earlier.
@@ -289,7 +289,7 @@ sections:
       target: Há alguma coisa mais tarde?
       english: Is there anything later?
       responses:
-        - target: Há, uma hora depois.
+        - target: Sim, uma hora depois.
           meaning: Yes, an hour later.
         - target: Mais tarde não há nada.
           meaning: There’s nothing later.

@@ -39,6 +39,23 @@ sections:
           meaning: It’s for me.
         - target: É para uma criança.
           meaning: It’s for a child.
+    state-diabetes:
+      intent: state_diabetes
+      isWidgetEligible: false
+      target: Tenho diabetes.
+      english: I have diabetes.
+      responses:
+        - target: Toma insulina?
+          meaning: Do you take insulin?
+          answers:
+            - target: Sim, tomo insulina.
+              english: Yes, I take insulin.
+            - target: Não, tomo comprimidos.
+              english: No, I take tablets.
+            - target: Não tomo nenhum medicamento.
+              english: I don’t take any medicine.
+        - target: Então vou ver se pode tomar isto.
+          meaning: Then I’ll check whether you can take this.
   Symptoms:
     something-headache:
       intent: ask_remedy_for_symptom
@@ -211,6 +228,21 @@ sections:
               english: No.
             - target: Não tenho a certeza.
               english: I’m not sure.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: A minha filha tem febre.
+      english: My daughter has a fever.
+      responses:
+        - target: Que idade tem e quanto pesa?
+          meaning: How old is she and what does she weigh?
+          answers:
+            - target: Tem {age} e pesa {weight}.
+              english: She’s {age} and weighs {weight}.
+              slots: {age: child_age, weight: body_weight}
+            - target: Ainda não tem um ano.
+              english: She’s under a year old.
+        - target: Se for bebé, leve-a já ao médico.
+          meaning: If she’s a baby, take her to a doctor at once.
   Pain and skin:
     ask-painkiller:
       intent: ask_painkiller
@@ -298,6 +330,20 @@ sections:
               english: Yes, call an ambulance!
             - target: Estou a respirar bem.
               english: I’m breathing fine.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Acho que estou a ter uma reação alérgica.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: Tem falta de ar ou inchaço na boca ou na garganta?
+          meaning: Are you short of breath, or is there any swelling in your mouth or throat?
+          answers:
+            - target: Sim. Chame uma ambulância, por favor.
+              english: Yes. Please call an ambulance.
+            - target: Não, é só na pele.
+              english: No, it’s only on my skin.
+        - target: Se lhe custar respirar, ligue logo para o cento e doze.
+          meaning: If you find it hard to breathe, call 112 at once.
   Medicines:
     allergic-medicine:
       speakerRole: staff

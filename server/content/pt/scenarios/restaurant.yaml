@@ -111,6 +111,20 @@ sections:
           meaning: Yes, I’ll take a chair away.
         - target: Só na esplanada, a sala tem escadas.
           meaning: Only on the terrace; the dining room has stairs.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Sou só eu.
+      english: It’s just me.
+      responses:
+        - target: Pode ficar nesta mesa.
+          meaning: You can have this table.
+        - target: Quer ficar ao balcão?
+          meaning: Would you like to sit at the counter?
+          answers:
+            - target: Pode ser.
+              english: That’s fine.
+            - target: Prefiro uma mesa.
+              english: I’d prefer a table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -219,6 +233,17 @@ sections:
           meaning: 'Yes: soup, main course, drink and coffee.'
         - target: Só ao almoço, durante a semana.
           meaning: Only at lunch on weekdays.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: Isto leva açúcar?
+      english: Is there sugar in this?
+      responses:
+        - target: Sim, leva açúcar.
+          meaning: Yes, there’s sugar in it.
+        - target: Não, não pomos açúcar.
+          meaning: No, we don’t add any sugar.
+        - target: Vou perguntar à cozinha.
+          meaning: I’ll ask the kitchen.
   Ordering:
     have-you-chosen:
       speakerRole: staff
@@ -371,6 +396,30 @@ sections:
           meaning: I’ll bring it right away.
         - target: Há uma taça com água à entrada.
           meaning: There’s a bowl of water at the entrance.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Massa simples ou arroz branco, sem molho, por favor.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: Com um pouco de manteiga?
+          meaning: With a little butter?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+        - target: Massa não temos, mas há arroz branco.
+          meaning: We have no pasta, but there’s plain rice.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: Posso trocar o acompanhamento por salada?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Pode, é o mesmo preço.
+          meaning: You can; it’s the same price.
+        - target: A salada paga-se à parte.
+          meaning: Salad is charged separately.
   Drinks:
     and-to-drink:
       speakerRole: staff
@@ -529,6 +578,15 @@ sections:
           meaning: I’m glad you liked it.
         - target: Vou dizer à cozinheira.
           meaning: I’ll tell the cook.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Desculpe a sujidade.
+      english: Sorry about the mess.
+      responses:
+        - target: Não faz mal nenhum.
+          meaning: It doesn’t matter at all.
+        - target: Deixe estar, eu limpo.
+          meaning: Leave it; I’ll clean it up.
   Paying:
     the-bill-please:
       intent: ask_bill

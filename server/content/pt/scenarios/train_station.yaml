@@ -208,6 +208,24 @@ sections:
               english: For the next train.
         - target: Esta tarifa não permite trocas.
           meaning: This fare can’t be changed.
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Um lugar à janela, por favor.
+      english: A window seat, please.
+      responses:
+        - target: Com certeza, fica à janela.
+          meaning: Certainly, you’re by the window.
+        - target: Já só há lugares no corredor.
+          meaning: There are only aisle seats left.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Um lugar junto ao corredor, por favor.
+      english: An aisle seat, please.
+      responses:
+        - target: Com certeza, fica junto ao corredor.
+          meaning: Certainly, you’re on the aisle.
+        - target: Neste comboio não há lugares marcados.
+          meaning: There are no reserved seats on this train.
   Times:
     when-next-train-leave:
       answerInput: time
@@ -277,6 +295,25 @@ sections:
           meaning: At five past four.
         - target: Com o atraso, só depois das seis.
           meaning: With the delay, not until after six.
+  Luggage:
+    luggage-lockers:
+      intent: ask_luggage_lockers
+      target: Há cacifos para a bagagem?
+      english: Are there luggage lockers?
+      responses:
+        - target: Há, junto à saída.
+          meaning: Yes, by the exit.
+        - target: Nesta estação não.
+          meaning: Not at this station.
+    ask-lockers:
+      intent: ask_lockers
+      target: Onde ficam os cacifos?
+      english: Where are the lockers?
+      responses:
+        - target: Ao fundo, junto à saída.
+          meaning: At the far end, by the exit.
+        - target: Nesta estação não há cacifos.
+          meaning: There are no lockers at this station.
   On the platform:
     which-platform-leave-from:
       intent: ask_platform
@@ -321,15 +358,6 @@ sections:
           meaning: Up at the front.
         - target: É a última.
           meaning: It’s the last one.
-    luggage-lockers:
-      intent: ask_luggage_lockers
-      target: Há cacifos para a bagagem?
-      english: Are there luggage lockers?
-      responses:
-        - target: Há, junto à saída.
-          meaning: Yes, by the exit.
-        - target: Nesta estação não.
-          meaning: Not at this station.
     need-ramp-wheelchair:
       target: Preciso de rampa para a cadeira de rodas.
       english: I need a ramp for the wheelchair.

@@ -88,6 +88,10 @@ Doors and buildings:
   alojamento_local:
     target: Alojamento local
     english: Licensed holiday accommodation
+  taxa_turistica:
+    target: Taxa turística
+    english: Tourist tax
+    description: Charged per person per night in many towns, often on top of the room price.
 Opening hours and shops:
   horario_de_funcionamento:
     target: Horário de funcionamento
@@ -232,6 +236,16 @@ Stations and airports:
   cacifos:
     target: Cacifos
     english: Lockers
+  servico_rodoviario_de_substituicao:
+    target: Serviço rodoviário de substituição
+    english: Rail replacement bus
+  transbordo_rodoviario:
+    target: Transbordo rodoviário
+    english: Transfer to a bus
+    description: A bus replaces the train for part of the journey.
+  deposito_de_bagagem:
+    target: Depósito de bagagem
+    english: Left luggage
 Roads and parking:
   portagem:
     target: Portagem

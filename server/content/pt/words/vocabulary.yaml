@@ -33,7 +33,7 @@ courgette: curgete
 cucumber: pepino
 lettuce: alface
 spinach: espinafres
-cabbage: couve
+cabbage: couve ou repolho
 broccoli: brócolos
 asparagus: espargos
 beetroot: beterraba
@@ -68,7 +68,7 @@ sesame: sésamo
 sunflower_seed: sementes de girassol
 poppy_seed: sementes de papoila
 mustard: mostarda
-chilli: malagueta
+chilli: malagueta ou piripíri
 black_pepper: pimenta preta
 coriander: coentros
 parsley: salsa
@@ -85,35 +85,35 @@ buckwheat: trigo-sarraceno
 maize: milho
 rice: arroz
 bread: pão
-yeast: levedura
+yeast: levedura ou fermento de padeiro
 meat: carne
 pork: carne de porco
 ham: fiambre ou presunto
-bacon: bacon
+bacon: bacon ou toucinho
 lard: banha
 beef: carne de vaca
 veal: vitela
-lamb: borrego
-chicken: frango
+lamb: borrego ou cordeiro
+chicken: frango ou galinha
 duck: pato
 horse_meat: carne de cavalo
-offal: miudezas
+offal: miudezas ou vísceras
 gelatine: gelatina
 fish: peixe
 salmon: salmão
 tuna: atum
-cod: bacalhau
-mackerel: cavala
-anchovy: anchovas
+cod: bacalhau fresco ou salgado
+mackerel: cavala ou sarda
+anchovy: anchovas ou biqueirão
 fish_roe: ovas de peixe
 shellfish: marisco e moluscos
-prawn: camarão
-crab: caranguejo
-lobster: lagosta
+prawn: camarão ou gambas
+crab: caranguejo, sapateira ou santola
+lobster: lagosta ou lavagante
 mussel: mexilhão
-clam: amêijoas
+clam: amêijoas ou conquilhas
 oyster: ostras
-squid: lulas
+squid: lulas ou potas
 octopus: polvo
 milk: leite
 cheese: queijo
@@ -469,16 +469,16 @@ playground: parque infantil
 beach: praia
 town_centre: centro da cidade
 fruit: fruta
-vegetables: legumes
+vegetables: legumes ou hortaliças
 ice_cream: gelado
 pasta: massa
 biscuit: bolachas
 crisps: batatas fritas de pacote
 olive_oil: azeite
-jam: compota
+jam: compota ou doce de fruta
 tofu: tofu
 fish_stock: caldo de peixe
-meat_stock: caldo de carne
+meat_stock: caldo de carne ou de galinha
 ice_cubes: cubos de gelo
 thumb: polegar
 shortness_of_breath: falta de ar
@@ -518,3 +518,9 @@ swimming_pool: piscina
 repair_garage: oficina de automóveis
 bike_shop: loja de bicicletas
 optician: ótica
+sweetener: adoçante artificial
+childrens_paracetamol: paracetamol para crianças
+childrens_ibuprofen: ibuprofeno para crianças
+glucose_test_strips: tiras de teste de glicemia
+knee_support: joelheira elástica
+insulin_needles: agulhas para caneta de insulina
