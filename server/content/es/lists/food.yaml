@@ -148,7 +148,7 @@ items:
     english: spinach
   cabbage:
     label: Cabbage
-    target: col
+    target: col o repollo
     english: cabbage
   broccoli:
     label: Broccoli
@@ -192,7 +192,7 @@ items:
     english: pulses
   bean:
     label: Beans
-    target: alubias
+    target: alubias o judías
     english: beans
   broad_bean:
     label: Broad beans
@@ -288,7 +288,7 @@ items:
     english: mustard
   chilli:
     label: Chilli
-    target: guindilla
+    target: guindilla o chile
     english: chilli
   black_pepper:
     label: Black pepper
@@ -372,7 +372,7 @@ items:
     english: ham
   bacon:
     label: Bacon
-    target: beicon
+    target: beicon o panceta
     english: bacon
   lard:
     label: Lard
@@ -420,7 +420,7 @@ items:
     english: salmon
   tuna:
     label: Tuna
-    target: atún
+    target: atún o bonito
     english: tuna
   cod:
     label: Cod
@@ -444,11 +444,11 @@ items:
     english: shellfish
   prawn:
     label: Prawns
-    target: gambas
+    target: gambas, langostinos o camarones
     english: prawns
   crab:
     label: Crab
-    target: cangrejo
+    target: cangrejo, centollo, nécora o buey de mar
     english: crab
   lobster:
     label: Lobster
@@ -460,7 +460,7 @@ items:
     english: mussels
   clam:
     label: Clams
-    target: almejas
+    target: almejas o chirlas
     english: clams
   oyster:
     label: Oysters
@@ -468,7 +468,7 @@ items:
     english: oysters
   squid:
     label: Squid
-    target: calamar
+    target: calamares o chipirones
     english: squid
   octopus:
     label: Octopus
@@ -528,7 +528,7 @@ items:
     english: fruit
   vegetables:
     label: Vegetables
-    target: verduras
+    target: verduras u hortalizas
     english: vegetables
   ice_cream:
     label: Ice cream
@@ -564,5 +564,9 @@ items:
     english: fish stock
   meat_stock:
     label: Meat stock
-    target: caldo de carne
+    target: caldo de carne o de ave
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: edulcorante artificial
+    english: artificial sweetener

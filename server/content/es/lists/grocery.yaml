@@ -710,3 +710,7 @@ items:
     label: Laundry detergent
     target: detergente para la ropa
     english: laundry detergent
+  sweetener:
+    label: Artificial sweetener
+    target: edulcorante
+    english: artificial sweetener

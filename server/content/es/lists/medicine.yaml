@@ -226,3 +226,11 @@ items:
     label: Cough syrup
     target: jarabe para la tos
     english: cough syrup
+  childrens_paracetamol:
+    label: Children’s paracetamol
+    target: paracetamol infantil
+    english: children’s paracetamol
+  childrens_ibuprofen:
+    label: Children’s ibuprofen
+    target: ibuprofeno infantil
+    english: children’s ibuprofen

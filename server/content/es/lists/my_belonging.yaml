@@ -117,7 +117,7 @@ items:
     english: my bicycle
   car_key:
     label: Car key
-    target: mi llave del coche
+    target: la llave de mi coche
     english: my car key
   water_bottle:
     label: Water bottle

@@ -168,8 +168,8 @@ items:
     english: a face mask
   water_bottle:
     label: Water bottle
-    target: una botella de agua
-    english: a water bottle
+    target: una botella de agua reutilizable
+    english: a reusable water bottle
   pen:
     label: Pen
     target: un bolígrafo
@@ -214,3 +214,15 @@ items:
     label: Laundry detergent
     target: detergente para la ropa
     english: laundry detergent
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: tiras reactivas de glucosa
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: una rodillera
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: agujas para pluma de insulina
+    english: insulin pen needles

@@ -148,7 +148,7 @@ items:
     english: spinach
   cabbage:
     label: Cabbage
-    target: col
+    target: col ni repollo
     english: cabbage
   broccoli:
     label: Broccoli
@@ -192,7 +192,7 @@ items:
     english: pulses
   bean:
     label: Beans
-    target: alubias
+    target: alubias ni judías
     english: beans
   broad_bean:
     label: Broad beans
@@ -288,7 +288,7 @@ items:
     english: mustard
   chilli:
     label: Chilli
-    target: guindilla
+    target: guindilla ni chile
     english: chilli
   black_pepper:
     label: Black pepper
@@ -368,7 +368,7 @@ items:
     english: ham
   bacon:
     label: Bacon
-    target: beicon
+    target: beicon ni panceta
     english: bacon
   lard:
     label: Lard
@@ -412,7 +412,7 @@ items:
     english: salmon
   tuna:
     label: Tuna
-    target: atún
+    target: atún ni bonito
     english: tuna
   cod:
     label: Cod
@@ -436,11 +436,11 @@ items:
     english: shellfish
   prawn:
     label: Prawns
-    target: gambas
+    target: gambas, langostinos ni camarones
     english: prawns
   crab:
     label: Crab
-    target: cangrejo
+    target: cangrejo, centollo, nécora ni buey de mar
     english: crab
   lobster:
     label: Lobster
@@ -452,7 +452,7 @@ items:
     english: mussels
   clam:
     label: Clams
-    target: almejas
+    target: almejas ni chirlas
     english: clams
   oyster:
     label: Oysters
@@ -460,7 +460,7 @@ items:
     english: oysters
   squid:
     label: Squid
-    target: calamar
+    target: calamares ni chipirones
     english: squid
   octopus:
     label: Octopus
@@ -552,5 +552,9 @@ items:
     english: fish stock
   meat_stock:
     label: Meat stock
-    target: caldo de carne
+    target: caldo de carne ni de ave
     english: meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: edulcorante artificial
+    english: artificial sweetener

@@ -148,7 +148,7 @@ items:
     english: to spinach
   cabbage:
     label: Cabbage
-    target: a la col
+    target: a la col y al repollo
     english: to cabbage
   broccoli:
     label: Broccoli
@@ -192,7 +192,7 @@ items:
     english: to pulses
   bean:
     label: Beans
-    target: a las alubias
+    target: a las alubias y a las judías
     english: to beans
   broad_bean:
     label: Broad beans
@@ -288,7 +288,7 @@ items:
     english: to mustard
   chilli:
     label: Chilli
-    target: a la guindilla
+    target: a la guindilla y al chile
     english: to chilli
   black_pepper:
     label: Black pepper
@@ -368,7 +368,7 @@ items:
     english: to ham
   bacon:
     label: Bacon
-    target: al beicon
+    target: al beicon y a la panceta
     english: to bacon
   lard:
     label: Lard
@@ -416,7 +416,7 @@ items:
     english: to salmon
   tuna:
     label: Tuna
-    target: al atún
+    target: al atún y al bonito
     english: to tuna
   cod:
     label: Cod
@@ -440,11 +440,11 @@ items:
     english: to shellfish
   prawn:
     label: Prawns
-    target: a las gambas
+    target: a las gambas, los langostinos y los camarones
     english: to prawns
   crab:
     label: Crab
-    target: al cangrejo
+    target: al cangrejo, el centollo, la nécora y el buey de mar
     english: to crab
   lobster:
     label: Lobster
@@ -456,7 +456,7 @@ items:
     english: to mussels
   clam:
     label: Clams
-    target: a las almejas
+    target: a las almejas y a las chirlas
     english: to clams
   oyster:
     label: Oysters
@@ -464,7 +464,7 @@ items:
     english: to oysters
   squid:
     label: Squid
-    target: al calamar
+    target: a los calamares y a los chipirones
     english: to squid
   octopus:
     label: Octopus
@@ -532,7 +532,7 @@ items:
     english: to fruit
   vegetables:
     label: Vegetables
-    target: a las verduras
+    target: a las verduras y hortalizas
     english: to vegetables
   olive_oil:
     label: Olive oil
@@ -548,5 +548,9 @@ items:
     english: to fish stock
   meat_stock:
     label: Meat stock
-    target: al caldo de carne
+    target: al caldo de carne y al de ave
     english: to meat stock
+  sweetener:
+    label: Artificial sweetener
+    target: a los edulcorantes artificiales
+    english: to artificial sweeteners

@@ -146,3 +146,15 @@ items:
     label: Contact lenses
     target: lentillas
     english: contact lenses
+  glucose_test_strips:
+    label: Blood glucose test strips
+    target: tiras reactivas de glucosa
+    english: blood glucose test strips
+  knee_support:
+    label: Knee support
+    target: una rodillera
+    english: a knee support
+  insulin_needles:
+    label: Insulin pen needles
+    target: agujas para pluma de insulina
+    english: insulin pen needles

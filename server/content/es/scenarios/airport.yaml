@@ -433,6 +433,20 @@ sections:
           meaning: Yes, there are still seats.
         - target: Va completo. No hay plazas hasta mañana.
           meaning: It’s full. There are no seats until tomorrow.
+    report-missing-pushchair:
+      intent: report_missing_pushchair
+      target: Nuestro carrito de bebé no ha llegado.
+      english: Our pushchair hasn’t arrived.
+      responses:
+        - target: Mire en la cinta de equipajes especiales.
+          meaning: Check the oversized baggage belt.
+        - target: ¿Tiene el resguardo del equipaje?
+          meaning: Do you have the baggage receipt?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
   Arriving:
     which-belt-bags:
       intent: ask_baggage_belt

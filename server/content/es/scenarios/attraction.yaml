@@ -235,7 +235,7 @@ sections:
     ask-bath-rules:
       intent: ask_bath_rules
       target: ¿Aquí hay que llevar bañador?
-      english: Do I wear a swimsuit in here?
+      english: Do I have to wear a swimsuit in here?
       responses:
         - target: Sí, el bañador es obligatorio.
           meaning: Yes, a swimsuit is compulsory.

@@ -159,7 +159,7 @@ sections:
           meaning: We only show one payment; ask your bank.
     ask-money-back:
       intent: ask_money_back
-      target: Quiero que me devuelvan el dinero.
+      target: Me gustaría que me devolvieran el dinero.
       english: I’d like my money back.
       responses:
         - target: ¿Tiene el tique?
@@ -177,7 +177,7 @@ sections:
       english: Could I have an invoice in my company’s name?
       responses:
         - target: Claro, necesito los datos fiscales de la empresa.
-          meaning: Of course, I need the company’s details.
+          meaning: Of course, I need the company’s tax details.
         - target: Se la enviamos más tarde.
           meaning: We’ll send it to you later.
   Post:

@@ -364,6 +364,20 @@ sections:
           meaning: Never mind.
         - target: Vamos a preguntar.
           meaning: Let’s ask.
+    ask-speak-louder:
+      intent: ask_speak_louder
+      target: ¿Puede hablar más alto, por favor?
+      english: Could you speak louder, please?
+      responses:
+        - target: Claro. ¿Me oye mejor así?
+          meaning: Of course. Can you hear me better now?
+          answers:
+            - target: Ahora sí, gracias.
+              english: Yes, now I can, thanks.
+            - target: No. ¿Me lo puede escribir?
+              english: No. Could you write it down for me?
+        - target: Vamos allí, que hay menos ruido.
+          meaning: Let’s go over there; it’s less noisy.
   Getting by:
     where-toilets:
       intent: ask_toilet
@@ -587,6 +601,20 @@ sections:
           meaning: It doesn’t matter.
         - target: Lo entiendo, pero son las normas.
           meaning: I understand, but those are the rules.
+    need-to-sit-down:
+      intent: need_to_sit_down
+      target: Necesito sentarme.
+      english: I need to sit down.
+      responses:
+        - target: Siéntese aquí, en esta silla.
+          meaning: Sit here, on this chair.
+        - target: ¿Quiere que llame a un médico?
+          meaning: Shall I call a doctor?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, solo necesito descansar.
+              english: No, I just need a rest.
   Paying:
     ask-pay-by-card:
       intent: ask_pay_by_card
@@ -647,6 +675,15 @@ sections:
           meaning: All right, leave me your name and number.
         - target: Lo siento, hay que pagar ahora.
           meaning: Sorry, you have to pay now.
+    ask-pay-other-currency:
+      intent: ask_pay_other_currency
+      target: ¿Puedo pagar en moneda extranjera?
+      english: Can I pay in a foreign currency?
+      responses:
+        - target: No, solo aceptamos euros.
+          meaning: No, we only take euros.
+        - target: No, pero puede pagar con tarjeta.
+          meaning: No, but you can pay by card.
   Problems:
     report-not-working:
       intent: report_not_working

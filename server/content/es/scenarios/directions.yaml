@@ -102,6 +102,15 @@ sections:
           meaning: At the end, on the left.
         - target: Subiendo esas escaleras.
           meaning: Up those stairs.
+    ask-where-embassy:
+      intent: ask_where_embassy
+      target: ¿Dónde está la embajada o el consulado de mi país?
+      english: Where is my country’s embassy or consulate?
+      responses:
+        - target: Le busco la dirección.
+          meaning: I’ll look up the address for you.
+        - target: No lo sé, pregunte en la oficina de turismo.
+          meaning: I don’t know; ask at the tourist office.
   How far:
     ask-is-far:
       intent: ask_is_far

@@ -636,7 +636,7 @@ sections:
           meaning: I feel ill; call an ambulance.
     ask-evacuation-route:
       intent: ask_evacuation_route
-      target: ¿Tenemos que evacuar? ¿Adónde vamos?
+      target: ¿Hay que evacuar? ¿Adónde tenemos que ir?
       english: Do we need to evacuate? Where should we go?
       responses:
         - target: Sí, salgan ahora mismo y síganme.
@@ -645,7 +645,8 @@ sections:
           meaning: No, stay inside and wait for instructions.
     ask-stay-for-safety:
       intent: ask_stay_for_safety
-      target: No me siento a salvo. ¿Puedo quedarme aquí con usted?
+      target: No me siento seguro. ¿Puedo quedarme aquí con usted?
+      feminineForm: No me siento segura. ¿Puedo quedarme aquí con usted?
       english: I don’t feel safe. Can I stay here with you?
       responses:
         - target: Claro, quédese aquí.

@@ -125,6 +125,15 @@ sections:
           meaning: Eighty centimetres.
         - target: No lo sé, voy a medirla.
           meaning: I don’t know; I’ll go and measure it.
+    ask-walk-in-shower:
+      intent: ask_walk_in_shower
+      target: ¿Tienen alguna habitación con ducha a ras de suelo?
+      english: Do you have a room with a walk-in shower?
+      responses:
+        - target: Sí, queda una libre.
+          meaning: Yes, there’s one free.
+        - target: Lo siento, todas tienen bañera.
+          meaning: Sorry, they all have a bath.
   Changes and payment:
     state-already-paid:
       intent: state_already_paid
@@ -346,8 +355,8 @@ sections:
           meaning: It’s closed at this time of year.
     ask-bike-storage:
       intent: ask_bike_storage
-      target: ¿Dónde puedo dejar la bici en un sitio seguro?
-      english: Where can I leave my bike safely?
+      target: ¿Hay algún sitio seguro para dejar la bici?
+      english: Is there somewhere safe to leave my bike?
       responses:
         - target: En el garaje, se cierra con llave.
           meaning: In the garage; it’s kept locked.

@@ -307,7 +307,7 @@ sections:
       english: What time do we need to be back?
       responses:
         - target: A las cinco como muy tarde.
-          meaning: By five.
+          meaning: By five at the latest.
         - target: Cuando quieran, no hay hora fija.
           meaning: Whenever you like; there’s no set time.
   Days:

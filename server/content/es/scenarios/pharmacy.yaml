@@ -40,6 +40,23 @@ sections:
           meaning: Come through here.
         - target: Venga a este lado del mostrador.
           meaning: Come to this end of the counter.
+    state-diabetes:
+      intent: state_diabetes
+      isWidgetEligible: false
+      target: Tengo diabetes.
+      english: I have diabetes.
+      responses:
+        - target: ¿Se pone insulina?
+          meaning: Do you inject insulin?
+          answers:
+            - target: Sí, me pongo insulina.
+              english: Yes, I inject insulin.
+            - target: No, tomo pastillas.
+              english: No, I take tablets.
+            - target: No, no tomo ningún medicamento.
+              english: No, I don’t take any medicine.
+        - target: Entonces voy a mirar si puede tomar esto.
+          meaning: Then I’ll check whether you can take this.
   Symptoms:
     ask-remedy-for-symptom:
       intent: ask_remedy_for_symptom
@@ -154,6 +171,22 @@ sections:
           meaning: You need a urine test.
         - target: Vaya hoy al centro de salud.
           meaning: Go to the health centre today.
+    report-daughter-fever:
+      intent: report_daughter_fever
+      target: Mi hija tiene fiebre.
+      english: My daughter has a fever.
+      responses:
+        - target: ¿Qué edad tiene y cuánto pesa?
+          meaning: How old is she, and what does she weigh?
+          answers:
+            - target: Tiene {years} y pesa {kilos}.
+              english: She’s {years} old and weighs {kilos}.
+              slots: {years: child_age, kilos: body_weight}
+            - target: Tiene {months} y pesa {kilos}.
+              english: She’s {months} old and weighs {kilos}.
+              slots: {months: month_count, kilos: baby_weight}
+        - target: Si es un bebé, llévela a urgencias.
+          meaning: If she’s a baby, take her to A&E.
   Colds and allergies:
     report-cold:
       intent: report_cold
@@ -229,6 +262,20 @@ sections:
               english: No.
             - target: Un poco.
               english: A little.
+    report-mild-allergic-reaction:
+      intent: report_mild_allergic_reaction
+      target: Creo que me está dando una reacción alérgica.
+      english: I think I’m having an allergic reaction.
+      responses:
+        - target: ¿Le cuesta respirar o tiene la boca o la garganta hinchadas?
+          meaning: Is it hard to breathe, or is your mouth or throat swollen?
+          answers:
+            - target: Sí. Llame a una ambulancia, por favor.
+              english: Yes. Please call an ambulance.
+            - target: No, es solo en la piel.
+              english: No, it’s only on my skin.
+        - target: Si le cuesta respirar, llame enseguida al ciento doce.
+          meaning: If you find it hard to breathe, call 112 at once.
   Stomach:
     report-diarrhoea:
       intent: report_diarrhoea

@@ -118,7 +118,7 @@ sections:
             - target: Sí, aquí tiene.
               english: Yes, here you are.
             - target: No, no tengo ninguna.
-              english: No, I’m afraid not.
+              english: No, I don’t have one.
     ask-security-cameras:
       intent: ask_security_cameras
       target: ¿Hay cámaras de seguridad aquí?

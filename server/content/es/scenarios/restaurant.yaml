@@ -131,6 +131,21 @@ sections:
           meaning: Yes, I’ll move this chair away.
         - target: Solo en la terraza; dentro hay escalones.
           meaning: Only on the terrace; there are steps inside.
+    state-dining-alone:
+      intent: state_dining_alone
+      target: Vengo solo.
+      feminineForm: Vengo sola.
+      english: It’s just me.
+      responses:
+        - target: Puede sentarse en esta mesa.
+          meaning: You can sit at this table.
+        - target: ¿Le importa comer en la barra?
+          meaning: Do you mind eating at the bar?
+          answers:
+            - target: En la barra está bien.
+              english: The bar is fine.
+            - target: Prefiero una mesa.
+              english: I’d prefer a table.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -390,6 +405,40 @@ sections:
           meaning: All right, I’ll tell the kitchen.
         - target: Este plato ya lleva sal, mejor algo a la plancha.
           meaning: This dish is already salted; something grilled would be better.
+    order-plain-pasta:
+      intent: order_plain_pasta
+      target: Pasta sola o arroz blanco, sin salsa, por favor.
+      english: Plain pasta or rice, with no sauce, please.
+      responses:
+        - target: ¿Con un poco de aceite?
+          meaning: With a little oil?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
+        - target: Pasta no tenemos, pero hay arroz blanco.
+          meaning: We have no pasta, but there’s plain rice.
+    ask-salad-instead:
+      intent: ask_salad_instead
+      target: ¿Me puede cambiar la guarnición por ensalada?
+      english: Could I have salad instead of the side dish?
+      responses:
+        - target: Sí, cuesta lo mismo.
+          meaning: Yes, it costs the same.
+        - target: Sí, pero con suplemento.
+          meaning: Yes, but there’s an extra charge.
+    ask-contains-sugar:
+      intent: ask_contains_sugar
+      target: ¿Esto lleva azúcar?
+      english: Is there sugar in this?
+      responses:
+        - target: Sí, lleva azúcar.
+          meaning: Yes, there’s sugar in it.
+        - target: No, no le ponemos azúcar.
+          meaning: No, we don’t add any sugar.
+        - target: Lo pregunto en cocina.
+          meaning: I’ll ask in the kitchen.
   Drinks:
     what-drink:
       speakerRole: staff
@@ -526,6 +575,15 @@ sections:
           meaning: Of course, I’ll bring a bowl.
         - target: Sí, hay un cuenco en la entrada.
           meaning: Yes, there’s a bowl at the entrance.
+    apologise-for-mess:
+      intent: apologise_for_mess
+      target: Perdone el desorden.
+      english: Sorry about the mess.
+      responses:
+        - target: No se preocupe, no pasa nada.
+          meaning: Don’t worry, it’s no problem.
+        - target: Déjelo, ya lo limpio yo.
+          meaning: Leave it; I’ll clean it up.
   Problems:
     isn-what-ordered:
       intent: report_wrong_order

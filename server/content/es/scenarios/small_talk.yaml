@@ -74,7 +74,7 @@ sections:
           meaning: Welcome to you both.
     state-meeting-appointment:
       intent: state_meeting_appointment
-      target: Tengo una cita con esta persona.
+      target: Tengo cita con esta persona.
       english: I have an appointment with this person.
       responses:
         - target: Siéntese, ahora le aviso.

@@ -230,6 +230,43 @@ sections:
           meaning: The reservation is ten euros.
         - target: Para este tren no hace falta.
           meaning: You don’t need one for this train.
+    ask-window-seat:
+      intent: ask_window_seat
+      target: Un asiento de ventanilla, por favor.
+      english: A window seat, please.
+      responses:
+        - target: Muy bien, le doy ventanilla.
+          meaning: All right, I’ll give you a window seat.
+        - target: Solo queda pasillo.
+          meaning: There are only aisle seats left.
+    ask-aisle-seat:
+      intent: ask_aisle_seat
+      target: Un asiento de pasillo, por favor.
+      english: An aisle seat, please.
+      responses:
+        - target: Muy bien, le doy pasillo.
+          meaning: All right, I’ll give you an aisle seat.
+        - target: En este tren los asientos no van numerados.
+          meaning: There are no reserved seats on this train.
+  Luggage:
+    left-luggage-station:
+      intent: ask_luggage_lockers
+      target: ¿Hay consigna en la estación?
+      english: Is there left luggage at the station?
+      responses:
+        - target: Sí, junto a la salida.
+          meaning: Yes, by the exit.
+        - target: No, pero hay una enfrente.
+          meaning: No, but there’s one opposite.
+    ask-lockers:
+      intent: ask_lockers
+      target: ¿Dónde están las taquillas para el equipaje?
+      english: Where are the luggage lockers?
+      responses:
+        - target: En la consigna, junto a la salida.
+          meaning: In the left-luggage area, by the exit.
+        - target: En esta estación no hay.
+          meaning: There are none at this station.
   Boarding:
     which-platform-leave:
       intent: ask_platform
@@ -299,15 +336,6 @@ sections:
               slots: {city: to_city}
             - target: Se lo enseño en el móvil.
               english: I’ll show you on my phone.
-    left-luggage-station:
-      intent: ask_luggage_lockers
-      target: ¿Hay consigna en la estación?
-      english: Is there left luggage at the station?
-      responses:
-        - target: Sí, junto a la salida.
-          meaning: Yes, by the exit.
-        - target: No, pero hay una enfrente.
-          meaning: No, but there’s one opposite.
     booked-help-boarding-train:
       target: He pedido asistencia para subir al tren.
       english: I’ve booked help boarding the train.

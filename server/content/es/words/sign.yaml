@@ -80,6 +80,10 @@ Doors and buildings:
   no_molestar:
     target: No molestar
     english: Do not disturb
+  tasa_turistica:
+    target: Tasa turística
+    english: Tourist tax
+    description: Charged per person per night in some regions, often on top of the room price.
 Opening hours:
   abierto:
     target: Abierto
@@ -213,6 +217,16 @@ Stations and airports:
   asiento_reservado:
     target: Asiento reservado
     english: Reserved or priority seat
+  servicio_alternativo_por_carretera:
+    target: Servicio alternativo por carretera
+    english: Rail replacement bus
+  consigna_automatica:
+    target: Consigna automática
+    english: Luggage lockers
+  coche:
+    target: Coche
+    english: Carriage
+    description: On a train ticket, “coche” is your carriage and “plaza” is your seat.
 Roads:
   ceda_el_paso:
     target: Ceda el paso

@@ -33,7 +33,7 @@ courgette: calabacín
 cucumber: pepino
 lettuce: lechuga
 spinach: espinacas
-cabbage: col
+cabbage: col y repollo
 broccoli: brócoli
 asparagus: espárragos
 beetroot: remolacha
@@ -44,7 +44,7 @@ mushroom: setas y champiñones
 olive: aceitunas
 seaweed: algas
 pulses: legumbres
-bean: alubias
+bean: alubias y judías
 broad_bean: habas
 pea: guisantes
 chickpea: garbanzos
@@ -68,7 +68,7 @@ sesame: sésamo
 sunflower_seed: pipas de girasol
 poppy_seed: semillas de amapola
 mustard: mostaza
-chilli: guindilla
+chilli: guindilla y chile
 black_pepper: pimienta negra
 coriander: cilantro
 parsley: perejil
@@ -89,7 +89,7 @@ yeast: levadura
 meat: carne
 pork: cerdo
 ham: jamón
-bacon: beicon
+bacon: beicon y panceta
 lard: manteca de cerdo
 beef: carne de vacuno
 veal: ternera
@@ -101,19 +101,19 @@ offal: casquería
 gelatine: gelatina
 fish: pescado
 salmon: salmón
-tuna: atún
+tuna: atún y bonito
 cod: bacalao
 mackerel: caballa
 anchovy: anchoas y boquerones
 fish_roe: huevas de pescado
 shellfish: marisco
-prawn: gambas
-crab: cangrejo
+prawn: gambas, langostinos y camarones
+crab: cangrejo, centollo, nécora y buey de mar
 lobster: langosta y bogavante
 mussel: mejillones
-clam: almejas
+clam: almejas y chirlas
 oyster: ostras
-squid: calamar
+squid: calamares y chipirones
 octopus: pulpo
 milk: leche
 cheese: queso
@@ -472,7 +472,7 @@ playground: parque infantil
 beach: playa
 town_centre: centro
 fruit: fruta
-vegetables: verduras
+vegetables: verduras y hortalizas
 ice_cream: helado
 pasta: pasta
 biscuit: galletas
@@ -481,7 +481,7 @@ olive_oil: aceite de oliva
 jam: mermelada
 tofu: tofu
 fish_stock: caldo de pescado
-meat_stock: caldo de carne
+meat_stock: caldo de carne o de ave
 ice_cubes: cubitos de hielo
 thumb: pulgar
 shortness_of_breath: dificultad para respirar
@@ -521,3 +521,9 @@ swimming_pool: piscina
 repair_garage: taller mecánico
 bike_shop: tienda de bicicletas
 optician: óptica
+sweetener: edulcorante artificial
+childrens_paracetamol: paracetamol infantil
+childrens_ibuprofen: ibuprofeno infantil
+glucose_test_strips: tiras reactivas de glucosa
+knee_support: rodillera
+insulin_needles: agujas para pluma de insulina
