@@ -7,57 +7,57 @@ typed:
 items:
   railway_station:
     label: Railway station
-    target: tren istasyonu
+    target: tren istasyonunun
     english: the railway station
   coach_station:
     label: Coach station
-    target: otogar
+    target: otogarın
     english: the coach station
   metro_station:
     label: Metro station
-    target: metro istasyonu
+    target: metro istasyonunun
     english: the metro station
   bus_stop:
     label: Bus stop
-    target: otobüs durağı
+    target: otobüs durağının
     english: the bus stop
   ferry_pier:
     label: Ferry pier
-    target: iskele
+    target: iskelenin
     english: the ferry pier
   bazaar:
     label: Bazaar
-    target: çarşı
+    target: çarşının
     english: the bazaar
   market:
     label: Market
-    target: pazar yeri
+    target: pazar yerinin
     english: the market
   square:
     label: Square
-    target: meydan
+    target: meydanın
     english: the square
   museum:
     label: Museum
-    target: müze
+    target: müzenin
     english: the museum
   mosque:
     label: Mosque
-    target: cami
+    target: caminin
     english: the mosque
   hotel:
     label: Hotel
-    target: otel
+    target: otelin
     english: the hotel
   beach:
     label: Beach
-    target: plaj
+    target: plajın
     english: the beach
   park:
     label: Park
-    target: park
+    target: parkın
     english: the park
   cash_machine:
     label: Cash machine
-    target: bankamatik
+    target: bankamatiğin
     english: the cash machine

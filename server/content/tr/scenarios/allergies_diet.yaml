@@ -82,7 +82,7 @@ sections:
       intent: ask_contains_food
       target: Bunun içinde {food} var mı?
       english: Does this contain {food}?
-      slots: {food: food=milk}
+      slots: {food: contained_food}
       responses:
         - target: Evet, var.
           meaning: Yes, it does.

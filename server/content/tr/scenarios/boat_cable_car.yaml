@@ -217,9 +217,9 @@ sections:
           meaning: We’ll close early if the wind picks up.
     buy-ski-pass:
       intent: buy_ski_pass
-      target: '{duration} için skipass lütfen.'
+      target: '{duration} skipass lütfen.'
       english: A ski pass for {duration}, please.
-      slots: {duration: duration=three_days}
+      slots: {duration: duration_adjective=three_days}
       responses:
         - target: Buyurun, kart depozitosu ayrı.
           meaning: Here you are; the card deposit is extra.

@@ -44,9 +44,9 @@ sections:
           meaning: We only have ordinary SIM cards.
     ask-data-plan:
       intent: ask_data_plan
-      target: '{duration} için internet paketi lazım.'
+      target: '{duration} internet paketi lazım.'
       english: I need data for {duration}.
-      slots: {duration: duration=two_weeks}
+      slots: {duration: duration_adjective=two_weeks}
       responses:
         - target: Paketlerimiz aylık.
           meaning: Our packages are monthly.

@@ -90,8 +90,8 @@ sections:
       target: Biletimi değiştirmek istiyorum.
       english: I’d like to change my ticket.
       responses:
-        - target: Hangi tarihe?
-          meaning: To what date?
+        - target: Hangi gün için?
+          meaning: For which day?
           answers:
             - target: '{day}.'
               english: '{day}.'
