@@ -53,7 +53,7 @@ items:
     english: my shoulder
   arm:
     label: Arm
-    target: στο μπράτσο
+    target: στο χέρι
     english: my arm
   elbow:
     label: Elbow

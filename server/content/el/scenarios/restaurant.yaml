@@ -351,8 +351,8 @@ sections:
           answers:
             - target: Αυτά, ευχαριστώ.
               english: That’s all, thanks.
-            - target: 'Και αυτό: {dish}.'
-              english: 'And this: {dish}.'
+            - target: 'Θα πάρω και αυτό: {dish}.'
+              english: 'I’ll have this too: {dish}.'
               slots: {dish: dish=choriatiki}
         - target: Δυστυχώς σήμερα δεν έχουμε.
           meaning: I’m afraid we don’t have that today.

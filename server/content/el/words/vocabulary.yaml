@@ -151,7 +151,7 @@ tooth: δόντι
 throat: λαιμός
 neck: αυχένας
 shoulder: ώμος
-arm: μπράτσο
+arm: χέρι
 elbow: αγκώνας
 wrist: καρπός
 hand: χέρι
