@@ -238,7 +238,7 @@ sections:
     ask-bath-rules:
       intent: ask_bath_rules
       target: Moet ik hier badkleding dragen?
-      english: Do I wear a swimsuit in here?
+      english: Do I have to wear a swimsuit here?
       responses:
         - target: Ja, badkleding is verplicht.
           meaning: Yes, swimwear is compulsory.

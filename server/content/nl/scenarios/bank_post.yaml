@@ -215,8 +215,8 @@ sections:
   Post:
     ask-post-office:
       intent: ask_post_office
-      target: Waar is een postkantoor of postbalie?
-      english: Where’s a post office or postal counter?
+      target: Waar vind ik een postkantoor of postbalie?
+      english: Where can I find a post office or postal counter?
       responses:
         - countryCodes: [BE]
           target: In de boekhandel zit een postpunt.

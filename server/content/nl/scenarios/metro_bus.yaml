@@ -504,7 +504,7 @@ sections:
           meaning: This ticket is no longer valid.
     report-missed-stop:
       intent: report_missed_stop
-      target: Ik ben mijn halte voorbij. Hoe kom ik terug?
+      target: Ik heb mijn halte gemist. Hoe kom ik terug?
       english: I’ve missed my stop. How do I get back?
       responses:
         - target: Stap bij de volgende uit en neem dezelfde lijn terug.

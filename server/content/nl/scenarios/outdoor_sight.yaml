@@ -79,8 +79,8 @@ sections:
       responses:
         - target: Nee, het is helemaal vlak.
           meaning: No, it’s completely flat.
-        - target: Het is wel modderig.
-          meaning: It’s quite muddy.
+        - target: Nee, maar het is wel modderig.
+          meaning: No, but it is muddy.
     ask-trail-length:
       intent: ask_trail_length
       target: Hoe lang is de wandeling?

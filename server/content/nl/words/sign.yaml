@@ -85,6 +85,9 @@ Doors and buildings:
   verboden_te_roken:
     target: Verboden te roken
     english: No smoking
+  kluisjes:
+    target: Kluisjes
+    english: Lockers
 Opening hours and shops:
   geopend:
     target: Geopend
@@ -268,6 +271,32 @@ Stations and stops:
   fietsenstalling:
     target: Fietsenstalling
     english: Cycle parking
+  vervangbus:
+    countryCodes: [BE]
+    target: Vervangbus
+    english: Rail replacement bus
+  snelbus:
+    countryCodes: [NL]
+    target: Snelbus
+    english: Express bus
+    description: When it replaces a train, it skips the smaller stations.
+  stopbus:
+    countryCodes: [NL]
+    target: Stopbus
+    english: Stopping rail replacement bus
+    description: It also serves the smaller stations.
+  gewijzigde_samenstelling:
+    target: Gewijzigde samenstelling
+    english: Changed train formation
+    description: The number or order of carriages has changed, so check where yours stops.
+  voorste_treindeel:
+    target: Voorste treindeel
+    english: Front part of the train
+    description: The train may divide, so check the destination shown on your carriage.
+  achterste_treindeel:
+    target: Achterste treindeel
+    english: Rear part of the train
+    description: The train may divide, so check the destination shown on your carriage.
 Roads and parking:
   fietspad:
     target: Fietspad
@@ -548,3 +577,25 @@ Labels:
   buiten_bereik_van_kinderen_houden:
     target: Buiten bereik van kinderen houden
     english: Keep out of reach of children
+Hotels:
+  receptie:
+    target: Receptie
+    english: Reception
+  toeristenbelasting:
+    target: Toeristenbelasting
+    english: Tourist tax
+    description: It may be charged on top of the room price.
+  verblijfsbelasting:
+    countryCodes: [BE]
+    target: Verblijfsbelasting
+    english: Tourist tax
+    description: It may be charged on top of the room price.
+  ontbijt_inbegrepen:
+    target: Ontbijt inbegrepen
+    english: Breakfast included
+  bagageruimte:
+    target: Bagageruimte
+    english: Luggage room
+  niet_storen:
+    target: Niet storen
+    english: Do not disturb

@@ -18,7 +18,7 @@ pineapple: ananas
 melon: meloen
 watermelon: watermeloen
 fig: vijgen
-raisin: rozijnen
+raisin: rozijnen of krenten
 coconut: kokos
 avocado: avocado
 tomato: tomaten
@@ -38,19 +38,19 @@ broccoli: broccoli
 asparagus: asperges
 beetroot: rode biet
 pumpkin: pompoen
-yam: yam
+yam: yamwortel
 celery: selderij
-mushroom: paddenstoelen
+mushroom: champignons of andere paddenstoelen
 olive: olijven
 seaweed: zeewier
 pulses: peulvruchten
 bean: bonen
-broad_bean: tuinbonen
+broad_bean: tuinbonen of veldbonen
 pea: erwten
 chickpea: kikkererwten
 lentil: linzen
 soy: soja
-soy_sauce: sojasaus
+soy_sauce: sojasaus of ketjap
 lupin: lupine
 peanuts: pinda’s
 tree_nuts: noten
@@ -68,7 +68,7 @@ sesame: sesam
 sunflower_seed: zonnebloempitten
 poppy_seed: maanzaad
 mustard: mosterd
-chilli: chilipeper
+chilli: chilipeper of sambal
 black_pepper: zwarte peper
 coriander: koriander
 parsley: peterselie
@@ -89,11 +89,11 @@ yeast: gist
 meat: vlees
 pork: varkensvlees
 ham: ham
-bacon: spek
-lard: reuzel
+bacon: spek of bacon
+lard: reuzel of varkensvet
 beef: rundvlees
 veal: kalfsvlees
-lamb: lamsvlees
+lamb: lamsvlees of schapenvlees
 chicken: kip
 duck: eend
 horse_meat: paardenvlees
@@ -102,16 +102,16 @@ gelatine: gelatine
 fish: vis
 salmon: zalm
 tuna: tonijn
-cod: kabeljauw
+cod: kabeljauw, stokvis of bakkeljauw
 mackerel: makreel
 anchovy: ansjovis
-fish_roe: viskuit
-shellfish: schaaldieren en weekdieren
-prawn: garnalen
+fish_roe: viskuit of kaviaar
+shellfish: schaaldieren of weekdieren
+prawn: garnalen, gamba’s of scampi
 crab: krab
 lobster: kreeft
 mussel: mosselen
-clam: venusschelpen
+clam: venusschelpen of vergelijkbare schelpdieren
 oyster: oesters
 squid: inktvis
 octopus: octopus
@@ -126,7 +126,7 @@ honey: honing
 chocolate: chocolade
 vinegar: azijn
 sulphites: sulfiet
-msg: mononatriumglutamaat
+msg: mononatriumglutamaat of ve-tsin
 still_water: plat water
 sparkling_water: bruiswater
 coffee: koffie
@@ -477,8 +477,8 @@ crisps: chips
 olive_oil: olijfolie
 jam: jam
 tofu: tofu
-fish_stock: visbouillon
-meat_stock: vleesbouillon
+fish_stock: bouillon of fond van vis
+meat_stock: bouillon of fond van vlees of gevogelte
 ice_cubes: ijsblokjes
 thumb: duim
 shortness_of_breath: kortademigheid
