@@ -4,8 +4,8 @@ default: three_days
 items:
   one_day:
     label: One day
-    target: un jour
-    pronunciation: an zhoor
+    target: une journée
+    pronunciation: ewn zhoor-nay
     english: one day
   two_days:
     label: Two days

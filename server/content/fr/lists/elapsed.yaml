@@ -29,9 +29,9 @@ items:
     english: a few hours
   one_day:
     label: One day
-    target: un jour
-    pronunciation: an zhoor
-    english: one day
+    target: vingt-quatre heures
+    pronunciation: vant-kahtr uhr
+    english: 24 hours
   two_days:
     label: Two days
     target: deux jours

@@ -164,7 +164,7 @@ sections:
       responses:
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: Since when?
+          meaning: For how long?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}

@@ -142,7 +142,7 @@ sections:
             - target: '{day}.'
               pronunciation: '{day}'
               english: '{day}.'
-              slots: {day: day=tomorrow}
+              slots: {day: for_day=tomorrow}
         - target: Désolé, on est complet.
           pronunciation: day-zoh-lay, ohn neh kohn-pleh
           meaning: Sorry, we’re full.
@@ -199,9 +199,9 @@ sections:
           pronunciation: seh tah kehl nohn
           meaning: What name is it under?
           answers:
-            - target: Au nom de famille {name}.
-              pronunciation: oh nohn duh fah-meey {name}
-              english: Under the surname {name}.
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
@@ -222,7 +222,7 @@ sections:
             - target: '{day}.'
               pronunciation: '{day}'
               english: '{day}.'
-              slots: {day: day=tomorrow}
+              slots: {day: for_day=tomorrow}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
@@ -754,9 +754,9 @@ sections:
               pronunciation: shahnbr {room}
               english: Room {room}.
               slots: {room: room_number}
-            - target: Au nom de famille {name}.
-              pronunciation: oh nohn duh fah-meey {name}
-              english: Under the surname {name}.
+            - target: Je ne sais plus. Mon nom, c’est {name}.
+              pronunciation: zhuh nuh seh plew, mohn nohn, seh {name}
+              english: I can’t remember. My name is {name}.
               slots: {name: surname}
         - target: Je vous en donne une autre.
           pronunciation: zhuh voo zahn don ewn ohtr

@@ -370,7 +370,7 @@ sections:
             - target: '{day}.'
               pronunciation: '{day}'
               english: '{day}.'
-              slots: {day: day=tomorrow}
+              slots: {day: for_day=tomorrow}
             - target: Le plus tôt possible.
               pronunciation: luh plew toh poh-seebl
               english: As soon as possible.

@@ -237,7 +237,7 @@ sections:
       responses:
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: Since when?
+          meaning: For how long?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
@@ -268,7 +268,7 @@ sections:
               english: I don’t know.
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: Since when?
+          meaning: For how long?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}

@@ -408,7 +408,7 @@ sections:
             - target: '{day}.'
               pronunciation: '{day}'
               english: '{day}.'
-              slots: {day: day=tomorrow}
+              slots: {day: for_day=tomorrow}
             - target: Peu importe.
               pronunciation: puh an-port
               english: I don’t mind.

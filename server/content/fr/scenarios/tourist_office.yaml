@@ -40,7 +40,7 @@ sections:
           meaning: Here you are. We’re here.
         - target: Il ne m’en reste qu’en français.
           pronunciation: eel nuh mahn rehst kahn frahn-seh
-          meaning: I only have it in French.
+          meaning: I only have French ones left.
     ask-sights:
       intent: ask_sights
       target: Qu’est-ce qu’il y a à voir ici ?
