@@ -157,17 +157,28 @@ sections:
       target: Posso portarla all’estero?
       english: Can I drive it across the border?
       responses:
-        - target: In quale paese?
+        - countryCodes: [IT]
+          target: In quale paese?
           meaning: To which country?
           answers:
             - target: In Svizzera.
               english: To Switzerland.
-            - target: In Italia.
-              english: To Italy.
+            - target: In Austria.
+              english: To Austria.
             - target: In Francia.
               english: To France.
         - target: Sì, ma va indicato nel contratto.
           meaning: Yes, but it has to be in the agreement.
+        - countryCodes: [CH]
+          target: In che paese deve andare?
+          meaning: Which country are you going to?
+          answers:
+            - target: In Italia.
+              english: To Italy.
+            - target: In Francia.
+              english: To France.
+            - target: In Germania.
+              english: To Germany.
     unlimited-mileage:
       target: Il chilometraggio è illimitato?
       english: Is mileage unlimited?

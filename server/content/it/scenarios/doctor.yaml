@@ -269,7 +269,7 @@ sections:
             - target: Ha meno di un mese.
               english: Less than a month old.
             - target: Ha {age}.
-              english: Aged {age}.
+              english: The baby is {age}.
               slots: {age: young_child_age=1}
         - target: Lo porti subito al pronto soccorso.
           meaning: Take the baby to the emergency department now.

@@ -93,7 +93,7 @@ sections:
           meaning: How old is the child?
           answers:
             - target: Ha {age}.
-              english: Aged {age}.
+              english: '{age}.'
               slots: {age: child_age}
             - target: Meno di un anno.
               english: Under one.

@@ -344,7 +344,7 @@ sections:
           meaning: How old is she?
           answers:
             - target: Ha {age}.
-              english: Aged {age}.
+              english: She’s {age}.
               slots: {age: child_age}
             - target: Meno di un anno.
               english: Under one.
