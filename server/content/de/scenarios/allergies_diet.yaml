@@ -52,7 +52,7 @@ sections:
       intent: state_food_allergy
       target: Ich habe eine schwere Allergie gegen {food}. Ist davon etwas drin, auch nur in Spuren?
       english: I have a severe allergy to {food}. Does this contain any, even traces?
-      slots: {food: food}
+      slots: {food: food_allergen}
       responses:
         - target: Davon ist nichts drin, auch keine Spuren.
           meaning: It contains none, not even traces.
@@ -64,7 +64,7 @@ sections:
       intent: state_child_food_allergy
       target: Mein Kind hat eine schwere Allergie gegen {food}. Ist davon etwas drin, auch nur in Spuren?
       english: My child has a severe allergy to {food}. Does this contain any, even traces?
-      slots: {food: food=egg}
+      slots: {food: food_allergen=egg}
       responses:
         - target: Davon ist nichts drin, auch keine Spuren.
           meaning: It contains none, not even traces.
@@ -76,7 +76,7 @@ sections:
       intent: state_food_intolerance
       target: Ich habe eine Unverträglichkeit gegen {food}.
       english: I have an intolerance to {food}.
-      slots: {food: food=onion}
+      slots: {food: food_allergen=onion}
       responses:
         - target: Ich gebe es an die Küche weiter.
           meaning: I’ll pass that on to the kitchen.
@@ -91,7 +91,7 @@ sections:
       intent: state_food_avoided
       target: '{food} esse ich nicht.'
       english: I don’t eat {food}.
-      slots: {food: food=pork}
+      slots: {food: food_allergen=pork}
       responses:
         - target: Dann zeige ich Ihnen, was infrage kommt.
           meaning: Then I’ll show you what the options are.

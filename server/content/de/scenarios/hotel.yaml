@@ -597,8 +597,8 @@ sections:
             - target: Zimmer {room}.
               english: Room {room}.
               slots: {room: room_number}
-            - target: Mein Name ist {name}.
-              english: My name is {name}.
+            - target: Das weiß ich nicht mehr. Mein Name ist {name}.
+              english: I can’t remember. My name is {name}.
               slots: {name: surname}
         - target: Ich gebe Ihnen einen neuen.
           meaning: I’ll give you a new one.

@@ -1544,7 +1544,7 @@ Soft and hot drinks:
     usualIngredients: [milk]
   holundersaft:
     target: Holundersaft
-    english: elder drink
+    english: elderflower or elderberry drink
     description: Usually elderflower cordial with water.
   suessmost:
     target: Süssmost

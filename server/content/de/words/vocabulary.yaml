@@ -53,7 +53,7 @@ soy: Soja
 soy_sauce: Sojasoße
 lupin: Lupinen
 peanuts: Erdnüsse
-tree_nuts: Nüsse einschließlich Mandeln
+tree_nuts: Nüsse oder Mandeln
 almond: Mandeln
 hazelnut: Haselnüsse
 walnut: Walnüsse
