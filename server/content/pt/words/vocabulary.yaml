@@ -106,7 +106,7 @@ cod: bacalhau fresco ou salgado
 mackerel: cavala ou sarda
 anchovy: anchovas ou biqueirão
 fish_roe: ovas de peixe
-shellfish: marisco e moluscos
+shellfish: marisco ou moluscos
 prawn: camarão ou gambas
 crab: caranguejo, sapateira ou santola
 lobster: lagosta ou lavagante
