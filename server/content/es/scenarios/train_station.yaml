@@ -88,8 +88,8 @@ sections:
         - target: ¿Qué edad tienen?
           meaning: How old are they?
           answers:
-            - target: Uno tiene {years}.
-              english: One is {years} old.
+            - target: El pequeño tiene {years}.
+              english: The youngest is {years} old.
               slots: {years: child_age}
             - target: El mayor tiene {years}.
               english: The eldest is {years} old.

@@ -301,7 +301,7 @@ Soups and stews:
     usualIngredients: [meat, pork]
   puchero:
     target: puchero
-    english: boiled dinner
+    english: meat and chickpea stew
     description: Chickpeas, vegetables and meats boiled in broth.
     usualIngredients: [celery, meat, pork]
   escudella:
