@@ -36,7 +36,7 @@ const FEATURE_IMPORTS = {
   search: ['phrases', 'practice', 'speech', 'words'],
   settings: ['access', 'cards', 'packs', 'phrases', 'readiness', 'speech', 'widget'],
   show: ['cards', 'pads', 'phrases', 'speech'],
-  widget: ['packs', 'phrases'],
+  widget: ['cards', 'packs', 'phrases'],
   words: ['cards', 'phrases', 'speech'],
 };
 
