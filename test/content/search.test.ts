@@ -50,6 +50,18 @@ describe('ranking', () => {
     ['fr', 'ticket', /tickets?\b.*please/],
     ['it', 'ibuprofen', /have ibuprofen/],
     ['it', 'lost my passport', /lost my passport/],
+    ['es', 'allergic reaction', /allergic reaction/],
+    ['de', 'is there sugar in this', /contain sugar|^Is there sugar/],
+    ['de', 'ticket to Zurich', /^A ticket to Zurich/],
+    ['de', "you're in my seat", /claim_reserved_seat$/],
+    ['de', 'I have a booking', /^I have a booking/],
+    ['fr', 'could you help me please', /^Can you help me\?/],
+    ['fr', 'oo ay la gar', /Où est la gare/],
+    ['es', 'do kids go free', /children free/],
+    ['ja', 'tattoos ok', /tattoo/],
+    ['ja', 'atm foreign card', /foreign cards/],
+    ['ja', 'top up suica', /top_up_travel_card$/],
+    ['ja', 'staying two weeks', /for two weeks/],
   ])('%s "%s" starts with something to say', async (code, query, expected) => {
     const [first] = await listResults(code, query);
     expect(first).toEqual({ title: SAY_TITLE, text: expect.stringMatching(expected) });
@@ -59,6 +71,9 @@ describe('ranking', () => {
     ['it', 'carbonara', 'On the menu'],
     ['it', 'spingere', 'On signs'],
     ['ja', 'kashikomarimashita', 'You may hear'],
+    ['de', 'Fahrkarten bitte', 'You may hear'],
+    ['de', 'hofbr', 'Places'],
+    ['fr', 'paris', 'Places'],
   ])('%s "%s" starts under "%s"', async (code, query, title) => {
     expect((await listResults(code, query))[0].title).toBe(title);
   });
@@ -76,6 +91,15 @@ describe('ranking', () => {
         .some(({ entry }) => entry.line?.countryCodes?.includes('CH'));
     expect([findFrancs('CH'), findFrancs('IT')]).toEqual([true, false]);
   });
+
+  test('finds a regional greeting from a neighbouring country', async () => {
+    const { index } = await loadIndexedPack('de');
+    const [{ rows }] = searchPack(index, 'Grüezi', { countryCode: 'DE', ownerIds: [] });
+    expect(rows[0].entry.line ?? rows[0].entry.word).toMatchObject({
+      target: expect.stringMatching(/grüezi/i),
+      countryCodes: expect.arrayContaining(['CH']),
+    });
+  });
 });
 
 describe('what is not a match', () => {
@@ -91,9 +115,51 @@ describe('what is not a match', () => {
     ['turn left', /turn right/],
     ['not spicy', /spicy salami/],
     ['table for 50', /table for/],
+    ['allergic', /penicillin|peanuts|eggs/],
+    ['prescription', /insulin/],
+    ['I take medication', /warfarin|metformin/],
+    ["I'm diabetic", /I have type|sugar/],
+    ['blood pressure', /I have (high|low)/],
+    ['is there sugar in this', /diabet/],
+    ['sono allergico', /penicillin/],
+    ['ho il diabete', /I have type/],
+    ["I'm pregnant", /weeks/],
+    ['I am vegetarian', /vegetables|I’m vegan/],
+    ['no ice', /ice cream/],
+    ['I need to sit down', /Would you like/],
+    ['call me if you find it', /train|taxi/],
   ])('"%s" does not match %s', async (query, unexpected) => {
     expect(await listMatchTexts('it', query)).not.toContainEqual(expect.stringMatching(unexpected));
   });
+
+  test.each(['de', 'es', 'ja'])(
+    '%s: no fill-in matches with a default medical detail',
+    async code => {
+      const { index, words, slotLists } = await loadIndexedPack(code);
+      const medicalIds = words
+        .filter(({ category }) => ['medicine', 'condition', 'symptom'].includes(category))
+        .map(({ id }) => id);
+      const isMedical = ({ listId, defaultValue }) =>
+        medicalIds.includes(
+          slotLists
+            .find(({ id }) => id === listId)
+            .items.find(({ value }) => value === defaultValue).wordId,
+        );
+      const keywords = loadRealPack(code)
+        .phrases.filter(({ slots }) => slots?.some(isMedical))
+        .flatMap(phrase => phrase.keywords ?? []);
+      const unsafeQueries = keywords.filter(query =>
+        searchPack(index, query, ANYWHERE)
+          .filter(({ title }) => title !== NEAREST_TITLE)
+          .flatMap(({ rows }) => rows)
+          .some(({ entry, slotValues }) =>
+            entry.line?.slots?.some(slot => isMedical(slot) && !slotValues[slot.name]),
+          ),
+      );
+      expect(keywords).not.toEqual([]);
+      expect(unsafeQueries).toEqual([]);
+    },
+  );
 
   test('no medicine or food chooses one whose name it is not part of', async () => {
     const { index, words, slotLists } = await loadIndexedPack('it');

@@ -56,8 +56,15 @@ export function findNumber(index: SearchIndex, input: string): NumberMatch | nul
 
   const text = String(value);
   const word = {
-    ...{ id: text, key: text, languageCode: index.code, topic: 'number', category: 'number' },
-    ...{ target: text, pronunciation: '', audioText: text, english: text },
+    id: text,
+    key: text,
+    languageCode: index.code,
+    topic: 'number',
+    category: 'number',
+    target: text,
+    pronunciation: '',
+    audioText: text,
+    english: text,
   };
   return { word, parts: splitNumber(numerals, value) };
 }

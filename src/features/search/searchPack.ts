@@ -1,12 +1,12 @@
 import type { SlotValues } from '../../domain/models';
-import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
+import { groupBy, sortBy } from '../../utils/collections';
 import { INGREDIENTS_INTENT } from '../words/wordPhrases';
 import { findNumber } from './findNumber';
 import type { Entry } from './indexing/entries';
 import type { SearchIndex } from './indexing/searchIndex';
 import type { SearchContext } from './ranking/getPriority';
 import { rankEntries } from './ranking/rankEntries';
-import type { Result } from './ranking/scoreReading';
+import type { Result } from './ranking/scoreInterpretation';
 
 export const MAX_QUERY_LENGTH = 100;
 
@@ -41,35 +41,37 @@ function getSectionTitle({ entry, isMatch }: Result): string {
   return entry.line.speakerRole === 'staff' ? 'You may hear' : SAY_TITLE;
 }
 
-function dropWeakResults(results: Result[]): Result[] {
+function filterByScore(results: Result[]): Result[] {
   const bestScore = results[0]?.score ?? 0;
   const matches = results.filter(
     ({ isMatch, score }) => isMatch && score >= bestScore * MIN_MATCH_SHARE,
   );
-  const scoreToBeat = Math.max(
+  const minNearestScore = Math.max(
     matches[LEADING_COUNT - 1]?.score ?? 0,
     bestScore * MIN_NEAREST_SHARE,
   );
-  const nearest = results.filter(({ isMatch, score }) => !isMatch && score >= scoreToBeat);
+  const nearest = results.filter(({ isMatch, score }) => !isMatch && score >= minNearestScore);
   return sortBy([...matches, ...nearest.slice(0, MAX_NEAREST_COUNT)], ({ score }) => -score);
 }
 
-/** A medicine or a food may be spelt alike in both languages. A dish or a sign is being read. */
-function isSomethingToSay({ entry, isEnglish, isMatch }: Result, results: Result[]): boolean {
-  if (!isMatch || (entry.kind !== 'word' && entry.kind !== 'line')) return false;
-  const isVocabulary = entry.kind === 'word' && entry.word.topic === 'vocabulary';
-  return isEnglish || (isVocabulary && results.some(result => result.isEnglish));
+/** Whether the best result shows that the query is for a line to say. Vocabulary may be spelt alike in both languages. */
+function isSayQuery({ entry, isEnglish, isMatch }: Result, results: Result[]): boolean {
+  if (entry.kind === 'line') return isEnglish;
+  if (entry.kind !== 'word' || !isMatch) return false;
+  return (
+    isEnglish || (entry.word.topic === 'vocabulary' && results.some(result => result.isEnglish))
+  );
 }
 
 function createSections(results: Result[]): ResultSection[] {
   const [best] = results;
   const leadingResults = results.slice(0, LEADING_COUNT);
-  const firstTitles = best && isSomethingToSay(best, leadingResults) ? [SAY_TITLE] : [];
+  const isSayFirst = best && isSayQuery(best, leadingResults);
   const leadingTitles = sortBy([...new Set(leadingResults.map(getSectionTitle))], title =>
-    firstTitles.includes(title) ? 0 : 1,
+    isSayFirst && title === SAY_TITLE ? 0 : 1,
   );
   const rowsByTitle = groupBy(results, getSectionTitle);
-  return dedupeBy([...leadingTitles, ...rowsByTitle.keys()], title => title).map((title, index) => {
+  return [...new Set([...leadingTitles, ...rowsByTitle.keys()])].map((title, index) => {
     const rows = rowsByTitle.get(title) ?? [];
     const leadingCount = rows.filter(row => leadingResults.includes(row)).length;
     const visibleCount = index < leadingTitles.length - 1 ? leadingCount : MAX_VISIBLE_COUNT;
@@ -98,7 +100,7 @@ export function searchPack(
   context: SearchContext,
 ): ResultSection[] {
   const input = query.slice(0, MAX_QUERY_LENGTH).normalize('NFKC').trim();
-  const results = dropWeakResults(rankEntries(index, input, context));
+  const results = filterByScore(rankEntries(index, input, context));
   const number = findNumber(index, input);
   if (!number) return createSections(addIngredientsQuestion(index, results));
 

@@ -9,6 +9,7 @@ import {
 import { foldAccents } from '../../utils/foldAccents';
 import { formatList } from '../../utils/format';
 import { getPersonName, listEntries } from '../cards/cardKinds';
+import { formatKey } from './formatKey';
 
 const ABSENT_FOOD = /\b\w+-free\b|\b(without|no) \w+/g;
 
@@ -16,10 +17,6 @@ export interface Clash {
   person: Person;
   /** Keys of the word's `usualIngredients`, and labels of the card's foods that its text mentions. */
   ingredients: string[];
-}
-
-export function getIngredientLabel(ingredient: string): string {
-  return ingredient.charAt(0).toUpperCase() + ingredient.slice(1).replaceAll('_', ' ');
 }
 
 export function isFood({ topic, category }: Word): boolean {
@@ -57,5 +54,5 @@ export function listClashes(word: Word, people: Person[]): Clash[] {
 
 export function describeClash({ person, ingredients }: Clash): string {
   const subject = person.relation === 'self' ? 'You avoid' : `${getPersonName(person)} avoids`;
-  return `${subject} ${formatList(ingredients.map(getIngredientLabel)).toLowerCase()}.`;
+  return `${subject} ${formatList(ingredients.map(formatKey)).toLowerCase()}.`;
 }

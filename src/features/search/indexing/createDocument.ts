@@ -6,9 +6,9 @@ import {
   splitEnglishWords,
 } from '../text/englishTerms';
 import {
-  getSoundKey,
+  getSentenceSoundKey,
+  getWordKey,
   listKanjiTerms,
-  removeEnding,
   splitForeignWords,
   splitPronunciation,
 } from '../text/soundKeys';
@@ -17,8 +17,9 @@ import type { Source } from './entries';
 /** Shorter keys are particles and articles, which only a short line is indexed by. */
 export const MIN_KEY_LENGTH = 3;
 const MAX_SHORT_LINE_WORD_COUNT = 3;
+const MAX_SENTENCE_WORD_COUNT = 7;
 
-/** `name`, `alias` and `line` hold a whole text or keyword as one term. */
+/** `name`, `alias`, `line` and `sentence` hold a whole text or keyword as one term. */
 export const ENGLISH_FIELDS = [
   'english',
   'intent',
@@ -27,7 +28,7 @@ export const ENGLISH_FIELDS = [
   'name',
   'alias',
 ] as const;
-export const FOREIGN_FIELDS = ['sound', 'line'] as const;
+export const FOREIGN_FIELDS = ['sound', 'line', 'sentence'] as const;
 export type Field = (typeof ENGLISH_FIELDS)[number] | (typeof FOREIGN_FIELDS)[number];
 
 /** Each field is a list of terms with spaces between them. */
@@ -62,8 +63,11 @@ function createForeignFields(code: LanguageCode, source: Source) {
   const { targets = [], pronunciation } = source;
   // The kana between a line's kanji are fragments. Its pronunciation has the whole words.
   const spellings = code === 'ja' && pronunciation ? [] : targets.map(splitForeignWords);
-  const forms = [...spellings, splitPronunciation(code, pronunciation ?? '')];
-  const getKey = (word: string) => removeEnding(code, getSoundKey(code, word));
+  const spokenWords = splitPronunciation(code, pronunciation ?? '');
+  const forms = [...spellings, spokenWords];
+  const isSentence =
+    !source.isMinor && spokenWords.length > 1 && spokenWords.length <= MAX_SENTENCE_WORD_COUNT;
+  const getKey = (word: string) => getWordKey(code, word);
   const isShort = (words: string[]) => words.length <= MAX_SHORT_LINE_WORD_COUNT;
   const keys = forms.flatMap(words =>
     words.map(getKey).filter(key => isShort(words) || key.length >= MIN_KEY_LENGTH),
@@ -77,6 +81,7 @@ function createForeignFields(code: LanguageCode, source: Source) {
         .filter(words => words.length <= (source.isMinor ? 2 : MAX_SHORT_LINE_WORD_COUNT))
         .map(words => getKey(words.join(''))),
     ),
+    sentence: isSentence ? getSentenceSoundKey(code, spokenWords) : undefined,
   };
 }
 

@@ -1,13 +1,12 @@
 import type { SearchableLine } from '../../../database/searchableLineRepository';
-import type { City, SlotList, Venue, Word } from '../../../domain/models';
+import type { City, SlotItem, SlotList, Venue, Word } from '../../../domain/models';
 
 /** An item of a slot list that an entry names. */
-export interface Choice {
+export interface Choice extends Pick<SlotItem, 'value' | 'target' | 'pronunciation'> {
   listId: string;
-  value: string;
 }
 
-export interface Nameable {
+export interface ItemNames {
   choices: Choice[];
   /** The content terms of each English name. */
   names: string[][];
@@ -25,14 +24,20 @@ export interface LineEntry {
   kind: 'line';
   line: SearchableLine;
   numericSlots?: NumericSlot[];
+  /** The slots that take a medicine, an allergen or another medical detail. */
+  healthSlotNames?: string[];
+  conditionTerms?: string[];
 }
 
-export type Entry =
-  | LineEntry
-  | ({ kind: 'word'; word: Word } & Nameable)
-  | ({ kind: 'item' } & Nameable)
-  | { kind: 'venue'; venue: Venue }
-  | { kind: 'city'; city: City };
+export type PlaceEntry = ({ kind: 'venue'; venue: Venue } | { kind: 'city'; city: City }) & {
+  /** Each name without case, accents and separators. */
+  nameKeys: string[];
+};
+
+/** A word, or a list item that has none. */
+export type ItemEntry = ({ kind: 'word'; word: Word } | { kind: 'item' }) & ItemNames;
+
+export type Entry = LineEntry | ItemEntry | PlaceEntry;
 
 export interface SearchContent {
   lines: SearchableLine[];

@@ -1,5 +1,5 @@
 import MiniSearch, { type Options } from 'minisearch';
-import type { LanguageCode } from '../../../domain/models';
+import type { LanguageCode, Slot } from '../../../domain/models';
 import { countBy, groupBy } from '../../../utils/collections';
 import {
   createDocument,
@@ -7,12 +7,12 @@ import {
   FOREIGN_FIELDS,
   type SearchDocument,
 } from './createDocument';
-import type { Entry, SearchContent } from './entries';
+import type { Entry, PlaceEntry, SearchContent } from './entries';
 import { listSourceFactories } from './listSources';
 import { listNumerals, type Numeral } from './numerals';
 
 /** Increase it when the entries, the terms or the library change: stored indexes are then rebuilt. */
-export const INDEX_FORMAT = 2;
+export const INDEX_FORMAT = 3;
 
 const CHUNK_SIZE = 40;
 
@@ -27,6 +27,7 @@ export interface SearchIndex {
   keyCounts: Map<string, number>;
   /** The slots that take each list, with the ids of their phrases. */
   slotsByListId: Map<string, { id: number; name: string }[]>;
+  places: { id: number; entry: PlaceEntry }[];
 }
 
 function createOptions(fields: readonly string[]): Options<SearchDocument> {
@@ -66,11 +67,12 @@ export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex 
   const [entriesJson = '', englishJson = '', foreignJson = '', keysJson = '', numeralsJson = ''] =
     text.split('\n');
   const entries = JSON.parse(entriesJson) as Entry[];
-  const slots = entries.flatMap((entry, id) =>
-    entry.kind === 'line' && entry.line.slots
-      ? entry.line.slots.map(slot => ({ ...slot, id }))
-      : [],
-  );
+  const slots: (Slot & { id: number })[] = [];
+  const places: SearchIndex['places'] = [];
+  entries.forEach((entry, id) => {
+    if (entry.kind === 'line') entry.line.slots?.forEach(slot => slots.push({ ...slot, id }));
+    else if ('nameKeys' in entry) places.push({ id, entry });
+  });
   return {
     code,
     entries,
@@ -79,5 +81,6 @@ export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex 
     numerals: JSON.parse(numeralsJson) as Numeral[],
     keyCounts: new Map(JSON.parse(keysJson) as [string, number][]),
     slotsByListId: groupBy(slots, slot => slot.listId),
+    places,
   };
 }

@@ -1,79 +1,114 @@
 import type { SlotValues } from '../../../domain/models';
-import type { LineEntry, Nameable } from '../indexing/entries';
+import { countBy, sortBy } from '../../../utils/collections';
+import type { ItemEntry, LineEntry } from '../indexing/entries';
+import { isHealthWord } from '../indexing/healthDetails';
 import type { SearchIndex } from '../indexing/searchIndex';
 import { getEnglishTerm } from '../text/englishTerms';
 import type { Hit } from './findHits';
-import type { Reading } from './reading';
+import type { Interpretation } from './interpretation';
 
-/** "diabetes" chooses "type 1 diabetes", but less surely than its whole name would. */
+/** By how the query names an item: "station" is only a part of "railway station". */
+const NAME_RELEVANCE = 0.95;
+const CORRECTED_NAME_RELEVANCE = 0.75;
 const PARTIAL_NAME_FACTOR = 0.7;
+/** Prefers Bag to Suitcase for "bag", although the two are synonyms. */
+const LITERAL_BONUS = 0.01;
 
-/** One for each term of a reading. */
+/** One for each term of an interpretation. */
 export type TermHits = (Hit | undefined)[];
 
-export interface Filling {
+export interface SlotAssignment {
   slotValues: SlotValues;
   termHits: TermHits;
 }
 
-function findNameHits(reading: Reading, id: number, { names }: Nameable): TermHits {
-  const termHits = reading.terms.map(({ hits, isOptional }) => {
+function findNameHits(interpretation: Interpretation, id: number, entry: ItemEntry): TermHits {
+  const wholeHit = interpretation.wholeHits.get(id);
+  const termHits = interpretation.terms.map(({ hits, isOptional }) => {
+    if (isOptional) return undefined;
     const hit = hits.get(id);
-    return isOptional
-      ? undefined
-      : hit && hit.field !== 'context'
-        ? hit
-        : reading.wholeHits.get(id);
+    return hit && hit.field !== 'context' ? hit : wholeHit;
   });
-  if (!reading.isEnglish) return reading.wholeHits.has(id) ? termHits : [];
+  if (!interpretation.isEnglish) return wholeHit ? termHits : [];
 
   const terms = termHits.flatMap(hit => (hit ? [hit.term, getEnglishTerm(hit.term)] : []));
-  const isNamed = names.some(
+  const isNamed = entry.names.some(
     name => terms.includes(name.join('')) || name.every(term => terms.includes(term)),
   );
+  const word = entry.kind === 'word' ? entry.word : undefined;
   return termHits.map(hit => {
-    if (isNamed) return hit && { ...hit, relevance: hit.isCorrected ? 0.75 : 0.95 };
-    if (hit?.field !== 'english') return undefined;
-    return { ...hit, relevance: hit.relevance * PARTIAL_NAME_FACTOR };
+    if (!hit) return undefined;
+    if (isNamed) {
+      return { ...hit, relevance: hit.isCorrected ? CORRECTED_NAME_RELEVANCE : NAME_RELEVANCE };
+    }
+    if (hit.field !== 'english' || isHealthWord(word)) return undefined;
+    // Part of a food's name may be another food, as ice is of ice cream.
+    const isCorrected = hit.isCorrected || word?.category === 'food';
+    return { ...hit, isCorrected, relevance: hit.relevance * PARTIAL_NAME_FACTOR };
   });
 }
 
-/** Returns, by phrase id, the list items that the query names for the phrase's slots. */
-export function chooseItems(index: SearchIndex, reading: Reading, ids: Set<number>) {
-  const namedItems = [...ids].flatMap(id => {
+/** The items that the query names, the most relevant first. */
+function listNamedItems(index: SearchIndex, interpretation: Interpretation, ids: Set<number>) {
+  const items = [...ids].flatMap(id => {
     const entry = index.entries[id];
     if (!entry || !('choices' in entry) || entry.choices.length === 0) return [];
-    const termHits = findNameHits(reading, id, entry);
-    const strength = termHits.reduce((sum, hit) => sum + (hit?.relevance ?? 0), 0);
-    return strength > 0 ? { choices: entry.choices, termHits, strength } : [];
-  });
-  namedItems.sort((first, second) => second.strength - first.strength);
 
-  const fillings = new Map<number, Filling>();
-  for (const { choices, termHits } of namedItems) {
+    const termHits = findNameHits(interpretation, id, entry);
+    const relevance = termHits.reduce((sum, hit) => sum + (hit?.relevance ?? 0), 0);
+    if (relevance === 0) return [];
+
+    const hasOwnName = entry.names[0]?.every(name => termHits.some(hit => hit?.term === name));
+    const isLiteral = interpretation.terms.some(({ word }) => word === entry.choices[0]?.value);
+    return {
+      choices: entry.choices,
+      termHits,
+      relevance: relevance + LITERAL_BONUS * (Number(isLiteral) + Number(hasOwnName)),
+      // Health words that share a keyword are the members of a class, as of "diabetic".
+      classKey:
+        entry.kind === 'word' && isHealthWord(entry.word) && !hasOwnName
+          ? `${entry.word.category} ${termHits.map(hit => hit?.term).join()}`
+          : null,
+    };
+  });
+  const classSizes = countBy(items, ({ classKey }) => classKey);
+  return sortBy(
+    items.filter(({ classKey }) => classKey === null || classSizes.get(classKey) === 1),
+    ({ relevance }) => -relevance,
+  );
+}
+
+/** Returns, by phrase id, the list items that the query names for the phrase's slots. */
+export function chooseItems(index: SearchIndex, interpretation: Interpretation, ids: Set<number>) {
+  const assignments = new Map<number, SlotAssignment>();
+  for (const { choices, termHits } of listNamedItems(index, interpretation, ids)) {
     for (const { listId, value } of choices) {
       for (const { id, name } of index.slotsByListId.get(listId) ?? []) {
-        const filling = fillings.get(id) ?? { slotValues: {}, termHits: [] };
+        const assignment = assignments.get(id) ?? { slotValues: {}, termHits: [] };
         // A word that the phrase already has, as "ticket" in "A ticket to…", chooses nothing.
         const isNew = (hit: Hit | undefined, termIndex: number) =>
           hit &&
-          !filling.termHits[termIndex] &&
-          reading.terms[termIndex]?.hits.get(id)?.field !== 'english';
-        if (name in filling.slotValues || !termHits.some(isNew)) continue;
+          !assignment.termHits[termIndex] &&
+          interpretation.terms[termIndex]?.hits.get(id)?.field !== 'english';
+        if (name in assignment.slotValues || !termHits.some(isNew)) continue;
 
-        fillings.set(id, {
-          slotValues: { ...filling.slotValues, [name]: value },
-          termHits: termHits.map((hit, termIndex) => filling.termHits[termIndex] ?? hit),
+        assignments.set(id, {
+          slotValues: { ...assignment.slotValues, [name]: value },
+          termHits: termHits.map((hit, termIndex) => assignment.termHits[termIndex] ?? hit),
         });
       }
     }
   }
-  return fillings;
+  return assignments;
 }
 
 /** Gives each number to the slot that counts the word after it, or else to the first free slot. */
-export function chooseNumbers({ terms }: Reading, entry: LineEntry, filling: Filling): Filling {
-  const slotValues = { ...filling.slotValues };
+export function chooseNumbers(
+  { terms }: Interpretation,
+  entry: LineEntry,
+  assignment: SlotAssignment,
+): SlotAssignment {
+  const slotValues = { ...assignment.slotValues };
   const termHits = terms.map(({ term }, termIndex): Hit | undefined => {
     const slots = (entry.numericSlots ?? []).filter(
       ({ name, values }) => !(name in slotValues) && values.includes(term),
@@ -81,7 +116,7 @@ export function chooseNumbers({ terms }: Reading, entry: LineEntry, filling: Fil
     const nextTerm = terms[termIndex + 1]?.term ?? '';
     const countingSlot = entry.numericSlots?.find(({ unitTerms }) => unitTerms.includes(nextTerm));
     const slot = slots.find(other => !countingSlot || other === countingSlot);
-    if (!slot || filling.termHits[termIndex]) return filling.termHits[termIndex];
+    if (!slot || assignment.termHits[termIndex]) return assignment.termHits[termIndex];
 
     slotValues[slot.name] = term;
     return { relevance: 1, field: 'english', term, isCorrected: false };

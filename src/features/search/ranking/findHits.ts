@@ -1,5 +1,6 @@
-import type { SearchOptions } from 'minisearch';
-import type { Field } from '../indexing/createDocument';
+import type { SearchOptions, SearchResult } from 'minisearch';
+import { countBy } from '../../../utils/collections';
+import { type Field, FOREIGN_FIELDS } from '../indexing/createDocument';
 import type { SearchIndex } from '../indexing/searchIndex';
 
 export interface Hit {
@@ -25,6 +26,7 @@ const FIELD_WEIGHTS: Record<Field, number> = {
   alias: 0.8,
   sound: 1,
   line: 1,
+  sentence: 1.3,
 };
 /** `bm25Share` is the part of the relevance that favours short texts and close spellings. */
 const LOOKUPS = {
@@ -37,10 +39,15 @@ const LOOKUPS = {
 const SOUND_SHARE_FACTOR = 1.6;
 /** For a term that both the sentence and its intent have. */
 const INTENT_BONUS = 0.04;
+/** A typo is seldom in the first letter, and usually of a frequent word. */
+const OTHER_INITIAL_FACTOR = 0.75;
+const FREQUENCY_EXPONENT = 0.08;
 const MAX_CACHE_SIZE = 200;
 
 /** A keystroke changes only the last word, so the hits of the others are reused. */
 const caches = new WeakMap<SearchIndex, Map<string, Hits>>();
+
+const isForeignField = (field?: Field) => FOREIGN_FIELDS.some(other => other === field);
 
 function listTranspositions(term: string): string[] {
   return [...term.slice(1)].map(
@@ -49,7 +56,7 @@ function listTranspositions(term: string): string[] {
 }
 
 function searchFields(index: SearchIndex, fields: Field[], term: string, lookup: Lookup) {
-  const isForeign = fields[0] === 'sound' || fields[0] === 'line';
+  const isForeign = isForeignField(fields[0]);
   const spellings = term.split(' ');
   const options: SearchOptions = {
     fields,
@@ -65,6 +72,19 @@ function searchFields(index: SearchIndex, fields: Field[], term: string, lookup:
   return (isForeign ? index.foreign : index.english).search(terms.join(' '), options);
 }
 
+/** BM25 favours the rarest correction of `term`, so each one is scored against its own best. */
+function createCorrectionScale(results: SearchResult[], term: string) {
+  const counts = countBy(results, ({ terms }) => terms[0]);
+  const maxCount = Math.max(...counts.values());
+  const bestScores = new Map([...results].reverse().map(({ terms, score }) => [terms[0], score]));
+  return (hitTerm: string) => ({
+    bestScore: bestScores.get(hitTerm) ?? 1,
+    factor:
+      ((counts.get(hitTerm) ?? 1) / maxCount) ** FREQUENCY_EXPONENT *
+      (hitTerm[0] === term[0] ? 1 : OTHER_INITIAL_FACTOR),
+  });
+}
+
 function collectHits(index: SearchIndex, fields: Field[], term: string, lookup: Lookup): Hits {
   const { weight, maxDistance, bm25Share } = LOOKUPS[lookup];
   const isCorrected = maxDistance > 0;
@@ -74,21 +94,25 @@ function collectHits(index: SearchIndex, fields: Field[], term: string, lookup: 
   const hits: Hits = new Map();
   for (const fieldGroup of fieldGroups) {
     const results = searchFields(index, fieldGroup, term, lookup);
-    const bestScore = results[0]?.score ?? 1;
-    for (const {
-      id,
-      score,
-      match,
-      terms: [hitTerm = term],
-    } of results) {
+    const defaultScale = { bestScore: results[0]?.score ?? 1, factor: 1 };
+    const getScale =
+      isCorrected && !isForeignField(fields[0])
+        ? createCorrectionScale(results, term)
+        : () => defaultScale;
+    for (const { id, score, match, terms } of results) {
+      const hitTerm = terms[0] ?? term;
       const field = match[hitTerm]?.[0] as Field;
+      const { bestScore, factor } = getScale(hitTerm);
       const share = bm25Share * (field === 'sound' ? SOUND_SHARE_FACTOR : 1);
-      const relevance = weight * FIELD_WEIGHTS[field] * (1 - share + (share * score) / bestScore);
+      const relevance =
+        factor * weight * FIELD_WEIGHTS[field] * (1 - share + (share * score) / bestScore);
       const hit = hits.get(id as number);
-      if (hit)
+      if (hit) {
         hit.relevance =
           Math.max(hit.relevance, relevance) + (field === 'intent' ? INTENT_BONUS : 0);
-      else hits.set(id as number, { relevance, field, term: hitTerm, isCorrected });
+      } else {
+        hits.set(id as number, { relevance, field, term: hitTerm, isCorrected });
+      }
     }
   }
   return hits;

@@ -9,17 +9,18 @@ export interface SearchContext {
 
 const GROUP_FACTORS: Record<string, number> = { essentials: 1.06, universal: 1.04, special: 0.94 };
 
-function getEnglishLinePriority(line: SearchableLine, isHere: boolean): number {
+function getEnglishLinePriority(line: SearchableLine, isCurrentOwner: boolean): number {
   if (line.isSmallTalk) return 0.4;
-  const ownerFactor = isHere ? 1.2 : line.isVenueLine ? 0.65 : 1;
+  const ownerFactor = isCurrentOwner ? 1.2 : line.isVenueLine ? 0.65 : 1;
   if (line.speakerRole === 'staff') return ownerFactor * (line.isReply ? 0.55 : 0.65);
   if (line.isReply) return ownerFactor * 0.8;
   return ownerFactor * (line.isKeyPhrase ? 1.1 : 1) * (GROUP_FACTORS[line.group ?? ''] ?? 1);
 }
 
-function getForeignLinePriority(line: SearchableLine, isHere: boolean): number {
-  const ownerFactor = isHere ? 1.1 : line.isVenueLine ? 0.85 : 1;
-  const roleFactor = line.speakerRole === 'staff' ? 0.95 : line.isKeyPhrase ? 0.94 : 0.9;
+function getForeignLinePriority(line: SearchableLine, isCurrentOwner: boolean): number {
+  const ownerFactor = isCurrentOwner ? 1.1 : line.isVenueLine ? 0.85 : 1;
+  const staffFactor = line.isReply ? 0.93 : 1.12;
+  const roleFactor = line.speakerRole === 'staff' ? staffFactor : line.isKeyPhrase ? 0.92 : 0.88;
   return ownerFactor * roleFactor * (line.isSmallTalk ? 0.8 : 1);
 }
 
@@ -27,8 +28,11 @@ function getForeignLinePriority(line: SearchableLine, isHere: boolean): number {
 export function getPriority(entry: Entry, isEnglish: boolean, context: SearchContext): number {
   switch (entry.kind) {
     case 'line': {
-      const isHere = context.ownerIds.includes(entry.line.ownerId);
-      return (isEnglish ? getEnglishLinePriority : getForeignLinePriority)(entry.line, isHere);
+      const isCurrentOwner = context.ownerIds.includes(entry.line.ownerId);
+      return (isEnglish ? getEnglishLinePriority : getForeignLinePriority)(
+        entry.line,
+        isCurrentOwner,
+      );
     }
     case 'word':
       return isEnglish ? 0.88 : 1.15;

@@ -65,9 +65,9 @@ export const Numeral: Story = { args: createArgs('14', { Number: [createWordEntr
 export const Places: Story = {
   args: createArgs('par', {
     Places: [
-      { kind: 'city', city: paris },
-      { kind: 'venue', venue: flore },
-      { kind: 'venue', venue: cluny },
+      { kind: 'city', city: paris, nameKeys: [] },
+      { kind: 'venue', venue: flore, nameKeys: [] },
+      { kind: 'venue', venue: cluny, nameKeys: [] },
     ],
   }),
 };

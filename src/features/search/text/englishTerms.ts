@@ -1,7 +1,7 @@
 import { stemmer } from 'stemmer';
 import { foldAccents } from '../../../utils/foldAccents';
 import { replaceNumberWords } from './englishNumbers';
-import { SYNONYMS } from './synonyms';
+import { EXPRESSIONS, SYNONYMS } from './synonyms';
 
 export const NEGATION = 'not';
 
@@ -24,24 +24,36 @@ const REWRITES: [RegExp, string][] = [
   [/(\d),(\d{3})/g, '$1$2'],
 ];
 
+const EXPRESSION = new RegExp(
+  `\\b(${Object.keys(EXPRESSIONS).join('|').replace(/ /g, '[ -]')})\\b`,
+  'g',
+);
+
 const STOP_WORDS = new Set(
   `a about am an and any anyone anything are at be been but by can could did do does for from get
   got had has have he her here his how i if im in is it its ive just know like look looking
   many may me much my need of on or our please possible really she should so some somebody someone
   something somewhere tell that the their them there these they think this those to us very want
-  was we were what when where which who will with would you your`.split(/\s+/),
+  was we were what when where which who will with would you your youre`.split(/\s+/),
 );
 
 export const QUESTION_WORDS = new Set(['how', 'what', 'when', 'where', 'which', 'who']);
 
-/** Words that sentences of any meaning use, so that their rarity in a pack overstates them. */
-export const GENERAL_TERMS = new Set(
-  `go take find buy give use make see come put catch accept bring sell offer serve available good
-  near more another other now today tonight right really also too still again all one 1 thing
-  excuse sorry hello thank kind type place up out way feel seem`
-    .split(/\s+/)
-    .map(getEnglishTerm),
+const createTermSet = (words: string) => new Set(words.split(/\s+/).map(getEnglishTerm));
+
+/** Words that a line can lack and still mean what the query does. */
+export const FILLER_TERMS = createTermSet(
+  'go find ok allowed available now also still actually maybe excuse sorry hello thank kind type',
 );
+
+/** Words that sentences of any meaning use, so that their rarity in a pack overstates them. */
+export const GENERAL_TERMS = new Set([
+  ...FILLER_TERMS,
+  ...createTermSet(
+    `call take buy give use make see come put catch accept bring sell offer serve good near more another
+    other today tonight right too again all 1 thing place up out way feel seem`,
+  ),
+]);
 
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
@@ -51,7 +63,7 @@ export function isStopWord(word: string): boolean {
 export function splitEnglishWords(text: string): string[] {
   const rewrittenText = REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    foldAccents(text),
+    foldAccents(text).replace(EXPRESSION, match => EXPRESSIONS[match.replace('-', ' ')] ?? match),
   );
   return replaceNumberWords(rewrittenText).match(/\d\d:\d\d|[a-z0-9ßœ]+/g) ?? [];
 }

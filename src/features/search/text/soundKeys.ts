@@ -101,6 +101,30 @@ export function getSoundKey(code: LanguageCode, word: string): string {
     .replace(/([a-z])\1+/g, '$1');
 }
 
+/**
+ * The consonants and syllables of a whole sentence, which survive mistaken vowels and word
+ * boundaries. As for kanji, the prefix keeps these keys apart from the words.
+ */
+export function getSentenceSoundKey(code: LanguageCode, words: string[]): string {
+  const key = words
+    .map(word => getSoundKey(code, word))
+    .join('')
+    .replace(/[aeiou]+/g, 'a')
+    .replace(/m/g, 'n')
+    .replace(/j/g, 's')
+    .replace(/(.)\1/g, '$1');
+  return `===${key}`;
+}
+
+export function removeSeparators(text: string): string {
+  return foldAccents(text).replace(/[\s.,?!¿¡'’。、？！_-]/g, '');
+}
+
+/** The term under which the index holds `word`. */
+export function getWordKey(code: LanguageCode, word: string): string {
+  return removeEnding(code, getSoundKey(code, word));
+}
+
 /** Drops the final vowels of a long key, where most of these languages inflect. */
 export function removeEnding(code: LanguageCode, key: string): string {
   return code === 'ja' || key.length < MIN_INFLECTED_LENGTH

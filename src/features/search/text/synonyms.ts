@@ -26,9 +26,30 @@ const GROUPS = `
   expensive pricey, price cost, slow slowly slower, start begin, finish end, close shut,
   fix repair mend, recommend suggest recommendation suggestion, arrive arrival, depart departure,
   noisy noise loud, hello hi hey, goodbye bye, ok okay alright, yes yeah, police cop policeman,
-  vegetarian veggie, takeaway takeout, prawn shrimp, soya soy, chilli chili, adapter adaptor,
+  vegetarian veggie, vegetable veggies, takeaway takeout, prawn shrimp, soya soy, chilli chili, adapter adaptor,
   disabled handicapped disability, gift present, parcel package, lens lenses,
-  launderette laundromat, allowed permitted, entrance entry, wrong incorrect, mistake error`;
+  launderette laundromat, allowed permitted, entrance entry, wrong incorrect, mistake error,
+  tram streetcar, starter appetizer appetiser, rocket arugula, chips fries,
+  connection layover stopover, timetable schedule, pavement sidewalk,
+  skimmed skim, cutlery silverware`;
+
+/** Expressions of several words, and the British wording that the packs use. */
+export const EXPRESSIONS: Record<string, string> = {
+  atm: 'cash machine',
+  atms: 'cash machine',
+  'cell phone': 'phone',
+  'mobile phone': 'phone',
+  'french fries': 'chips',
+  'front desk': 'reception',
+  'ground beef': 'mince',
+  'just me': '1 person',
+  'one way': 'single',
+  scallion: 'spring onion',
+  scallions: 'spring onion',
+  'whole wheat': 'wholemeal',
+  pls: 'please',
+  plz: 'please',
+};
 
 export const SYNONYMS = new Map(
   GROUPS.split(',').flatMap(group => {

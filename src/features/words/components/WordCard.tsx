@@ -12,7 +12,8 @@ import { getPersonName } from '../../cards/cardKinds';
 import { CountryBadge } from '../../phrases/components/CountryBadge';
 import { Pronunciation } from '../../phrases/components/Pronunciation';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
-import { describeClash, getIngredientLabel, isFood, listClashes } from '../clashes';
+import { describeClash, isFood, listClashes } from '../clashes';
+import { formatKey } from '../formatKey';
 import { NO_WARNING_CAUTION } from '../topics';
 
 interface WordCardProps {
@@ -54,7 +55,7 @@ export function WordCard({ word, people, onOpenCard }: WordCardProps) {
           {usualIngredients.map(ingredient => (
             <Badge
               key={ingredient}
-              text={getIngredientLabel(ingredient)}
+              text={formatKey(ingredient)}
               tone={isAvoided(ingredient) ? 'danger' : 'neutral'}
               icon={isAvoided(ingredient) ? TriangleAlert : undefined}
             />

@@ -23,11 +23,9 @@ export function WordRow({ word, people, onOpen }: WordRowProps) {
   const { target, english, description } = word;
   const warnings = listClashes(word, people).map(describeClash);
   const isBorrowed = english.toLowerCase() === target.toLowerCase();
-  const meaning = description
-    ? isBorrowed
-      ? description
-      : `${english} · ${description}`
-    : english;
+  const meaning = [description && isBorrowed ? '' : english, description]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable
       label={[target, meaning, ...warnings].join(', ')}

@@ -16,6 +16,7 @@ import { spacing } from '../../../theme/tokens';
 import { groupBy } from '../../../utils/collections';
 import { SectionBar } from '../../phrases/components/SectionBar';
 import { isFood } from '../clashes';
+import { formatKey } from '../formatKey';
 import { TopicChips } from '../components/TopicChips';
 import { WordRow } from '../components/WordRow';
 import { NO_WARNING_CAUTION, WORD_TOPICS } from '../topics';
@@ -29,10 +30,6 @@ interface WordsViewProps {
   onBack: () => void;
 }
 
-function getCategoryTitle({ category }: Word): string {
-  return category.charAt(0).toUpperCase() + category.slice(1);
-}
-
 function WordBrowser({
   allWords,
   initialTopic,
@@ -44,7 +41,7 @@ function WordBrowser({
   const wordsByTopic = groupBy(allWords, word => word.topic);
   const topics = WORD_TOPICS.filter(other => wordsByTopic.has(other));
   const topic = topics.find(other => other === selectedTopic) ?? topics[0] ?? '';
-  const wordsByCategory = groupBy(wordsByTopic.get(topic) ?? [], getCategoryTitle);
+  const wordsByCategory = groupBy(wordsByTopic.get(topic) ?? [], word => formatKey(word.category));
   const categories = [...wordsByCategory.keys()];
   const category = categories.find(other => other === selectedCategory) ?? categories[0] ?? '';
   const words = wordsByCategory.get(category) ?? [];

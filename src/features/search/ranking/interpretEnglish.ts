@@ -14,11 +14,11 @@ import {
   getRarity,
   MIN_TWO_TYPO_LENGTH,
   MIN_TYPO_LENGTH,
-  type Reading,
+  type Interpretation,
   STOP_WORD_WEIGHT,
-} from './reading';
+} from './interpretation';
 
-const MIN_PREFIX_LENGTH = 3;
+const MIN_INEXACT_LENGTH = 3;
 const QUESTION_WORD_WEIGHT = 0.9;
 const GENERAL_TERM_WEIGHT = 1.8;
 const NEGATION_WEIGHT = 2.5;
@@ -32,23 +32,25 @@ function getWeight(index: SearchIndex, term: string, hits: Hits, isOptional: boo
   return GENERAL_TERMS.has(term) ? GENERAL_TERM_WEIGHT : getRarity(index, hits);
 }
 
-export function readEnglish(index: SearchIndex, input: string): Reading {
+export function interpretEnglish(index: SearchIndex, input: string): Interpretation {
   const words = splitEnglishWords(input);
   const hasContentWord = !words.every(isStopWord);
   const terms = words.map((word, wordIndex) => {
     const term = getEnglishTerm(word);
     const length = /\d/.test(word) || isStopWord(word) ? 0 : word.length;
-    const spellings = [...new Set([word, term])].filter(other => other.length >= MIN_TYPO_LENGTH);
+    const spellings = [...new Set([word, term])].filter(
+      other => other === word || other.length >= MIN_TYPO_LENGTH,
+    );
     const isLast = wordIndex === words.length - 1;
     const hits = findFirstHits(index, [
       [WORD_FIELDS, term, 'exact'],
       [WHOLE_FIELDS, term, 'exact'],
-      isLast && length >= MIN_PREFIX_LENGTH && [WORD_FIELDS, word, 'prefix'],
-      length >= MIN_TYPO_LENGTH && [SPELLING_FIELDS, spellings.join(' '), 'oneTypo'],
+      isLast && length >= MIN_INEXACT_LENGTH && [WORD_FIELDS, word, 'prefix'],
+      length >= MIN_INEXACT_LENGTH && [SPELLING_FIELDS, spellings.join(' '), 'oneTypo'],
       isLast && length >= MIN_TWO_TYPO_LENGTH && [SPELLING_FIELDS, word, 'twoTypos'],
     ]);
     const isOptional = hasContentWord && isStopWord(word);
-    return { term, hits, isOptional, weight: getWeight(index, term, hits, isOptional) };
+    return { word, term, hits, isOptional, weight: getWeight(index, term, hits, isOptional) };
   });
   const wholeHits = findHits(index, WHOLE_FIELDS, listContentTerms(words).join(''), 'exact');
   return { isEnglish: true, terms, wholeHits };

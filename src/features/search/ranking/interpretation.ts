@@ -7,6 +7,8 @@ export const STOP_WORD_WEIGHT = 0.35;
 const UNKNOWN_WORD_WEIGHT = 3;
 
 export interface QueryTerm {
+  /** As typed, before stemming and synonyms. */
+  word: string;
   term: string;
   hits: Hits;
   /** Higher for a rarer term. */
@@ -15,11 +17,13 @@ export interface QueryTerm {
   isOptional: boolean;
 }
 
-/** One way to understand a query. */
-export interface Reading {
+/** The terms of a query, as English or as the pack's language. */
+export interface Interpretation {
   isEnglish: boolean;
-  /** For a reading in the language, of a query whose words are all or mostly English. */
+  /** For an interpretation in the language, of a query whose words are all or mostly English. */
   isUnlikely?: boolean;
+  /** For an interpretation in the language, of a query that is also English with a typo. */
+  isAmbiguous?: boolean;
   terms: QueryTerm[];
   /** The entries whose whole text or keyword is the query. */
   wholeHits: Hits;

@@ -1,19 +1,29 @@
 import { MIN_KEY_LENGTH } from '../indexing/createDocument';
 import type { SearchIndex } from '../indexing/searchIndex';
-import { getSoundKey, listKanjiTerms, removeEnding, splitForeignWords } from '../text/soundKeys';
+import {
+  getSentenceSoundKey,
+  getSoundKey,
+  listKanjiTerms,
+  removeEnding,
+  splitForeignWords,
+  splitPronunciation,
+} from '../text/soundKeys';
 import { findFirstHits, findHits } from './findHits';
 import {
   getRarity,
   MIN_TWO_TYPO_LENGTH,
   MIN_TYPO_LENGTH,
   type QueryTerm,
-  type Reading,
+  type Interpretation,
   STOP_WORD_WEIGHT,
-} from './reading';
+} from './interpretation';
 import { splitCompound } from './splitCompound';
 
 const MAX_TERM_COUNT = 12;
 const MAX_JOINED_LENGTH = 20;
+/** Of a sentence's sound key, with its prefix. */
+const MIN_SENTENCE_LENGTH = 9;
+const MIN_SENTENCE_TYPO_LENGTH = 12;
 /** A key in more of the entries, such as desu, tells nothing and is slow to look up. */
 const MAX_KEY_SHARE = 0.08;
 const JAPANESE_PARTICLES = ['ha', 'o', 'ga', 'ni', 'no', 'ka', 'de', 'to', 'e', 'mo', 'ne', 'yo'];
@@ -40,6 +50,7 @@ function createTerms(
     ]);
     const isOptional = hasRareWord && isParticle(term);
     return {
+      word: term,
       term,
       hits,
       isOptional,
@@ -48,8 +59,21 @@ function createTerms(
   });
 }
 
-/** Nobody hears where words end, so the query is read as it is spaced, joined, and split anew. */
-export function readForeign(index: SearchIndex, input: string, isFuzzy: boolean): Reading[] {
+function createSentenceTerm(index: SearchIndex, words: string[]): QueryTerm {
+  const term = getSentenceSoundKey(index.code, words);
+  const hits = findFirstHits(index, [
+    term.length >= MIN_SENTENCE_LENGTH && [['sentence'], term, 'exact'],
+    term.length >= MIN_SENTENCE_TYPO_LENGTH && [['sentence'], term, 'oneTypo'],
+  ]);
+  return { word: term, term, hits, isOptional: false, weight: 1 };
+}
+
+/** Word boundaries are inaudible, so the query is read as it is spaced, joined, and split anew. */
+export function interpretForeign(
+  index: SearchIndex,
+  input: string,
+  isFuzzy: boolean,
+): Interpretation[] {
   const { code } = index;
   const kanjiTerms = listKanjiTerms(input);
   if (kanjiTerms.length > 0) {
@@ -66,6 +90,9 @@ export function readForeign(index: SearchIndex, input: string, isFuzzy: boolean)
   const termLists = [createTerms(index, keys, isFuzzy, isShort)];
   if (keys.length > 1 && joinedKey.length <= MAX_JOINED_LENGTH) {
     termLists.push(createTerms(index, [joinedKey], isFuzzy, isShort));
+  }
+  if (isFuzzy && words.length > 1) {
+    termLists.push([createSentenceTerm(index, splitPronunciation(code, input))]);
   }
   if (isFuzzy && !keys.every(isKnown)) {
     const parts = keys.flatMap(key => splitCompound(index, key));
