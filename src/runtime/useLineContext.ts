@@ -2,32 +2,31 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { listSlotLists } from '../database/phraseRepository';
 import type { Answer, LanguageCode, SlotValues } from '../domain/models';
+import { addOwnNames } from '../domain/ownNames';
 import { type LineContext, type ResolvedLine, resolveLine } from '../domain/resolveLine';
 import { contentKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
 import { useSetting } from './useSettings';
 
-/** Undefined until the lists have loaded. Without `needsLists`, it reads none and never waits. */
-export function useLineContext(
-  languageCode: LanguageCode | null,
-  needsLists = true,
-): LineContext | undefined {
+/** Without `needsLists`, it reads none and never waits. */
+export function useLineContext(languageCode: LanguageCode | null, needsLists = true) {
   const { database } = useRuntime();
   const speakerGender = useSetting('speakerGender');
-  const { data } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: contentKeys.slotLists(languageCode),
     queryFn: () => (languageCode ? listSlotLists(database, languageCode) : []),
     enabled: needsLists,
     subscribed: needsLists,
   });
-  return useMemo(() => {
+  const context = useMemo((): LineContext | undefined => {
     const slotLists = needsLists ? data : [];
     return languageCode && slotLists ? { languageCode, speakerGender, slotLists } : undefined;
   }, [languageCode, speakerGender, needsLists, data]);
+  return { data: context, isError: needsLists && isError, refetch };
 }
 
 /**
- * Undefined while the lists for `slotValues` load, and null when the pack lacks one of the values.
+ * Undefined while the lists for `slotValues` load, and null when they fail to or lack a value.
  * Without values it never waits: the pack's own sentence has the defaults.
  */
 export function useResolvedLine(
@@ -36,9 +35,10 @@ export function useResolvedLine(
   slotValues: SlotValues = {},
 ): ResolvedLine | null | undefined {
   const speakerGender = useSetting('speakerGender');
+  const values = addOwnNames(line, slotValues, useSetting('recentSlotValues'));
   const context = useLineContext(languageCode, line.slots !== undefined);
-  if (context) return resolveLine(line, slotValues, context);
-  if (Object.keys(slotValues).length > 0) return undefined;
+  if (context.data) return resolveLine(line, values, context.data);
+  if (Object.keys(values).length > 0) return context.isError ? null : undefined;
 
   const defaultLine = { ...line, slots: undefined, template: undefined };
   return resolveLine(defaultLine, {}, { languageCode, speakerGender, slotLists: [] });

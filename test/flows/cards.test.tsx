@@ -1,22 +1,24 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createUser } from '../../src/domain/people';
 import { launchApp, openScenario, openTab, pressControl } from '../appDriver';
+import { createCardParts } from '../fixtures/cardParts';
+import { createLine } from '../fixtures/lines';
 
 const createEntry = (group, key) => ({ group, key, label: key });
 const createSettings = (...entries) => ({ people: [{ ...createUser(), entries }] });
 const ALLERGIES = { dietaryRestrictions: ['peanuts', 'sesame'] };
 const WHOLE_CARD_CAUTION = /for this whole card\. Earshot can’t tell you that food is safe/;
 
-async function openFoodCard(settings = ALLERGIES) {
-  const phone = await launchApp({ settings });
+async function openFoodCard(settings = ALLERGIES, configurePhone = undefined) {
+  const phone = await launchApp({ settings }, configurePhone);
   await openScenario('Café');
   await pressControl(/^My food card/);
   await screen.findByRole('button', { name: 'Share as text' });
   return phone;
 }
 
-async function openCardEditor() {
-  await launchApp();
+async function openCardEditor(settings = {}) {
+  await launchApp({ settings });
   await openTab('Settings');
   await pressControl(/^My cards/);
 }
@@ -176,4 +178,39 @@ test('an address past 100 characters is refused, and the last one stays', async 
   fireEvent.changeText(field, '1 Rue Cler');
   fireEvent.changeText(field, 'a'.repeat(101));
   expect(screen.getByRole('button', { name: 'My address card, 1 Rue Cler' })).toBeVisible();
+});
+
+test('a typed entry can be removed without typing it again', async () => {
+  await openCardEditor(createSettings({ group: 'allergy', key: null, label: 'Quorn' }));
+  await pressControl(/^Me, /);
+  await pressControl(/^Severe allergy/);
+  await pressControl(/^Quorn/, 'checkbox');
+  await pressControl('Close');
+  expect(await screen.findByRole('button', { name: 'Severe allergy, None' })).toBeVisible();
+});
+
+test('the address card of a pack without cards says that it is in English', async () => {
+  await launchApp({ settings: { stayAddress: '1 Rue Cler' } }, ({ services: { database } }) =>
+    database.connection.run('UPDATE packs SET showLabels = NULL, cardParts = NULL'),
+  );
+  await openScenario('Taxi');
+  await pressControl(/^My address card/);
+  expect(await screen.findByText('Not in French: this whole card')).toBeVisible();
+});
+
+describe('the speaker’s gender', () => {
+  test('is asked on a card whose words depend on it', async () => {
+    const cardParts = createCardParts();
+    cardParts.groups.coeliac.statements.self.feminineForm = createLine('Target coeliac feminine');
+    await openFoodCard({ dietaryRestrictions: ['coeliac'] }, ({ services: { database } }) =>
+      database.connection.run('UPDATE packs SET cardParts = ?', [JSON.stringify(cardParts)]),
+    );
+    await pressControl('Said by a woman', 'radio');
+    expect(screen.getByText('Target coeliac feminine')).toBeVisible();
+  });
+
+  test('is not asked on another card', async () => {
+    await openFoodCard();
+    expect(screen.queryByText('Said by a woman')).toBeNull();
+  });
 });

@@ -1,6 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { importPack } from '../../src/database/packImport';
-import { launchApp, openPhrase, openTab, pressControl, renderApp } from '../appDriver';
+import {
+  launchApp,
+  openPhrase,
+  openScenario,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../appDriver';
+import { createFakePhone } from '../fakes/createFakePhone';
+import { createLine } from '../fixtures/lines';
 
 const DEFAULT_ENGLISH = 'One ticket to Rome for today.';
 
@@ -157,5 +166,80 @@ describe('the speaker’s gender', () => {
   test('is not asked where it changes nothing', async () => {
     await openTickets();
     expect(screen.queryByRole('radio', { name: 'Said by a woman' })).toBeNull();
+  });
+});
+
+test('a clock offers its recent times', async () => {
+  const phone = await openTickets({ recentSlotValues: { 'it.time': ['20:15'] } });
+  await pressControl('Answer: At 8 am.');
+  await pressControl('Time, 08:00');
+  await pressControl('Recent 20:15', 'radio');
+  await expectToSay(phone, 'Alle venti e quindici.');
+});
+
+describe('a name that was typed before', () => {
+  async function openBookingRow() {
+    const settings = { recentSlotValues: { 'it.surname': [{ text: 'Jones' }] } };
+    const phone = await createFakePhone({ installedCodes: ['it'], settings });
+    const pack = phone.server.packs.it;
+    pack.slotLists.push({
+      id: 'it.surname',
+      label: 'Name',
+      picker: 'choice',
+      items: [{ value: 'smith', label: 'Smith', ...createLine('Smith', 'Smith') }],
+      typedTemplate: createLine('{text}', '{text}'),
+    });
+    Object.assign(pack.phrases[0], createLine('Sono Smith.', 'I’m Smith.'), {
+      slots: [{ name: 'surname', listId: 'it.surname', defaultValue: 'smith' }],
+      template: createLine('Sono {surname}.', 'I’m {surname}.'),
+    });
+    await importPack(phone.services.database, pack, 1);
+    renderApp(phone);
+    await openScenario('Café');
+    return phone;
+  }
+
+  test('replaces the sample name in speech', async () => {
+    const phone = await openBookingRow();
+    await pressControl('I’m Jones.');
+    await expectToSay(phone, 'Sono Jones.');
+  });
+
+  test('gives one row once it is starred', async () => {
+    await openBookingRow();
+    await pressControl('I’m Jones.');
+    await pressControl('Add to favourites');
+    await pressControl('Back');
+    await screen.findByLabelText('Starred');
+    expect(screen.getAllByRole('button', { name: 'I’m Jones.' })).toHaveLength(1);
+  });
+
+  test('stays off the widget', async () => {
+    const phone = await openBookingRow();
+    await waitFor(() => expect(phone.rotationSet?.phrases[0].target).toBe('Sono Smith.'));
+  });
+});
+
+describe('while the slot lists cannot be read', () => {
+  const launchWithoutLists = () =>
+    launchApp({ installedCodes: ['it'] }, ({ services: { database } }) =>
+      database.connection.run('ALTER TABLE slotLists RENAME TO missingLists'),
+    );
+
+  test.each([/^Hear prices/, 'Start'])('%s reports the failure', async name => {
+    await launchWithoutLists();
+    await openTab('Practice');
+    await pressControl(name);
+    expect(await screen.findByText('This couldn’t be loaded')).toBeVisible();
+  });
+
+  test('a fill-in opens after "Try again"', async () => {
+    const { database } = (await launchWithoutLists()).services;
+    await openScenario('Train Station');
+    await pressControl(DEFAULT_ENGLISH);
+    await screen.findByText('This couldn’t be loaded');
+    database.connection.run('ALTER TABLE missingLists RENAME TO slotLists');
+    await pressControl('Try again');
+    expect(await screen.findByRole('button', { name: 'To, Rome' })).toBeVisible();
   });
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { launchApp, openPhrase, pressControl } from '../appDriver';
 import { ROME } from '../fixtures/packs';
 
@@ -58,4 +59,43 @@ test('a sample dose cannot be tapped', async () => {
   await openDosePad();
   await pressControl('Nessuna di queste');
   expect(screen.queryByText('Una al giorno.')).toBeNull();
+});
+
+test('a keypad offers "None of these"', async () => {
+  await openPlatformPad();
+  await pressControl('Nessuna di queste');
+  expect(screen.getByText('None of these.')).toBeVisible();
+});
+
+test.each([
+  [['2'], '2 · Quanto per volta?'],
+  [['2', 'Compresse'], '2 Compresse · Quante volte al giorno?'],
+])('after %j on the dose pad, a screen reader says "%s"', async (names, expectedAnnouncement) => {
+  await openDosePad();
+  await pressControls(names);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedAnnouncement);
+});
+
+describe('a pack without a dose pad', () => {
+  async function openSampleDose(english) {
+    await launchApp({}, ({ services: { database } }) => {
+      database.connection.run('UPDATE packs SET showLabels = NULL');
+      database.connection.run("UPDATE responses SET meaning = ? WHERE meaning = 'Since when?'", [
+        english,
+      ]);
+    });
+    await openPhrase('Pharmacy', 'I have a headache.');
+  }
+
+  test('says that a dose is an example', async () => {
+    await openSampleDose('Take one a day.');
+    expect(screen.getByText(/^These doses are only examples/)).toBeVisible();
+  });
+
+  test('offers no dose as a reply', async () => {
+    await openSampleDose('Take one a day.');
+    await pressControl('Show');
+    await screen.findByRole('button', { name: 'Flip to face the other person' });
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
 });

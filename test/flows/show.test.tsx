@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, openPhrase, pressControl } from '../appDriver';
+import { advanceTime, launchApp, openPhrase, openTab, pressControl } from '../appDriver';
 
 describe('Show', () => {
   async function openShow() {
@@ -44,4 +44,37 @@ describe('Show', () => {
       transform: [{ rotate: '180deg' }],
     });
   });
+});
+
+test('a tapped reply is cleared when an update changes the phrase', async () => {
+  const { server } = await launchApp();
+  const pack = server.packs.fr;
+  pack.version = 2;
+  Object.assign(pack.phrases[0], { target: 'Un déca, merci.', english: 'A decaf, thanks.' });
+  const sendRequest = server.httpClient.defaults.adapter;
+  let resumeDownload;
+  const downloadPause = new Promise(resolve => (resumeDownload = resolve));
+  server.httpClient.defaults.adapter = async config => {
+    if (config.url.includes('fr.json')) await downloadPause;
+    return sendRequest(config);
+  };
+  await openTab('Settings');
+  await pressControl('Update French');
+  await openPhrase('Café', 'A coffee, thanks.');
+  await pressControl('Show');
+  await pressControl('Sur place ?', 'radio');
+
+  resumeDownload();
+  await advanceTime(2000);
+  await screen.findByText('Un déca, merci.');
+  expect(screen.getByRole('radio', { name: 'Sur place ?' })).not.toBeChecked();
+});
+
+test('the Show of an answer offers "I don’t know"', async () => {
+  await launchApp();
+  await openPhrase('Café', 'What would you like?');
+  await pressControl('A tea.');
+  await pressControl('Show');
+  await pressControl('Non lo so');
+  expect(screen.getByText('I don’t know.')).toBeVisible();
 });

@@ -20,10 +20,10 @@ test('a medical phrase reaches the widget as a favourite', async () => {
 });
 
 test('changing the source rewrites the rotation set', async () => {
-  const phone = await launchApp({ favouriteIds: ['fr.cafe.coffee'] });
+  const phone = await launchApp({ favouriteIds: ['fr.basics.lost'] });
   await openTab('Settings');
   await pressControl(/^Favourites, /, 'radio');
-  await expectWidgetIds(phone, ['fr.cafe.coffee']);
+  await expectWidgetIds(phone, ['fr.basics.lost']);
 });
 
 test('the widget uses its own language', async () => {
@@ -62,4 +62,12 @@ test('the preview changes with the widget', async () => {
   jest.setSystemTime(Date.now() + 3 * 3_600_000);
   await advanceTime(60_000);
   expect(screen.getByText(getTarget())).toBeVisible();
+});
+
+test('a favourite that names an entry of a card stays off the widget', async () => {
+  const phone = await launchApp({
+    favouriteIds: ['fr.allergies_diet.peanuts', 'fr.basics.lost'],
+    settings: { widgetSource: 'favourites', dietaryRestrictions: ['peanuts'] },
+  });
+  await expectWidgetIds(phone, ['fr.basics.lost']);
 });

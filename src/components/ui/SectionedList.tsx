@@ -5,7 +5,7 @@ import { CardSegment, getSegmentPosition, type SegmentPosition } from './Card';
 import { ScreenList } from './ScreenList';
 import { SectionHeader } from './SectionHeader';
 
-export interface ListSection<Row> {
+interface ListSection<Row> {
   title: string;
   rows: Row[];
 }

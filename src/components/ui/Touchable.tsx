@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../../theme/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** The accessible name, which every control must have. */
   label: string;
   style?: StyleProp<ViewStyle>;

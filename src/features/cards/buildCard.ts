@@ -27,6 +27,10 @@ export interface Card {
   responses: CardParts['questions']['allergy']['responses'];
   /** The card names an allergy or coeliac disease. */
   isSevere: boolean;
+  /** A statement has a feminine form. */
+  dependsOnGender: boolean;
+  /** False for a pack of schema 1, whose cards are wholly in English. */
+  hasParts: boolean;
   /** The entries that the card shows in English only. */
   untranslatedEntries: CardEntry[];
 }
@@ -89,6 +93,10 @@ export function buildPersonalCard(
     ),
     responses: question?.responses ?? [],
     isSevere,
+    dependsOnGender: sections.some(
+      ({ group }) => parts?.groups[group].statements[person.relation].feminineForm,
+    ),
+    hasParts: parts !== null,
     untranslatedEntries: listEntries(person, kind).filter(entry => !findItem(entry, context).line),
   };
 }
@@ -103,6 +111,8 @@ export function buildAddressCard(address: string, context: CardContext): Card {
     address,
     responses: question?.responses ?? [],
     isSevere: false,
+    dependsOnGender: false,
+    hasParts: context.parts !== null,
     untranslatedEntries: [],
   };
 }

@@ -1,8 +1,7 @@
+import { SAFETY_LIMIT, UNSUITABLE_CAUTION } from '../../domain/foodCautions';
 import type { ToneName } from '../../theme/tokens';
 import { formatList } from '../../utils/format';
 import type { Card, CardText } from './buildCard';
-
-export const SAFETY_LIMIT = 'Earshot can’t tell you that food is safe.';
 
 function listTexts({ title, sections, closingTexts }: Card) {
   const texts = [
@@ -40,7 +39,7 @@ export function getCardShareText(card: Card): string {
 /** Only the reassuring reply to a card that staff could read in full is shown as reassuring. */
 export function getVerdict(card: Card, suitability?: string): { tone: ToneName; caution?: string } {
   if (card.kind !== 'food') return { tone: 'neutral' };
-  if (suitability === 'unsuitable') return { tone: 'danger', caution: 'Unsuitable. Don’t eat it.' };
+  if (suitability === 'unsuitable') return { tone: 'danger', caution: UNSUITABLE_CAUTION };
   if (suitability !== 'suitable') {
     return { tone: 'warning', caution: 'Not known. Don’t eat it until they’re sure.' };
   }

@@ -48,14 +48,26 @@ function OptionGrid({ title, options, selectedOption, columnCount, onSelect }: O
 }
 
 /** The items of a clock have the values HH:MM. */
-export function ClockSheet({ list, value, onSelect, onClose }: PickerSheetProps) {
+export function ClockSheet({ list, value, recentValues, onSelect, onClose }: PickerSheetProps) {
   const { hasLargeText } = useLayoutDensity();
   const [time, setTime] = useState(typeof value === 'string' ? value : '');
   const [hour = '', minute = ''] = time.split(':');
   const item = list.items.find(candidate => candidate.value === time);
+  const recentTimes = recentValues.flatMap(
+    recent => list.items.find(candidate => candidate.value === recent)?.value ?? [],
+  );
   return (
     <Sheet title={list.label} onClose={onClose}>
       <View style={styles.content}>
+        {recentTimes.length > 0 && (
+          <OptionGrid
+            title="Recent"
+            options={recentTimes}
+            selectedOption={time}
+            columnCount={hasLargeText ? 2 : 4}
+            onSelect={onSelect}
+          />
+        )}
         <OptionGrid
           title="Hour"
           options={list.items.map(({ value: itemTime }) => itemTime.slice(0, 2))}

@@ -17,4 +17,8 @@ export const Clock: Story = {
   args: { list: clockList, value: '20:30' },
   render: props => <ClockSheet {...props} />,
 };
+export const RecentTimes: Story = {
+  ...Clock,
+  args: { ...Clock.args, recentValues: ['19:00', '08:15'] },
+};
 export const Dark: Story = DARK;

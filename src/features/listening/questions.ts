@@ -1,14 +1,11 @@
 import { holdsInCountry } from '../../domain/countries';
 import type { Phrase, Response } from '../../domain/models';
 import { dedupeBy, sortBy } from '../../utils/collections';
+import { statesDose } from '../phrases/statesDose';
 import { isDistinctMeaning, isOppositeMeaning, type Meaning, parseMeaning } from './meanings';
 
 const QUESTION_COUNT = 10;
 const OPTION_COUNT = 4;
-
-/** Finds a sample dose in a reply to a phrase that has no dose pad. */
-const DOSE_PATTERN =
-  /\b((times|once|twice) (a day|daily)|every \w+ hours|(one|two|three|four|half a) (tablet|pill|capsule|drop|sachet|puff)s?)\b/i;
 
 export interface Question {
   id: string;
@@ -19,7 +16,7 @@ export interface Question {
   options: string[];
 }
 
-export interface Exchange extends Pick<Question, 'phrase' | 'response'> {
+interface Exchange extends Pick<Question, 'phrase' | 'response'> {
   meaning: Meaning;
 }
 
@@ -36,7 +33,7 @@ export function listExchanges(
   return responses.flatMap(response => {
     const phrase = phrasesById.get(response.phraseId);
     if (phrase?.speakerRole !== 'traveller') return [];
-    if (phrase.answerInput === 'dose' || DOSE_PATTERN.test(response.english)) return [];
+    if (phrase.answerInput === 'dose' || statesDose(response)) return [];
     if (![phrase, response].every(line => holdsInCountry(line, countryCode))) return [];
     return { phrase, response, meaning: parseMeaning(response.english) };
   });

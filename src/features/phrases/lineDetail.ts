@@ -7,6 +7,7 @@ import type {
   SlotList,
   SlotValues,
 } from '../../domain/models';
+import { addOwnNames, type RecentSlotValues } from '../../domain/ownNames';
 import {
   isGendered,
   type LineContext,
@@ -27,6 +28,8 @@ export interface LineDetail extends PhraseDetail {
   /** True when an update removed a value of the reference, whose slot now has its default. */
   hasUnlistedValue: boolean;
   dependsOnGender: boolean;
+  /** Show's pad. An answer has none. */
+  answerInput: PhraseDetail['phrase']['answerInput'];
   /** What staff said, when `source` is an answer. An answer has no `responses` of its own. */
   question: Answer | null;
 }
@@ -44,12 +47,17 @@ export function createLineDetail(
   detail: PhraseDetail,
   reference: LineReference,
   context: LineContext & { pack: InstalledPack; countryCode: string | null },
+  recentValues: RecentSlotValues = {},
 ): LineDetail | null {
   const { source, question } = findSource(detail, reference);
   if (!source) return null;
 
   const { slotValues: requestedValues = {} } = reference;
-  const slotValues = keepListedValues(source, requestedValues, context.slotLists);
+  const slotValues = keepListedValues(
+    source,
+    addOwnNames(source, requestedValues, recentValues),
+    context.slotLists,
+  );
   const line = resolveLine(source, slotValues, context);
   if (!line) return null;
 
@@ -71,6 +79,7 @@ export function createLineDetail(
     dependsOnGender:
       isGendered(source, slotValues, context) ||
       (speakerRole === 'staff' && responses.some(response => response.feminineForm)),
+    answerInput: question ? undefined : detail.phrase.answerInput,
     question,
   };
 }

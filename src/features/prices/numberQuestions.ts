@@ -27,7 +27,7 @@ export interface NumberQuestion {
 }
 
 /** A pack of schema 1 has no `platformLabel` and no `clockItems`, so it gives only prices. */
-export interface NumberContent {
+interface NumberContent {
   currency: Currency;
   platformLabel: string | undefined;
   clockItems: SlotItem[];

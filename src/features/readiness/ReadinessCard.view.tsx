@@ -18,7 +18,7 @@ export interface MissingRequirement {
   action?: Action;
 }
 
-export interface ReadinessViewProps {
+interface ReadinessViewProps {
   /** What is already in place. */
   completedTitles: string[];
   missingRequirements: MissingRequirement[];

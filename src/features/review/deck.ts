@@ -7,7 +7,7 @@ import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
 /** The groups of scenarios that every trip needs. */
 const CORE_GROUPS = ['universal', 'essentials'];
 
-export interface DeckContent {
+interface DeckContent {
   scenarios: Scenario[];
   keyPhrases: Phrase[];
   favourites: Favourite[];

@@ -3,7 +3,7 @@ import type { DeckItem } from './deck';
 import { isDue, isReviewedToday } from './schedule';
 
 /** A session has at most four minutes of steps. */
-export const MAX_STEP_COUNT = 16;
+const MAX_STEP_COUNT = 16;
 const STEP_SECONDS = 15;
 export const MAX_NEW_COUNT = 6;
 /** A new phrase is said, and then one of its replies is heard. A due phrase takes one step. */

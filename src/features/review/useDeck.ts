@@ -35,7 +35,7 @@ export function useDeck(code: LanguageCode): LoadState<DeckItem[]> {
   });
 
   const data = useMemo(() => {
-    if (!context || !scenarios.data || !favourites.data || !keyPhrases.data || !history.data)
+    if (!context.data || !scenarios.data || !favourites.data || !keyPhrases.data || !history.data)
       return undefined;
     const content = {
       ...history.data,
@@ -43,8 +43,10 @@ export function useDeck(code: LanguageCode): LoadState<DeckItem[]> {
       favourites: favourites.data,
       keyPhrases: keyPhrases.data,
     };
-    return createDeck(content, context, countryCode);
-  }, [context, countryCode, scenarios.data, favourites.data, keyPhrases.data, history.data]);
-  const failedQuery = [scenarios, favourites, keyPhrases, history].find(query => query.isError);
+    return createDeck(content, context.data, countryCode);
+  }, [context.data, countryCode, scenarios.data, favourites.data, keyPhrases.data, history.data]);
+  const failedQuery = [context, scenarios, favourites, keyPhrases, history].find(
+    query => query.isError,
+  );
   return { data, isError: failedQuery !== undefined, refetch: failedQuery?.refetch };
 }

@@ -62,7 +62,7 @@ import type { Scenario } from '../../domain/models';
 
 const TONES = ['primary', 'success', 'warning', 'danger', 'violet'] as const;
 
-export interface ScenarioTraits {
+interface ScenarioTraits {
   icon: LucideIcon;
   tone: (typeof TONES)[number];
 }

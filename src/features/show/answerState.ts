@@ -3,7 +3,7 @@ import { type Dose, EMPTY_DOSE } from '../pads/dose';
 import type { PadOption } from '../pads/PadOptions';
 
 /** The replies that every Show offers, by their key in ShowLabels. */
-export const STANDARD_REPLIES = { noneOfThese: 'None of these.', dontKnow: 'I don’t know.' };
+const STANDARD_REPLIES = { dontKnow: 'I don’t know.', noneOfThese: 'None of these.' };
 type StandardReplyKey = keyof typeof STANDARD_REPLIES;
 
 /** What the other person has done so far. */
@@ -30,12 +30,11 @@ export function findStandardReply(replyId: string | null): string | undefined {
 }
 
 export function createStandardOptions(
-  keys: StandardReplyKey[],
   labels: ShowLabels,
   replyId: string | null,
   onSelect: (replyId: string) => void,
 ): PadOption[] {
-  return keys.map(key => ({
+  return (Object.keys(STANDARD_REPLIES) as StandardReplyKey[]).map(key => ({
     title: labels[key],
     isSelected: key === replyId,
     onPress: () => onSelect(key),

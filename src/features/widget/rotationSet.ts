@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../domain/languages';
-import type { Favourite, LanguageCode, Phrase, SlotValues } from '../../domain/models';
+import type { Favourite, Phrase, SlotValues } from '../../domain/models';
 import { createPhraseLink } from '../../domain/phraseLink';
 import { type LineContext, resolveLine } from '../../domain/resolveLine';
 import {
@@ -52,35 +52,15 @@ function createWidgetPhrases(
   return [{ id: phrase.id, target, pronunciation, english, locale, url }];
 }
 
-/** Anyone can read a lock screen, so a name or an address that the user typed stays off it. */
-export function canShowOnWidget({ slotValues }: Favourite): boolean {
-  return Object.values(slotValues).every(value => typeof value === 'string');
-}
-
-/** Says why the widget shows other phrases than `favourites`. Undefined when it shows them all. */
-export function explainFavouritesSource(
-  favourites: Favourite[],
-  code: LanguageCode,
-): string | undefined {
-  const fallback = 'the widget shows everyday phrases until you star one';
-  const typedTextRule = 'Favourites with a name or address that you typed stay off the lock screen';
-  if (favourites.length === 0)
-    return `You have no ${LANGUAGES[code].name} favourites, so ${fallback}.`;
-  if (favourites.every(canShowOnWidget)) return undefined;
-  return favourites.some(canShowOnWidget)
-    ? `${typedTextRule}.`
-    : `${typedTextRule}, so ${fallback} without.`;
-}
-
 /** Rotates `favourites`, or the short `eligiblePhrases` when there is no favourite. */
 export function createRotationSet(
   favourites: Favourite[],
   eligiblePhrases: Phrase[],
   context: LineContext,
 ): RotationSet {
-  const starredPhrases = favourites
-    .filter(canShowOnWidget)
-    .flatMap(({ phrase, slotValues }) => createWidgetPhrases(phrase, slotValues, context));
+  const starredPhrases = favourites.flatMap(({ phrase, slotValues }) =>
+    createWidgetPhrases(phrase, slotValues, context),
+  );
   const shortPhrases = interleaveScenarios(eligiblePhrases)
     .flatMap(phrase => createWidgetPhrases(phrase, {}, context))
     .filter(fitsWidget);

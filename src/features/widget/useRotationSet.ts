@@ -11,6 +11,7 @@ import type { RotationSet } from '../../services/WidgetStore';
 import { useInstalledPacks } from '../../runtime/useInstalledPacks';
 import { useInstalledCodes } from '../packs/hooks/usePacks';
 import { useFavourites } from '../phrases/hooks/useFavourites';
+import { canShowOnWidget } from './favouritePrivacy';
 import { createRotationSet, EMPTY_ROTATION_SET } from './rotationSet';
 
 export function useWidgetLanguage(): LanguageCode | null {
@@ -23,7 +24,8 @@ export function useRotationSet(): RotationSet | undefined {
   const source = useSetting('widgetSource');
   const arePacksLoaded = useInstalledPacks().isSuccess;
   const { data: favourites } = useFavourites();
-  const context = useLineContext(code);
+  const context = useLineContext(code).data;
+  const people = useSetting('people');
   const { data: candidates } = useContentQuery(contentKeys.widgetCandidates(code), database =>
     code ? listFlaggedPhrases(database, code, 'isWidgetEligible') : [],
   );
@@ -32,10 +34,13 @@ export function useRotationSet(): RotationSet | undefined {
     if (arePacksLoaded && !code) return EMPTY_ROTATION_SET;
     if (!favourites || !candidates || !context) return undefined;
     const widgetFavourites = favourites.filter(
-      ({ phrase }) => source === 'favourites' && phrase.languageCode === code,
+      favourite =>
+        source === 'favourites' &&
+        favourite.phrase.languageCode === code &&
+        canShowOnWidget(favourite, people),
     );
     return createRotationSet(widgetFavourites, candidates, context);
-  }, [arePacksLoaded, favourites, candidates, context, source, code]);
+  }, [arePacksLoaded, favourites, candidates, context, source, code, people]);
 }
 
 export function useWidgetSync(): void {

@@ -26,10 +26,18 @@ export function EntrySheet({ group, entries, vocabulary, onToggle, onClose }: En
   const error = getTypedTextError(query);
   const choices = listChoices(group, vocabulary, query);
   const isListed = choices.some(({ label }) => label.toLowerCase() === query.toLowerCase());
+  // An unchecked entry keeps its row, so that no other row moves under the finger.
+  const [seenEntries, setSeenEntries] = useState(entries);
+  const addedEntries = entries.filter(entry => !seenEntries.some(seen => isSameEntry(seen, entry)));
+  if (addedEntries.length > 0) setSeenEntries([...seenEntries, ...addedEntries]);
+  const unlistedEntries = seenEntries.filter(
+    entry => entry.group === group && !choices.some(choice => isSameEntry(choice, entry)),
+  );
+  const rows = query === '' ? [...unlistedEntries, ...choices] : choices;
 
   const renderRow = (entry: CardEntry, subtitle?: string) => (
     <ListRow
-      key={entry.key}
+      key={`${entry.key} ${entry.label}`}
       title={entry.label}
       subtitle={subtitle}
       selection={{ role: 'checkbox', isChecked: entries.some(other => isSameEntry(other, entry)) }}
@@ -41,7 +49,7 @@ export function EntrySheet({ group, entries, vocabulary, onToggle, onClose }: En
       <View style={styles.field}>
         <TextField label="Search" error={error} onChangeText={setInput} />
       </View>
-      <DoubleTapGuard>{choices.map(choice => renderRow(choice))}</DoubleTapGuard>
+      <DoubleTapGuard>{rows.map(entry => renderRow(entry))}</DoubleTapGuard>
       {query !== '' &&
         !error &&
         !isListed &&

@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen, ScreenFooter, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
+import { SAFETY_LIMIT } from '../../../domain/foodCautions';
 import type { Word } from '../../../domain/models';
 import {
   type CardEntry,
@@ -20,7 +21,6 @@ import { spacing } from '../../../theme/tokens';
 import { GenderQuestion } from '../../speech/components/GenderQuestion';
 import { isSameEntry } from '../cardChoices';
 import { CARD_GROUPS, getPersonName, GROUP_TITLES, RELATION_TITLES } from '../cardKinds';
-import { SAFETY_LIMIT } from '../cardOutput';
 import { EntrySheet } from '../components/EntrySheet';
 import { TypedTextField } from '../components/TypedTextField';
 

@@ -6,24 +6,28 @@ import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useContentCountryCode } from '../../../runtime/useCountryCode';
 import { useInstalledPack } from '../../../runtime/useInstalledPacks';
 import { useLineContext } from '../../../runtime/useLineContext';
+import { useSetting } from '../../../runtime/useSettings';
 import { createLineDetail, type LineDetail } from '../lineDetail';
 
 /** The data is null when no installed pack has the line. */
 export function useLineDetail(reference: LineReference): LoadState<LineDetail | null> {
   const { phraseId, answerPath } = reference;
-  const { data, isError, refetch } = useContentQuery(contentKeys.phrase(phraseId), database =>
+  const phraseQuery = useContentQuery(contentKeys.phrase(phraseId), database =>
     findPhraseDetail(database, phraseId),
   );
+  const { data } = phraseQuery;
   const languageCode = data?.phrase.languageCode ?? null;
   const context = useLineContext(languageCode, Boolean(data?.phrase.slots ?? answerPath));
   const pack = useInstalledPack(languageCode);
   const countryCode = useContentCountryCode(languageCode);
+  const recentValues = useSetting('recentSlotValues');
+  const { isError, refetch } = context.isError ? context : phraseQuery;
   return {
     data:
       data &&
-      context &&
+      context.data &&
       pack &&
-      createLineDetail(data, reference, { ...context, pack, countryCode }),
+      createLineDetail(data, reference, { ...context.data, pack, countryCode }, recentValues),
     isError,
     refetch,
   };

@@ -10,6 +10,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
+import { FOOD_CAUTION } from '../../../domain/foodCautions';
 import type { AnswerPath, Phrase, SlotValues } from '../../../domain/models';
 import { SlotPickers } from '../../fillIns/SlotPickers';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
@@ -18,11 +19,12 @@ import { MissingContent } from '../components/MissingContent';
 import { PhraseCard } from '../components/PhraseCard';
 import { PronunciationKeySheet } from '../components/PronunciationKeySheet';
 import { HeardResponseCard, SaidResponseCard } from '../components/ResponseCard';
-import { FOOD_CAUTION } from '../foodCaution';
 import type { LineDetail } from '../lineDetail';
+import { statesDose } from '../statesDose';
 
 const UNLISTED_VALUE_NOTICE = 'An update removed a detail that you chose. Check each one below.';
 const DOSE_CAUTION = 'These doses are only examples. Tap Show, and let them enter yours.';
+const NO_PAD_DOSE_CAUTION = 'These doses are only examples. Ask them to write yours down.';
 
 interface DetailContentProps {
   onChangeValues: (slotValues: SlotValues) => void;
@@ -37,6 +39,12 @@ interface PhraseDetailViewProps extends DetailContentProps {
   onBack: () => void;
 }
 
+function getCaution({ phrase, responses, pack }: LineDetail): string | undefined {
+  if (phrase.answerInput === 'dose') return DOSE_CAUTION;
+  if (!pack.showLabels && responses.some(statesDose)) return NO_PAD_DOSE_CAUTION;
+  return phrase.dietaryRestriction && FOOD_CAUTION;
+}
+
 function DetailContent({
   detail,
   onChangeValues,
@@ -47,8 +55,7 @@ function DetailContent({
   const [isKeyOpen, setIsKeyOpen] = useState(false);
   const areResponsesHeard = phrase.speakerRole === 'traveller';
   const ResponseCard = areResponsesHeard ? HeardResponseCard : SaidResponseCard;
-  const caution =
-    phrase.answerInput === 'dose' ? DOSE_CAUTION : phrase.dietaryRestriction && FOOD_CAUTION;
+  const caution = getCaution(detail);
   return (
     <ScreenScroll>
       <Stack>
@@ -58,7 +65,7 @@ function DetailContent({
         <PhraseCard detail={detail} onShow={onShow} />
         {source.slots && (
           <SlotPickers
-            slots={source.slots}
+            line={source}
             slotLists={slotLists}
             slotValues={slotValues}
             onChange={onChangeValues}

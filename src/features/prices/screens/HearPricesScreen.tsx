@@ -15,7 +15,8 @@ export function HearPricesScreen({ navigation, route }: RootScreenProps<'HearPri
   const { languageCode } = route.params;
   const { player } = useRuntime();
   const pack = useInstalledPack(languageCode);
-  const slotLists = useLineContext(languageCode)?.slotLists;
+  const { data: context, isError, refetch } = useLineContext(languageCode);
+  const slotLists = context?.slotLists;
   const countryCode = useContentCountryCode(languageCode);
   const [currency] = useState(() =>
     getCurrency(countryCode ?? LANGUAGES[languageCode].locale.slice(-2)),
@@ -38,7 +39,7 @@ export function HearPricesScreen({ navigation, route }: RootScreenProps<'HearPri
 
   return (
     <HearPricesView
-      round={{ data: round }}
+      round={{ data: round, isError, refetch }}
       languageCode={languageCode}
       currency={currency}
       onAnswer={answer => setRound(current => current && answerQuestion(current, answer))}

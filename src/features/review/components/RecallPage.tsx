@@ -33,7 +33,7 @@ export function RecallPage({ round, step, onGrade }: RecallPageProps) {
   const [isRevealed, setIsRevealed] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const line = useResolvedLine(phrase, languageCode, slotValues);
-  const context = useLineContext(languageCode);
+  const context = useLineContext(languageCode).data;
   if (!line) return null;
 
   const isHeard = phrase.speakerRole === 'staff';

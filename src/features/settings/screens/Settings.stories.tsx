@@ -11,7 +11,7 @@ import {
 import { DEFAULT_SETTINGS } from '../../../store/settingsStore';
 import { ReadinessView } from '../../readiness/ReadinessCard.view';
 import type { WidgetSettingsProps } from '../../widget/components/WidgetSettings';
-import { explainFavouritesSource } from '../../widget/rotationSet';
+import { explainFavouritesSource } from '../../widget/favouritePrivacy';
 import { SettingsView } from './SettingsScreen.view';
 
 const WIDGET: WidgetSettingsProps = {
@@ -53,7 +53,7 @@ export const Preferences: Story = { args: { packs: mixedPacks.slice(0, 1) } };
 export const WidgetFallback: Story = {
   args: {
     packs: [],
-    widget: { ...WIDGET, source: 'favourites', explanation: explainFavouritesSource([], 'fr') },
+    widget: { ...WIDGET, source: 'favourites', explanation: explainFavouritesSource([], 'fr', []) },
   },
 };
 export const VoiceMissing: Story = VOICE_MISSING;

@@ -1,7 +1,9 @@
+import { AccessibilityInfo } from 'react-native';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import type { Currency } from '../../../domain/currencies';
 import type { ShowLabels } from '../../../domain/models';
-import { describeDose } from '../../pads/dose';
+import { joinDetails } from '../../../utils/format';
+import { describeDose, type Dose } from '../../pads/dose';
 import { DosePad, formatDose, getDosePrompt } from '../../pads/DosePad';
 import { Keypad } from '../../pads/Keypad';
 import { describeEntry, type KeypadKind } from '../../pads/padEntry';
@@ -46,6 +48,17 @@ function PadResult(props: { text: string; english: string | null } & PadPanelPro
 export function DosePanel(props: PadPanelProps) {
   const { labels, locale, state, onChange } = props;
   const { dose, replyId } = state;
+
+  function changeDose(newDose: Dose) {
+    onChange({ ...INITIAL_ANSWER_STATE, dose: newDose });
+    // AnswerResult announces a dose only once it has a meaning in English.
+    if (describeDose(newDose) === null) {
+      AccessibilityInfo.announceForAccessibility(
+        joinDetails(formatDose(newDose, labels), getDosePrompt(newDose, labels)),
+      );
+    }
+  }
+
   return (
     <AnswerPanel
       prompt={getDosePrompt(dose, labels)}
@@ -53,15 +66,10 @@ export function DosePanel(props: PadPanelProps) {
       maxHeight="78%"
       result={<PadResult {...props} text={formatDose(dose, labels)} english={describeDose(dose)} />}
     >
-      <DosePad
-        dose={dose}
-        labels={labels}
-        locale={locale}
-        onChange={newDose => onChange({ ...INITIAL_ANSWER_STATE, dose: newDose })}
-      />
+      <DosePad dose={dose} labels={labels} locale={locale} onChange={changeDose} />
       <PadOptions
         locale={locale}
-        options={createStandardOptions(['noneOfThese', 'dontKnow'], labels, replyId, id =>
+        options={createStandardOptions(labels, replyId, id =>
           onChange({ ...INITIAL_ANSWER_STATE, replyId: id }),
         )}
       />
@@ -110,7 +118,7 @@ export function KeypadPanel(props: PadPanelProps & { kind: KeypadKind; currencie
             title: labels.otherAnswer,
             onPress: () => onChange({ ...INITIAL_ANSWER_STATE, isPadHidden: true }),
           },
-          ...createStandardOptions(['dontKnow'], labels, replyId, id =>
+          ...createStandardOptions(labels, replyId, id =>
             onChange({ ...state, entry: '', replyId: id }),
           ),
         ]}

@@ -1,10 +1,11 @@
 import { listCurrencies } from '../../../domain/currencies';
+import { FOOD_CAUTION, UNSUITABLE_CAUTION } from '../../../domain/foodCautions';
 import { LANGUAGES } from '../../../domain/languages';
-import type { AnswerPath, InstalledPack, PhraseDetail } from '../../../domain/models';
+import type { AnswerPath, InstalledPack } from '../../../domain/models';
 import { KEYPAD_KINDS } from '../../pads/padEntry';
 import { PadOptions } from '../../pads/PadOptions';
 import { AnswerChips } from '../../phrases/components/AnswerChips';
-import { FOOD_CAUTION } from '../../phrases/foodCaution';
+import type { LineDetail } from '../../phrases/lineDetail';
 import { type AnswerState, INITIAL_ANSWER_STATE } from '../answerState';
 import { AnswerPanel } from './AnswerPanel';
 import { DosePanel, KeypadPanel, PROMPT_KEYS } from './PadPanel';
@@ -19,22 +20,23 @@ export interface PhrasePanelProps {
   onOpenAnswer: (answerPath: AnswerPath) => void;
 }
 
-/** Offers the pad that the phrase names, or else its replies. */
+/** Offers the pad that `answerInput` names, or else the replies. */
 export function PhrasePanel({
   phrase,
   responses,
+  answerInput,
   pack,
   countryCode,
   state,
   onChange,
   onOpenAnswer,
-}: PhrasePanelProps & Pick<PhraseDetail, 'phrase' | 'responses'>) {
+}: PhrasePanelProps & Pick<LineDetail, 'phrase' | 'responses' | 'answerInput'>) {
   const labels = pack.showLabels;
   const { locale } = LANGUAGES[pack.code];
-  const kind = KEYPAD_KINDS.find(candidate => candidate === phrase.answerInput);
+  const kind = KEYPAD_KINDS.find(candidate => candidate === answerInput);
   const padProps = labels && { labels, locale, state, onChange };
 
-  if (padProps && phrase.answerInput === 'dose') return <DosePanel {...padProps} />;
+  if (padProps && answerInput === 'dose') return <DosePanel {...padProps} />;
   if (padProps && kind && !state.isPadHidden) {
     const countryCodes = countryCode
       ? [countryCode]
@@ -46,7 +48,7 @@ export function PhrasePanel({
   const replies = responses.map((response): Reply => ({
     ...response,
     tone: response.isUnsuitable ? 'danger' : 'neutral',
-    caution: response.isUnsuitable ? 'Unsuitable. Don’t eat it.' : foodCaution,
+    caution: response.isUnsuitable ? UNSUITABLE_CAUTION : foodCaution,
     footer: <AnswerChips response={response} onOpen={onOpenAnswer} />,
   }));
   const reply = findReply(replies, state.replyId);

@@ -58,10 +58,7 @@ export function ReplyOptions({ locale, replies, replyId, labels, onSelect }: Rep
         />
       ))}
       {labels && (
-        <PadOptions
-          locale={locale}
-          options={createStandardOptions(['noneOfThese', 'dontKnow'], labels, replyId, onSelect)}
-        />
+        <PadOptions locale={locale} options={createStandardOptions(labels, replyId, onSelect)} />
       )}
     </>
   );

@@ -49,6 +49,15 @@ export const Untranslated: Story = {
 export const OldPack: Story = {
   args: { card: buildPersonalCard('food', sam, { ...cardContext, parts: null }) },
 };
+export const OldPackAddress: Story = {
+  args: {
+    card: buildAddressCard('Calle de la Magdalena 21, Madrid', { ...cardContext, parts: null }),
+    caption: 'My address card',
+  },
+};
+export const GenderQuestion: Story = {
+  args: { card: { ...buildFoodCard(sam.entries), dependsOnGender: true } },
+};
 export const Health: Story = {
   args: { card: buildPersonalCard('health', sam, cardContext), caption: 'Sam’s health card' },
 };

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { BackHeader } from '../../../components/ui/Header';
 import { Loadable } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
@@ -12,6 +11,7 @@ import { getCardTitle } from '../../cards/cardKinds';
 import { getCardShareText } from '../../cards/cardOutput';
 import { useCard } from '../../cards/useCards';
 import { MissingContent } from '../../phrases/components/MissingContent';
+import { useAnswer } from '../useAnswer';
 import { CardView } from './CardScreen.view';
 
 export function CardScreen({ navigation, route }: RootScreenProps<'Card'>) {
@@ -20,7 +20,7 @@ export function CardScreen({ navigation, route }: RootScreenProps<'Card'>) {
   const card = useCard(route.params);
   const pack = useInstalledPack(languageCode);
   const person = useSetting('people').find(({ id }) => id === personId);
-  const [answer, setAnswer] = useState<{ replyId: string; cardText: string }>();
+  const [replyId, setReplyId] = useAnswer<string | null>(card.data, null);
   const close = () => closeScreen(navigation);
 
   if (!card.data || !pack) {
@@ -41,9 +41,8 @@ export function CardScreen({ navigation, route }: RootScreenProps<'Card'>) {
       card={card.data}
       caption={getCardTitle(kind, person)}
       pack={pack}
-      // A reply holds only for the text that it answered, which a pack update can change.
-      replyId={answer?.cardText === cardText ? answer.replyId : null}
-      onSelect={replyId => setAnswer({ replyId, cardText })}
+      replyId={replyId}
+      onSelect={setReplyId}
       onShare={() => void shareCard()}
       onUpdate={() => {
         void packManager.downloadPack(languageCode);

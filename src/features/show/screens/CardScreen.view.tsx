@@ -15,6 +15,7 @@ import { formatList } from '../../../utils/format';
 import type { Card } from '../../cards/buildCard';
 import { getCardAudioText, getVerdict } from '../../cards/cardOutput';
 import { CardFace } from '../../cards/components/CardFace';
+import { GenderQuestion } from '../../speech/components/GenderQuestion';
 import { findReply, ReplyOptions, ReplyResult } from '../components/Replies';
 import { ShowLayout, UprightView } from '../components/ShowLayout';
 
@@ -32,15 +33,16 @@ interface CardViewProps {
 function TranslationNotice({ card, pack, onUpdate }: CardViewProps) {
   const entries = card.untranslatedEntries;
   const { name } = LANGUAGES[pack.code];
-  if (entries.length === 0) return null;
+  if (card.hasParts && entries.length === 0) return null;
+  const subject = card.hasParts ? formatList(entries.map(entry => entry.label)) : 'this whole card';
   // No update translates what the user typed.
-  const canUpdate = entries.some(entry => entry.key !== null);
+  const canUpdate = !card.hasParts || entries.some(entry => entry.key !== null);
   return (
     <UprightView>
       <Notice
         tone="warning"
         icon={TriangleAlert}
-        title={`Not in ${name}: ${formatList(entries.map(entry => entry.label))}`}
+        title={`Not in ${name}: ${subject}`}
         message="The card shows this in English only, so they may not understand it."
         action={canUpdate ? { title: `Update ${name}`, onPress: onUpdate } : undefined}
       />
@@ -81,6 +83,11 @@ export function CardView(props: CardViewProps) {
     >
       <Stack gap="s" style={styles.card}>
         <TranslationNotice {...props} />
+        {card.dependsOnGender && (
+          <UprightView>
+            <GenderQuestion />
+          </UprightView>
+        )}
         <CardFace card={card} caption={caption} locale={locale} />
       </Stack>
       {replies.length > 0 && (

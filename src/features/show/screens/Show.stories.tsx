@@ -52,6 +52,9 @@ export const Answer: Story = {
     detail: loadLine(ticketsDetail, { answerPath: { responseId: 'One way?', answerIndex: 1 } }),
   },
 };
+export const StandardRepliesOnly: Story = {
+  args: { detail: loadLine({ ...peanutDetail, responses: [] }) },
+};
 export const PlatformPad: Story = {
   args: { detail: platform, state: createState({ entry: '14' }) },
 };

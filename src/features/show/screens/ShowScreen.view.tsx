@@ -9,6 +9,7 @@ import { spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { MissingContent } from '../../phrases/components/MissingContent';
 import type { LineDetail } from '../../phrases/lineDetail';
+import { statesDose } from '../../phrases/statesDose';
 import { PhrasePanel, type PhrasePanelProps } from '../components/PhrasePanel';
 import { ShowLayout, UprightView } from '../components/ShowLayout';
 import { fitText, LINE_HEIGHT_RATIO } from '../fitText';
@@ -22,14 +23,16 @@ interface ShowContentProps extends Omit<PhrasePanelProps, 'pack'> {
 }
 
 function ShowContent({
-  detail: { phrase, responses, line, playableLine, pack },
+  detail: { phrase, responses, answerInput, line, playableLine, pack },
   onClose,
   ...panelProps
 }: ShowContentProps & { detail: LineDetail }) {
   const { colors } = useTheme();
   const frame = useSafeAreaFrame();
-  const hasPanel = responses.length > 0;
-  const panelLayout = phrase.answerInput ? 'abovePad' : 'aboveReplies';
+  // A pack without labels has no dose pad to replace its sample doses.
+  const replies = pack.showLabels ? responses : responses.filter(reply => !statesDose(reply));
+  const hasPanel = replies.length > 0 || pack.showLabels !== null;
+  const panelLayout = answerInput ? 'abovePad' : 'aboveReplies';
   const { text, fontSize } = fitText(line.target, {
     width: frame.width - 2 * TARGET_PADDING,
     height: frame.height * TEXT_HEIGHT_SHARES[hasPanel ? panelLayout : 'alone'],
@@ -40,7 +43,13 @@ function ShowContent({
       playableLine={playableLine}
       panel={
         hasPanel && (
-          <PhrasePanel phrase={phrase} responses={responses} pack={pack} {...panelProps} />
+          <PhrasePanel
+            phrase={phrase}
+            responses={replies}
+            answerInput={answerInput}
+            pack={pack}
+            {...panelProps}
+          />
         )
       }
       onClose={onClose}
