@@ -146,7 +146,7 @@ train_station:
   ask_luggage_lockers: { gloss: 'Where can I leave my luggage?', keywords: [leave bags, lockers, left luggage, storage, baggage] }
   ask_train_assistance: { gloss: 'I use a wheelchair and need help getting on the train.', keywords: [ramp, assistance, disabled, boarding] }
   ask_platform_lift: { gloss: 'Is there a lift to the platform?', keywords: [elevator, step free, wheelchair, stroller] }
-  claim_reserved_seat: { gloss: 'Excuse me, I think this is my seat.', keywords: [reserved, sitting, my place] }
+  claim_reserved_seat: { gloss: 'Excuse me, I think this is my seat.', keywords: [reserved, sitting, my place, you are in my seat, wrong seat] }
   ask_train_delay: { gloss: 'How late is the train?', keywords: [delay, delayed, on time, minutes, train running late], answerInput: number }
   report_train_cancelled: { gloss: 'My train has been cancelled. What can I do?', keywords: [canceled, strike, replacement bus, alternative] }
   report_missed_connection: { gloss: 'I’ve missed my connection. Is my ticket still valid?', keywords: [missed train, transfer, late, next one] }
@@ -163,7 +163,7 @@ metro_bus:
   buy_transit_tickets: { gloss: '[Two] tickets, please.', keywords: [single, bus, subway, fare, tram, bus ticket, metro ticket], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
   buy_day_pass: { gloss: 'A day pass, please.', keywords: [travelcard, 24 hour, unlimited, ticket, subway], answerInput: price, isWidgetEligible: true }
   ask_contactless_fare: { gloss: 'Can I tap my bank card to travel?', keywords: [contactless, pay on board, apple pay, credit card] }
-  top_up_travel_card: { gloss: 'I’d like to top up this card.', keywords: [recharge, reload, add credit, travel pass] }
+  top_up_travel_card: { gloss: 'I’d like to top up this card.', keywords: [recharge, reload, add credit, travel pass, suica, pasmo, navigo] }
   ask_nearest_metro: { gloss: 'Where’s the nearest metro station?', keywords: [subway, underground, tube, u-bahn] }
   ask_which_bus: { gloss: 'Which bus goes to [the town centre]?', keywords: [number, route, line, tram, downtown, catch the bus], isKeyPhrase: true, isFillIn: true, answerInput: number }
   confirm_bus: { gloss: 'Does this bus go to [the station]?', keywords: [right bus, direction, stop at, tram], isKeyPhrase: true, isFillIn: true }
@@ -196,7 +196,7 @@ airport:
   report_flight_cancelled: { gloss: 'My flight has been cancelled. What do I do?', keywords: [canceled, rebook, stranded, alternative] }
   report_missed_flight: { gloss: 'I’ve missed my flight.', keywords: [connection, plane left, rebook, too late] }
   ask_delay_vouchers: { gloss: 'Will you provide meals and a hotel?', keywords: [voucher, compensation, delay, overnight] }
-  state_trip_purpose: { gloss: 'I’m here on holiday for [one week].', keywords: [vacation, passport control, immigration, tourist, border], isKeyPhrase: true, isFillIn: true }
+  state_trip_purpose: { gloss: 'I’m here on holiday for [one week].', keywords: [vacation, passport control, immigration, tourist, border, length of stay], isKeyPhrase: true, isFillIn: true }
   state_business_trip: { gloss: 'I’m here on business.', keywords: [work, conference, immigration, border], isWidgetEligible: true }
   ask_border_biometrics: { gloss: 'Do you need my fingerprints and a photograph?', keywords: [biometrics, border, ees, passport control, scan, photo] }
   declare_nothing: { gloss: 'I have nothing to declare.', keywords: [customs, goods, duty] }
@@ -273,7 +273,7 @@ supermarket:
   ask_batteries: { gloss: 'Do you have batteries like this one?', keywords: [battery, hearing aid, button cell, aa] }
 
 taxi:
-  ask_taxi_rank: { gloss: 'Where can I get a taxi?', keywords: [cab, rank, stand, uber, find a taxi, catch a cab, need a taxi], isKeyPhrase: true, isWidgetEligible: true }
+  ask_taxi_rank: { gloss: 'Where can I get a taxi?', keywords: [cab, rank, stand, uber, find a taxi, catch a cab, need a taxi, need a ride], isKeyPhrase: true, isWidgetEligible: true }
   ask_call_taxi: { gloss: 'Could you call me a taxi?', keywords: [cab, order, phone, ride, need a taxi] }
   book_taxi: { gloss: 'I’d like a taxi for [tomorrow] at [six o’clock].', keywords: [book, cab, reserve, pick up], isFillIn: true }
   ask_taxi_capacity: { gloss: 'There are [five] of us. Will we fit?', keywords: [large cab, van, minivan, people], isFillIn: true }
@@ -311,7 +311,7 @@ basics:
   state_limited_language: { gloss: 'I only speak a little of the language.', keywords: [beginner, dont speak, learning, foreigner, not fluent] }
   say_not_understand: { gloss: 'I don’t understand.', keywords: [do not understand, confused, didnt get, what, did not catch, cant understand], isKeyPhrase: true, isWidgetEligible: true }
   say_not_know: { gloss: 'I don’t know.', keywords: [no idea, not sure, dunno], isWidgetEligible: true }
-  ask_speak_slowly: { gloss: 'More slowly, please.', keywords: [slower, speak, too fast, slow down, talk slower], isWidgetEligible: true }
+  ask_speak_slowly: { gloss: 'More slowly, please.', keywords: [slower, speak, too fast, slow down, talk slower, speak more slowly], isWidgetEligible: true }
   ask_repeat: { gloss: 'Could you say that again?', keywords: [repeat, pardon, once more, one more time, come again] }
   ask_write_down: { gloss: 'Could you write it down?', keywords: [spell, type, paper, note] }
   ask_meaning: { gloss: 'What does this mean?', keywords: [translate, meaning, word, sign, how do you say], isWidgetEligible: true }
@@ -514,7 +514,7 @@ police:
 car_hire:
   collect_hire_car: { gloss: 'I’ve booked a car in the name of [Smith].', keywords: [rental, reservation, pick up, collect], isKeyPhrase: true, isFillIn: true }
   hire_car: { gloss: 'I’d like to hire a car for [three days].', keywords: [rent, rental, vehicle, car rental], isKeyPhrase: true, isFillIn: true, answerInput: price }
-  ask_automatic_car: { gloss: 'Do you have an automatic?', keywords: [transmission, gearbox, cant drive stick] }
+  ask_automatic_car: { gloss: 'Do you have an automatic?', keywords: [transmission, gearbox, cant drive stick, stick shift] }
   ask_hire_child_seat: { gloss: 'I need a child seat for a child aged [two].', keywords: [car seat, booster, baby, isofix], isFillIn: true }
   ask_hand_controls: { gloss: 'Do you have a car with hand controls?', keywords: [adapted, disabled driver, accessible] }
   present_driving_licence: { gloss: 'Here’s my driving licence.', keywords: [drivers license, permit, idp] }
