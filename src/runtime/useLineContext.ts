@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { listSlotLists } from '../database/phraseRepository';
 import type { Answer, LanguageCode, SlotValues } from '../domain/models';
-import { addOwnNames } from '../domain/ownNames';
 import { type LineContext, type ResolvedLine, resolveLine } from '../domain/resolveLine';
 import { contentKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
@@ -35,10 +34,9 @@ export function useResolvedLine(
   slotValues: SlotValues = {},
 ): ResolvedLine | null | undefined {
   const speakerGender = useSetting('speakerGender');
-  const values = addOwnNames(line, slotValues, useSetting('recentSlotValues'));
   const context = useLineContext(languageCode, line.slots !== undefined);
-  if (context.data) return resolveLine(line, values, context.data);
-  if (Object.keys(values).length > 0) return context.isError ? null : undefined;
+  if (context.data) return resolveLine(line, slotValues, context.data);
+  if (Object.keys(slotValues).length > 0) return context.isError ? null : undefined;
 
   const defaultLine = { ...line, slots: undefined, template: undefined };
   return resolveLine(defaultLine, {}, { languageCode, speakerGender, slotLists: [] });

@@ -8,8 +8,6 @@ import {
   pressControl,
   renderApp,
 } from '../appDriver';
-import { createFakePhone } from '../fakes/createFakePhone';
-import { createLine } from '../fixtures/lines';
 
 const DEFAULT_ENGLISH = 'One ticket to Rome for today.';
 
@@ -175,49 +173,6 @@ test('a clock offers its recent times', async () => {
   await pressControl('Time, 08:00');
   await pressControl('Recent 20:15', 'radio');
   await expectToSay(phone, 'Alle venti e quindici.');
-});
-
-describe('a name that was typed before', () => {
-  async function openBookingRow() {
-    const settings = { recentSlotValues: { 'it.surname': [{ text: 'Jones' }] } };
-    const phone = await createFakePhone({ installedCodes: ['it'], settings });
-    const pack = phone.server.packs.it;
-    pack.slotLists.push({
-      id: 'it.surname',
-      label: 'Name',
-      picker: 'choice',
-      items: [{ value: 'smith', label: 'Smith', ...createLine('Smith', 'Smith') }],
-      typedTemplate: createLine('{text}', '{text}'),
-    });
-    Object.assign(pack.phrases[0], createLine('Sono Smith.', 'I’m Smith.'), {
-      slots: [{ name: 'surname', listId: 'it.surname', defaultValue: 'smith' }],
-      template: createLine('Sono {surname}.', 'I’m {surname}.'),
-    });
-    await importPack(phone.services.database, pack, 1);
-    renderApp(phone);
-    await openScenario('Café');
-    return phone;
-  }
-
-  test('replaces the sample name in speech', async () => {
-    const phone = await openBookingRow();
-    await pressControl('I’m Jones.');
-    await expectToSay(phone, 'Sono Jones.');
-  });
-
-  test('gives one row once it is starred', async () => {
-    await openBookingRow();
-    await pressControl('I’m Jones.');
-    await pressControl('Add to favourites');
-    await pressControl('Back');
-    await screen.findByLabelText('Starred');
-    expect(screen.getAllByRole('button', { name: 'I’m Jones.' })).toHaveLength(1);
-  });
-
-  test('stays off the widget', async () => {
-    const phone = await openBookingRow();
-    await waitFor(() => expect(phone.rotationSet?.phrases[0].target).toBe('Sono Smith.'));
-  });
 });
 
 describe('while the slot lists cannot be read', () => {

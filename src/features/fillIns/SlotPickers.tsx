@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { RowGroup } from '../../components/ui/Card';
-import type { Answer, Slot, SlotList, SlotValue, SlotValues } from '../../domain/models';
-import { namesOtherPerson } from '../../domain/ownNames';
+import type { Slot, SlotList, SlotValue, SlotValues } from '../../domain/models';
 import { getSlotValue } from '../../domain/resolveLine';
 import { useSetting, useUpdateSettings } from '../../runtime/useSettings';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -10,38 +9,35 @@ import { addRecentValue } from './slotChoices';
 import { SlotRow } from './SlotRow';
 
 interface SlotPickersProps {
-  line: Answer;
+  slots: Slot[];
   slotLists: SlotList[];
   slotValues: SlotValues;
   onChange: (slotValues: SlotValues) => void;
 }
 
-export function SlotPickers({ line, slotLists, slotValues, onChange }: SlotPickersProps) {
+export function SlotPickers({ slots, slotLists, slotValues, onChange }: SlotPickersProps) {
   const recentValues = useSetting('recentSlotValues');
   const updateSettings = useUpdateSettings();
   const [openSlotName, setOpenSlotName] = useState<string | null>(null);
 
-  const rows = (line.slots ?? []).flatMap(slot => {
+  const rows = slots.flatMap(slot => {
     const list = slotLists.find(({ id }) => id === slot.listId);
-    return list ? [{ slot, list, value: getSlotValue(slot, slotValues) }] : [];
+    return list ? [{ name: slot.name, list, value: getSlotValue(slot, slotValues) }] : [];
   });
-  const openRow = rows.find(row => row.slot.name === openSlotName);
+  const openRow = rows.find(row => row.name === openSlotName);
   const PickerSheet = openRow?.list.picker === 'clock' ? ClockSheet : ChoiceSheet;
 
-  function selectValue(slot: Slot, value: SlotValue) {
-    // The latest name in a list becomes the traveller's own; see addOwnNames.
-    if (!namesOtherPerson(line, slot)) {
-      const listValues = addRecentValue(recentValues[slot.listId] ?? [], value);
-      updateSettings({ recentSlotValues: { ...recentValues, [slot.listId]: listValues } });
-    }
-    onChange({ ...slotValues, [slot.name]: value });
+  function selectValue(name: string, list: SlotList, value: SlotValue) {
+    const listValues = addRecentValue(recentValues[list.id] ?? [], value);
+    updateSettings({ recentSlotValues: { ...recentValues, [list.id]: listValues } });
+    onChange({ ...slotValues, [name]: value });
     setOpenSlotName(null);
   }
 
   return (
     <>
       <RowGroup>
-        {rows.map(({ slot: { name }, list, value }) => (
+        {rows.map(({ name, list, value }) => (
           <SlotRow
             key={name}
             list={list}
@@ -56,7 +52,7 @@ export function SlotPickers({ line, slotLists, slotValues, onChange }: SlotPicke
           list={openRow.list}
           value={openRow.value}
           recentValues={recentValues[openRow.list.id] ?? []}
-          onSelect={value => selectValue(openRow.slot, value)}
+          onSelect={value => selectValue(openRow.name, openRow.list, value)}
           onClose={() => setOpenSlotName(null)}
         />
       )}

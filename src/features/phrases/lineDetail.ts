@@ -7,7 +7,6 @@ import type {
   SlotList,
   SlotValues,
 } from '../../domain/models';
-import { addOwnNames, type RecentSlotValues } from '../../domain/ownNames';
 import {
   isGendered,
   type LineContext,
@@ -47,17 +46,12 @@ export function createLineDetail(
   detail: PhraseDetail,
   reference: LineReference,
   context: LineContext & { pack: InstalledPack; countryCode: string | null },
-  recentValues: RecentSlotValues = {},
 ): LineDetail | null {
   const { source, question } = findSource(detail, reference);
   if (!source) return null;
 
   const { slotValues: requestedValues = {} } = reference;
-  const slotValues = keepListedValues(
-    source,
-    addOwnNames(source, requestedValues, recentValues),
-    context.slotLists,
-  );
+  const slotValues = keepListedValues(source, requestedValues, context.slotLists);
   const line = resolveLine(source, slotValues, context);
   if (!line) return null;
 

@@ -1,7 +1,6 @@
 import { getCountryName, holdsInCountry } from '../../domain/countries';
 import { getFavouriteKey } from '../../domain/favourites';
 import type { Favourite, Phrase, Scenario, SlotValues, Venue } from '../../domain/models';
-import { addOwnNames, type RecentSlotValues } from '../../domain/ownNames';
 import { type CardEntry, matchesRestriction } from '../../domain/people';
 import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
 import { formatList } from '../../utils/format';
@@ -32,11 +31,14 @@ interface Traveller {
   favourites: Favourite[];
   foodEntries: CardEntry[];
   hasCards: boolean;
-  recentValues?: RecentSlotValues;
 }
 
 // One shared object keeps the memoised rows from rendering again.
 const DEFAULT_VALUES: SlotValues = {};
+
+function createRows(phrases: Phrase[]): PhraseSection['rows'] {
+  return phrases.map(phrase => ({ phrase, slotValues: DEFAULT_VALUES }));
+}
 
 function splitSection({ title, rows }: PhraseSection): PhraseSection[] {
   const partCount = Math.max(1, Math.ceil(rows.length / MAX_SECTION_ROW_COUNT));
@@ -62,13 +64,8 @@ function listLeadingPhrases(
 
 export function createPhraseSections(
   collection: PhraseCollection,
-  { countryCode, favourites, foodEntries, hasCards, recentValues = {} }: Traveller,
+  { countryCode, favourites, foodEntries, hasCards }: Traveller,
 ): PhraseSection[] {
-  const createRows = (phrases: Phrase[]) =>
-    phrases.map(phrase => ({
-      phrase,
-      slotValues: addOwnNames(phrase, DEFAULT_VALUES, recentValues),
-    }));
   const { scenario, venue, venuePhrases, dietaryPhrases } = collection;
   const scenarioPhrases = collection.scenarioPhrases.filter(phrase =>
     holdsInCountry(phrase, venue?.countryCode ?? countryCode),

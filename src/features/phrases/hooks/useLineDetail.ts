@@ -6,7 +6,6 @@ import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useContentCountryCode } from '../../../runtime/useCountryCode';
 import { useInstalledPack } from '../../../runtime/useInstalledPacks';
 import { useLineContext } from '../../../runtime/useLineContext';
-import { useSetting } from '../../../runtime/useSettings';
 import { createLineDetail, type LineDetail } from '../lineDetail';
 
 /** The data is null when no installed pack has the line. */
@@ -20,14 +19,13 @@ export function useLineDetail(reference: LineReference): LoadState<LineDetail | 
   const context = useLineContext(languageCode, Boolean(data?.phrase.slots ?? answerPath));
   const pack = useInstalledPack(languageCode);
   const countryCode = useContentCountryCode(languageCode);
-  const recentValues = useSetting('recentSlotValues');
   const { isError, refetch } = context.isError ? context : phraseQuery;
   return {
     data:
       data &&
       context.data &&
       pack &&
-      createLineDetail(data, reference, { ...context.data, pack, countryCode }, recentValues),
+      createLineDetail(data, reference, { ...context.data, pack, countryCode }),
     isError,
     refetch,
   };

@@ -11,7 +11,6 @@ export function usePhraseSections(collection: PhraseCollection | null | undefine
   const countryCode = useContentCountryCode(collection?.scenario.languageCode);
   const people = useSetting('people');
   const address = useSetting('stayAddress');
-  const recentValues = useSetting('recentSlotValues');
   const { data } = useFavourites();
 
   return useMemo(() => {
@@ -30,8 +29,7 @@ export function usePhraseSections(collection: PhraseCollection | null | undefine
         .filter(({ relation }) => relation === 'self')
         .flatMap(person => listEntries(person, 'food')),
       hasCards: cards.length > 0,
-      recentValues,
     });
     return { sections, notes: listNotes(collection, countryCode), cards, starredKeys };
-  }, [collection, countryCode, people, address, recentValues, data]);
+  }, [collection, countryCode, people, address, data]);
 }

@@ -65,7 +65,7 @@ function DetailContent({
         <PhraseCard detail={detail} onShow={onShow} />
         {source.slots && (
           <SlotPickers
-            line={source}
+            slots={source.slots}
             slotLists={slotLists}
             slotValues={slotValues}
             onChange={onChangeValues}
