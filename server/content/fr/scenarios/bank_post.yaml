@@ -287,7 +287,7 @@ sections:
       intent: buy_stamps
       target: '{stamps} pour l’étranger, s’il vous plaît. C’est pour des cartes postales.'
       pronunciation: '{stamps} poor lay-trahn-zhay, seel voo pleh, seh poor day kahrt pos-tahl'
-      english: '{stamps} for abroad, please. It’s for postcards.'
+      english: '{stamps} for postcards going abroad, please.'
       slots: {stamps: stamps}
       responses:
         - target: Pour quel pays ?

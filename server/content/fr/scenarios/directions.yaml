@@ -141,9 +141,9 @@ sections:
               pronunciation: zhuh vyan {country}
               english: I’m {country}.
               slots: {country: from_country}
-            - target: Voici l’adresse que je cherche.
-              pronunciation: vwah-see lah-drehs kuh zhuh shehrsh
-              english: Here’s the address I’m looking for.
+            - target: Voici mon passeport.
+              pronunciation: vwah-see mohn pahs-por
+              english: Here’s my passport.
         - target: Il n’y en a pas dans cette ville.
           pronunciation: eel nyahn nah pah dahn seht veel
           meaning: There isn’t one in this town.

@@ -625,9 +625,10 @@ sections:
               pronunciation: eel ah {age}
               english: He’s {age}.
               slots: {age: child_age=6}
-            - target: Voici une photo.
-              pronunciation: vwah-see ewn foh-toh
-              english: Here’s a photo.
+            - target: Il a {age}. Voici une photo.
+              pronunciation: eel ah {age}, vwah-see ewn foh-toh
+              english: He’s {age}. Here’s a photo.
+              slots: {age: child_age=6}
         - target: Restez ici, je donne l’alerte.
           pronunciation: rehs-tay ee-see, zhuh don lah-lehrt
           meaning: Stay here, I’ll raise the alarm.
@@ -645,9 +646,10 @@ sections:
               pronunciation: ehl ah {age}
               english: She’s {age}.
               slots: {age: child_age=6}
-            - target: Voici une photo.
-              pronunciation: vwah-see ewn foh-toh
-              english: Here’s a photo.
+            - target: Elle a {age}. Voici une photo.
+              pronunciation: ehl ah {age}, vwah-see ewn foh-toh
+              english: She’s {age}. Here’s a photo.
+              slots: {age: child_age=6}
         - target: On va faire une annonce tout de suite.
           pronunciation: ohn vah fehr ewn ah-nohns toot sweet
           meaning: We’ll make an announcement right away.

@@ -117,9 +117,9 @@ sections:
           pronunciation: voo zeht
           meaning: And your name is?
           answers:
-            - target: '{name}.'
-              pronunciation: '{name}'
-              english: '{name}.'
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
               slots: {name: surname}
             - target: Voici ma carte.
               pronunciation: vwah-see mah kahrt

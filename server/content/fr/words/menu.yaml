@@ -1898,21 +1898,25 @@ Cooking terms:
     pronunciation: bluh
     english: very rare
     description: Meat seared outside and raw inside.
+    usualIngredients: [meat]
   saignant:
     target: saignant
     pronunciation: seh-nyahn
     english: rare
     description: Meat that is red inside.
+    usualIngredients: [meat]
   a_point:
     target: à point
     pronunciation: ah pwan
     english: medium
     description: Meat that is still pink inside, often rarer than in Britain.
+    usualIngredients: [meat]
   bien_cuit:
     target: bien cuit
     pronunciation: byan kwee
     english: well done
     description: Meat cooked right through.
+    usualIngredients: [meat]
   cru:
     target: cru
     pronunciation: krew
