@@ -168,7 +168,7 @@ sections:
         - target: Waar staat u nu?
           meaning: Where are you now?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Dat weet ik niet.

@@ -234,7 +234,7 @@ sections:
             - target: Op de snelweg naar {city}.
               english: On the motorway to {city}.
               slots: {city: town}
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
         - target: Wacht op een veilige plek, achter de vangrail.

@@ -47,7 +47,7 @@ sections:
             - target: We zijn op {address}.
               english: We’re at {address}.
               slots: {address: address}
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Dat weet ik niet.
@@ -77,7 +77,7 @@ sections:
           meaning: I’ll read out the street name.
         - target: Ik weet het niet.
           meaning: I don’t know.
-        - target: Bij {place}.
+        - target: Vlak bij {place}.
           meaning: Near {place}.
           slots: {place: place}
     police-fire-ambulance:
@@ -594,7 +594,7 @@ sections:
         - target: Waar heeft u uw kind voor het laatst gezien?
           meaning: Where did you last see your child?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Hier.
@@ -648,7 +648,7 @@ sections:
         - target: Waar is het gebeurd?
           meaning: Where did it happen?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Dat weet ik niet.
@@ -695,7 +695,7 @@ sections:
         - target: Waar bent u het laatst geweest?
           meaning: Where was the last place you went?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Dat weet ik niet.

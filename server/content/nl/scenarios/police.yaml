@@ -54,7 +54,7 @@ sections:
         - target: Waar stond de auto?
           meaning: Where was the car parked?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Ik wijs het aan op de kaart.
@@ -178,7 +178,7 @@ sections:
           meaning: I’ll note that down.
     state-incident-place:
       intent: state_incident_place
-      target: Het is bij {place} gebeurd.
+      target: Het is vlak bij {place} gebeurd.
       english: It happened near {place}.
       slots: {place: place}
       responses:

@@ -41,7 +41,7 @@ sections:
         - target: Waar staat u?
           meaning: Where are you?
           answers:
-            - target: Bij {place}.
+            - target: Vlak bij {place}.
               english: Near {place}.
               slots: {place: place}
             - target: Op {address}.
