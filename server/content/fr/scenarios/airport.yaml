@@ -56,16 +56,16 @@ sections:
       pronunciation: voo poo-vay an-pree-may mah kahrt dahn-bahr-kuh-mahn
       english: Could you print my boarding pass?
       responses:
-        - target: Oui, votre passeport ?
-          pronunciation: wee, votr pahs-por
-          meaning: Yes, your passport?
+        - target: Oui, je peux voir votre passeport ?
+          pronunciation: wee, zhuh puh vwahr votr pahs-por
+          meaning: Yes, may I see your passport?
           answers:
             - target: Le voici.
               pronunciation: luh vwah-see
               english: Here it is.
             - target: Un instant, je le cherche.
               pronunciation: an nan-stahn, zhuh luh shehrsh
-              english: One moment, I’m looking for it.
+              english: One moment, I’ll find it.
         - target: C’est payant au comptoir.
           pronunciation: seh pay-yahn oh kohn-twahr
           meaning: There’s a charge at the desk.
@@ -78,8 +78,8 @@ sections:
         - target: Oui, je lui mets une étiquette.
           pronunciation: wee, zhuh lwee meh ewn ay-tee-keht
           meaning: Yes, I’ll tag it.
-        - target: Non, déposez-la au hors format.
-          pronunciation: nohn, day-poh-zay lah oh or for-mah
+        - target: Non, déposez-la aux bagages hors format.
+          pronunciation: nohn, day-poh-zay lah oh bah-gahzh or for-mah
           meaning: No, leave it at oversize baggage.
     wheelchair:
       intent: state_special_assistance
@@ -96,7 +96,7 @@ sections:
     tax-refund:
       target: Où est-ce que je fais la détaxe ?
       pronunciation: oo ehs kuh zhuh feh lah day-tahks
-      english: Where do I do the tax refund?
+      english: Where do I claim my tax refund?
       responses:
         - target: Aux bornes, avant d’enregistrer.
           pronunciation: oh born, ah-vahn dahn-ruh-zhees-tray
@@ -112,9 +112,9 @@ sections:
       english: I have {bags} to check in.
       slots: {bags: bags}
       responses:
-        - target: Posez tout sur le tapis.
-          pronunciation: poh-zay too sewr luh tah-pee
-          meaning: Put everything on the belt.
+        - target: Sur le tapis, s’il vous plaît.
+          pronunciation: sewr luh tah-pee, seel voo pleh
+          meaning: On the belt, please.
         - target: Ce n’est pas compris dans votre billet.
           pronunciation: suh neh pah kohn-pree dahn votr bee-yeh
           meaning: That isn’t included in your ticket.
@@ -229,9 +229,16 @@ sections:
       pronunciation: suh sohn day may-dee-kah-mahn, zhay lor-doh-nahns
       english: These are medicines. I have the prescription.
       responses:
-        - target: Montrez-la-moi.
-          pronunciation: mohn-tray lah mwah
-          meaning: Show it to me.
+        - target: Je peux la voir ?
+          pronunciation: zhuh puh lah vwahr
+          meaning: May I see it?
+          answers:
+            - target: Oui, la voici.
+              pronunciation: wee, lah vwah-see
+              english: Yes, here it is.
+            - target: Un instant, je la cherche.
+              pronunciation: an nan-stahn, zhuh lah shehrsh
+              english: One moment, I’ll find it.
         - target: On va juste les tester.
           pronunciation: ohn vah zhewst lay tehs-tay
           meaning: We’ll just test them.
@@ -275,9 +282,9 @@ sections:
       pronunciation: kehl eh luh moh-teef duh votr say-zhoor
       english: What’s the purpose of your visit?
       responses:
-        - target: Des vacances, pour {duration}.
-          pronunciation: day vah-kahns, poor {duration}
-          meaning: A holiday, for {duration}.
+        - target: Je suis en vacances pour {duration}.
+          pronunciation: zhuh swee zahn vah-kahns poor {duration}
+          meaning: I’m on holiday for {duration}.
           slots: {duration: duration=one_week}
         - target: Je viens pour le travail.
           pronunciation: zhuh vyan poor luh trah-vahy
@@ -338,8 +345,8 @@ sections:
             - target: Juste pour aujourd’hui.
               pronunciation: zhewst poor oh-zhoor-dwee
               english: Just for today.
-        - target: C’est bon, bon séjour.
-          pronunciation: seh bohn, bohn say-zhoor
+        - target: Très bien, bon séjour.
+          pronunciation: treh byan, bohn say-zhoor
           meaning: That’s fine, enjoy your stay.
     ask-border-biometrics:
       intent: ask_border_biometrics
@@ -403,7 +410,7 @@ sections:
       intent: ask_gate
       target: Mon vol part de quelle porte ?
       pronunciation: mohn vol pahr duh kehl port
-      english: Which gate is my flight?
+      english: Which gate does my flight leave from?
       responses:
         - target: Porte vingt-deux.
           pronunciation: port vant-duh
@@ -425,9 +432,9 @@ sections:
           pronunciation: voo zah-ree-vay doo
           meaning: Where have you come from?
           answers:
-            - target: De ce vol, regardez.
-              pronunciation: duh suh vol, ruh-gahr-day
-              english: From this flight. Have a look.
+            - target: J’étais sur ce vol, regardez.
+              pronunciation: zhay-teh sewr suh vol, ruh-gahr-day
+              english: I was on this flight. Have a look.
             - target: J’arrive {country}.
               pronunciation: zhah-reev {country}
               english: I’ve come {country}.
@@ -541,7 +548,7 @@ sections:
       intent: report_flight_cancelled
       target: Mon vol est annulé, quand part le prochain ?
       pronunciation: mohn vol eh tah-new-lay, kahn pahr luh proh-shan
-      english: My flight is cancelled. When is the next?
+      english: My flight is cancelled. When is the next one?
       responses:
         - target: Ce soir, je vous mets dessus.
           pronunciation: suh swahr, zhuh voo meh duh-sew
@@ -577,8 +584,8 @@ sections:
       pronunciation: mah vah-leez neh pah zah-ree-vay
       english: My suitcase hasn’t arrived.
       responses:
-        - target: Vous avez le reçu bagage ?
-          pronunciation: voo zah-vay luh ruh-sew bah-gahzh
+        - target: Vous avez le reçu du bagage ?
+          pronunciation: voo zah-vay luh ruh-sew dew bah-gahzh
           meaning: Do you have the baggage receipt?
           answers:
             - target: Oui, tenez.
@@ -619,9 +626,9 @@ sections:
       pronunciation: zhay oo-blee-yay kehl-kuh shohz dahn lah-vyohn
       english: I left something on the plane.
       responses:
-        - target: À quel siège ?
-          pronunciation: ah kehl syehzh
-          meaning: At which seat?
+        - target: Quel était votre numéro de siège ?
+          pronunciation: kehl ay-teh votr new-may-roh duh syehzh
+          meaning: What was your seat number?
           answers:
             - target: C’est sur ma carte d’embarquement.
               pronunciation: seh sewr mah kahrt dahn-bahr-kuh-mahn

@@ -51,7 +51,7 @@ sections:
     remake:
       target: L’enlever ne suffit pas, il faut refaire l’assiette.
       pronunciation: lahnl-vay nuh sew-fee pah, eel foh ruh-fehr lah-syeht
-      english: Taking it off isn’t enough. The plate must be made again.
+      english: Taking it off isn’t enough. The dish must be made again from scratch.
       responses:
         - target: On refait tout, à part.
           pronunciation: ohn ruh-feh too, ah pahr
@@ -172,7 +172,7 @@ sections:
       responses:
         - target: Oui, je vous les montre sur la carte.
           pronunciation: wee, zhuh voo lay mohntr sewr lah kahrt
-          meaning: Yes, I’ll show you them on the menu.
+          meaning: Yes, I’ll point them out on the menu.
         - target: Vous mangez du poisson ?
           pronunciation: voo mahn-zhay dew pwah-sohn
           meaning: Do you eat fish?
@@ -259,7 +259,7 @@ sections:
       responses:
         - target: Je vous montre les plats qui n’en contiennent pas.
           pronunciation: zhuh voo mohntr lay plah kee nahn kohn-tyehn pah
-          meaning: I’ll show you the dishes without it.
+          meaning: I’ll show you the dishes that don’t contain any.
         - target: C’est une allergie ?
           pronunciation: seh tewn ah-lehr-zhee
           meaning: Is it an allergy?
@@ -370,11 +370,11 @@ sections:
       responses:
         - target: Aucune arachide n’entre dans notre cuisine.
           pronunciation: oh-kewn ah-rah-sheed nahntr dahn notr kwee-zeen
-          meaning: No peanut comes into our kitchen.
+          meaning: We never have peanuts in our kitchen.
           suitability: unknown
         - target: On utilise de l’arachide en cuisine.
           pronunciation: ohn new-tee-leez duh lah-rah-sheed ahn kwee-zeen
-          meaning: We use peanut in the kitchen.
+          meaning: We use peanuts in the kitchen.
           suitability: unsuitable
         - target: Je dois regarder l’étiquette de l’huile.
           pronunciation: zhuh dwah ruh-gahr-day lay-tee-keht duh lweel
@@ -584,8 +584,8 @@ sections:
           suitability: unknown
     sesame-bread:
       dietaryRestriction: sesame
-      target: Le pain peut-il contenir du sésame, même en traces ?
-      pronunciation: luh pan puh teel kohnt-neer dew say-zahm, mehm ahn trahs
+      target: Le pain peut-il contenir du sésame, même des traces ?
+      pronunciation: luh pan puh-teel kohn-tuh-neer dew say-zahm, mehm day trahs
       english: Could the bread contain sesame, even traces?
       responses:
         - target: Il est garanti sans sésame.
@@ -706,7 +706,7 @@ sections:
           suitability: unknown
         - target: Tous les légumes sont déjà au beurre.
           pronunciation: too lay lay-gewm sohn day-zhah oh buhr
-          meaning: All the vegetables are already buttered.
+          meaning: All the vegetables are already cooked in butter.
           suitability: unsuitable
         - target: Je vais lui demander.
           pronunciation: zhuh veh lwee duh-mahn-day

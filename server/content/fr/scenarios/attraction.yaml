@@ -22,9 +22,9 @@ sections:
       english: '{adults} and {children}, please.'
       slots: {adults: adults, children: children}
       responses:
-        - target: Le plus jeune a quel âge ?
-          pronunciation: luh plew zhuhn ah kehl ahzh
-          meaning: How old is the youngest?
+        - target: Vous pouvez me préciser l’âge, pour le tarif enfant ?
+          pronunciation: voo poo-vay muh pray-see-zay lahzh, poor luh tah-reef ahn-fahn
+          meaning: Could you tell me the age, for the child rate?
           answers:
             - target: '{age}.'
               pronunciation: '{age}'
@@ -78,13 +78,13 @@ sections:
           pronunciation: ah kehl nohn
           meaning: Under what name?
           answers:
-            - target: '{name}.'
-              pronunciation: '{name}'
-              english: '{name}.'
+            - target: Au nom de {name}.
+              pronunciation: oh nohn duh {name}
+              english: Under the name {name}.
               slots: {name: surname}
-            - target: Voici la confirmation.
-              pronunciation: vwah-see lah kohn-feer-mah-syohn
-              english: Here’s the confirmation.
+            - target: Le nom est sur cette confirmation.
+              pronunciation: luh nohn eh sewr seht kohn-feer-mah-syohn
+              english: The name is on this confirmation.
         - target: Pas besoin, le code sur le téléphone suffit.
           pronunciation: pah buh-zwan, luh kod sewr luh tay-lay-fon sew-fee
           meaning: No need. The code on your phone is enough.
@@ -120,7 +120,7 @@ sections:
       responses:
         - target: Il y a une consigne ?
           pronunciation: eel yah ewn kohn-seeny
-          meaning: Is there somewhere to leave it?
+          meaning: Is there a cloakroom?
         - target: Celui-ci, ça va ?
           pronunciation: suh-lwee see, sah vah
           meaning: Is this one all right?
@@ -136,7 +136,7 @@ sections:
           meaning: Here they are, thanks.
         - target: Un instant, je les cherche.
           pronunciation: an nan-stahn, zhuh lay shehrsh
-          meaning: One moment, I’m looking for them.
+          meaning: One moment, I’ll find them.
     ask-show-start:
       intent: ask_show_start
       target: Ça commence à quelle heure ?
@@ -201,11 +201,11 @@ sections:
       intent: ask_height_limit
       target: Il y a une taille ou un âge minimum ?
       pronunciation: eel yah ewn tahy oo an nahzh mee-nee-mom
-      english: Is there a height or age limit?
+      english: Is there a minimum height or age?
       responses:
-        - target: Il faut mesurer un mètre dix.
-          pronunciation: eel foh muh-zew-ray an mehtr dees
-          meaning: You must be one metre ten tall.
+        - target: Il faut mesurer au moins un mètre dix.
+          pronunciation: eel foh muh-zew-ray oh mwan an mehtr dees
+          meaning: You must be at least one metre ten tall.
         - target: Non, mais les enfants doivent être accompagnés.
           pronunciation: nohn, meh lay zahn-fahn dwahv ehtr ah-kohn-pah-nyay
           meaning: No, but children must be accompanied.
@@ -237,7 +237,7 @@ sections:
       intent: ask_hearing_loop
       target: Il y a une boucle magnétique pour les appareils auditifs ?
       pronunciation: eel yah ewn bookl mah-nyay-teek poor lay zah-pah-rehy oh-dee-teef
-      english: Is there a hearing loop?
+      english: Is there a loop for hearing aids?
       responses:
         - target: Oui, dans toute la salle.
           pronunciation: wee, dahn toot lah sahl
@@ -310,7 +310,7 @@ sections:
       intent: ask_bath_rules
       target: Il faut porter un maillot de bain ici ?
       pronunciation: eel foh por-tay an mah-yoh duh ban ee-see
-      english: Do I wear a swimsuit in here?
+      english: Do I have to wear a swimsuit here?
       responses:
         - target: Oui, le maillot est obligatoire.
           pronunciation: wee, luh mah-yoh eh toh-blee-gah-twahr
@@ -320,4 +320,4 @@ sections:
           meaning: Yes, but swimming shorts aren’t allowed.
         - target: Non, ici c’est sans maillot.
           pronunciation: nohn, ee-see seh sahn mah-yoh
-          meaning: No, it’s no swimsuits in here.
+          meaning: No, swimsuits aren’t worn here.

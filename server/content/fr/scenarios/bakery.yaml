@@ -21,7 +21,7 @@ sections:
       responses:
         - target: C’est à moi, bonjour.
           pronunciation: seh tah mwah, bohn-zhoor
-          meaning: It’s me, hello.
+          meaning: I am. Hello.
         - target: Madame était avant moi.
           pronunciation: mah-dahm ay-teh ah-vahn mwah
           meaning: This lady was before me.
@@ -88,14 +88,14 @@ sections:
       speakerRole: staff
       target: Bien cuite ou pas trop ?
       pronunciation: byan kweet oo pah troh
-      english: Well baked or paler?
+      english: Well baked or lightly baked?
       responses:
         - target: Bien cuite, s’il vous plaît.
           pronunciation: byan kweet, seel voo pleh
           meaning: Well baked, please.
-        - target: Pas trop cuite.
-          pronunciation: pah troh kweet
-          meaning: On the pale side.
+        - target: Pas trop cuite, s’il vous plaît.
+          pronunciation: pah troh kweet, seel voo pleh
+          meaning: Lightly baked, please.
     half:
       target: Je peux avoir une demi-baguette ?
       pronunciation: zhuh puh ah-vwahr ewn duh-mee bah-geht
@@ -117,12 +117,12 @@ sections:
           pronunciation: ahn-tyay oo lah mwah-tyay
           meaning: Whole or half?
           answers:
-            - target: Entier.
-              pronunciation: ahn-tyay
-              english: Whole.
-            - target: La moitié.
-              pronunciation: lah mwah-tyay
-              english: Half.
+            - target: Entier, s’il vous plaît.
+              pronunciation: ahn-tyay, seel voo pleh
+              english: Whole, please.
+            - target: La moitié, s’il vous plaît.
+              pronunciation: lah mwah-tyay, seel voo pleh
+              english: Half, please.
         - target: C’est au poids, celui-là.
           pronunciation: seh toh pwah, suh-lwee lah
           meaning: That one is sold by weight.
@@ -132,16 +132,16 @@ sections:
       pronunciation: voo poo-vay luh trahn-shay
       english: Could you slice it?
       responses:
-        - target: Fin ou épais ?
-          pronunciation: fan oo ay-peh
-          meaning: Thin or thick?
+        - target: En tranches fines ou épaisses ?
+          pronunciation: ahn trahnsh feen oo ay-pehs
+          meaning: Thin or thick slices?
           answers:
-            - target: Fin.
-              pronunciation: fan
-              english: Thin.
-            - target: Épais.
-              pronunciation: ay-peh
-              english: Thick.
+            - target: Fines, s’il vous plaît.
+              pronunciation: feen, seel voo pleh
+              english: Thin, please.
+            - target: Épaisses, s’il vous plaît.
+              pronunciation: ay-pehs, seel voo pleh
+              english: Thick, please.
         - target: Il est encore trop chaud.
           pronunciation: eel eh tahn-kor troh shoh
           meaning: It’s still too warm.
@@ -153,9 +153,9 @@ sections:
         - target: Oui, juste derrière moi.
           pronunciation: wee, zhewst deh-ryehr mwah
           meaning: Yes, just behind me.
-        - target: Il me reste du seigle.
-          pronunciation: eel muh rehst dew sehgl
-          meaning: I have rye left.
+        - target: Non, mais il me reste du pain de seigle.
+          pronunciation: nohn, meh eel muh rehst dew pan duh sehgl
+          meaning: No, but I have some rye bread left.
     keeps:
       target: Quel pain se garde le mieux ?
       pronunciation: kehl pan suh gahrd luh myuh
@@ -164,8 +164,8 @@ sections:
         - target: La miche, quatre ou cinq jours.
           pronunciation: lah meesh, kahtr oo sank zhoor
           meaning: The round loaf, four or five days.
-        - target: Le levain, dans un torchon.
-          pronunciation: luh luh-van, dahn zan tor-shohn
+        - target: Le pain au levain, dans un torchon.
+          pronunciation: luh pan oh luh-van, dahn zan tor-shohn
           meaning: Sourdough, wrapped in a tea towel.
     next-batch:
       answerInput: time
@@ -204,16 +204,16 @@ sections:
       english: '{rolls}, please.'
       slots: {rolls: rolls}
       responses:
-        - target: Farine blanche ou complète ?
-          pronunciation: fah-reen blahnsh oo kohn-pleht
+        - target: À la farine blanche ou complète ?
+          pronunciation: ah lah fah-reen blahnsh oo kohn-pleht
           meaning: White or wholemeal?
           answers:
-            - target: Blanche.
-              pronunciation: blahnsh
-              english: White.
-            - target: Complète.
-              pronunciation: kohn-pleht
-              english: Wholemeal.
+            - target: Blanche, s’il vous plaît.
+              pronunciation: blahnsh, seel voo pleh
+              english: White, please.
+            - target: Complète, s’il vous plaît.
+              pronunciation: kohn-pleht, seel voo pleh
+              english: Wholemeal, please.
         - target: Je n’en ai plus.
           pronunciation: zhuh nahn nay plew
           meaning: I’ve none left.
@@ -261,9 +261,9 @@ sections:
           pronunciation: eel nyah plew kuh day pan oh reh-zan
           meaning: There are only raisin swirls left.
     chouquettes:
-      target: Une dizaine de chouquettes.
-      pronunciation: ewn dee-zehn duh shoo-keht
-      english: About ten sugar puffs.
+      target: Une dizaine de chouquettes, s’il vous plaît.
+      pronunciation: ewn dee-zehn duh shoo-keht, seel voo pleh
+      english: About ten sugar puffs, please.
       responses:
         - target: Ça fait cent grammes.
           pronunciation: sah feh sahn grahm
@@ -292,12 +292,12 @@ sections:
           pronunciation: kah-fay oo shoh-koh-lah
           meaning: Coffee or chocolate?
           answers:
-            - target: Café.
-              pronunciation: kah-fay
-              english: Coffee.
-            - target: Chocolat.
-              pronunciation: shoh-koh-lah
-              english: Chocolate.
+            - target: Au café, s’il vous plaît.
+              pronunciation: oh kah-fay, seel voo pleh
+              english: Coffee, please.
+            - target: Au chocolat, s’il vous plaît.
+              pronunciation: oh shoh-koh-lah, seel voo pleh
+              english: Chocolate, please.
         - target: Je le mets dans une boîte ?
           pronunciation: zhuh luh meh dahn zewn bwaht
           meaning: Shall I put it in a box?
@@ -325,7 +325,7 @@ sections:
               english: No, the one next to it.
         - target: Montrez-moi lequel.
           pronunciation: mohn-tray mwah luh-kehl
-          meaning: Show me which.
+          meaning: Show me which one.
     nuts:
       dietaryRestriction: tree_nuts
       target: Il y a des fruits à coque dedans, même des traces ?
@@ -375,9 +375,9 @@ sections:
               pronunciation: '{count}, seel voo pleh'
               english: '{count}, please.'
               slots: {count: group_size=2}
-        - target: Seulement entière.
-          pronunciation: suhl-mahn ahn-tyehr
-          meaning: Only whole.
+        - target: Non, on ne la vend qu’entière.
+          pronunciation: nohn, ohn nuh lah vahn kahn-tyehr
+          meaning: No, we only sell it whole.
     birthday:
       target: Je voudrais commander un gâteau d’anniversaire.
       pronunciation: zhuh voo-dreh koh-mahn-day an gah-toh dah-nee-vehr-sehr
@@ -391,9 +391,9 @@ sections:
               pronunciation: poor {people}
               english: For {people}.
               slots: {people: people=6}
-            - target: Le plus petit possible.
-              pronunciation: luh plew puh-tee poh-seebl
-              english: The smallest you do.
+            - target: Je ne sais pas encore.
+              pronunciation: zhuh nuh seh pah zahn-kor
+              english: I don’t know yet.
         - target: Il faut deux jours de délai.
           pronunciation: eel foh duh zhoor duh day-leh
           meaning: We need two days’ notice.
@@ -478,12 +478,12 @@ sections:
           pronunciation: loh-rehn oo pwah-roh
           meaning: Bacon or leek?
           answers:
-            - target: Lorraine.
-              pronunciation: loh-rehn
-              english: Bacon.
-            - target: Poireaux.
-              pronunciation: pwah-roh
-              english: Leek.
+            - target: Lorraine, s’il vous plaît.
+              pronunciation: loh-rehn, seel voo pleh
+              english: Bacon, please.
+            - target: Aux poireaux, s’il vous plaît.
+              pronunciation: oh pwah-roh, seel voo pleh
+              english: Leek, please.
         - target: C’est pour manger tout de suite ?
           pronunciation: seh poor mahn-zhay toot sweet
           meaning: Is it to eat straight away?
@@ -550,9 +550,9 @@ sections:
         - target: Ce sera tout, merci.
           pronunciation: suh suh-rah too, mehr-see
           meaning: That’s all, thanks.
-        - target: Une bouteille d’eau.
-          pronunciation: ewn boo-tehy doh
-          meaning: A bottle of water.
+        - target: Une bouteille d’eau, s’il vous plaît.
+          pronunciation: ewn boo-tehy doh, seel voo pleh
+          meaning: A bottle of water, please.
     exact-change:
       speakerRole: staff
       target: Vous avez l’appoint ?

@@ -80,9 +80,9 @@ sections:
         - target: Oui, une commission fixe.
           pronunciation: wee, ewn koh-mee-syohn feeks
           meaning: Yes, a fixed commission.
-        - target: Pas chez nous, mais peut-être à votre banque.
-          pronunciation: pah shay noo, meh puh-tehtr ah votr bahnk
-          meaning: Not with us, but maybe with your bank.
+        - target: Pas chez nous, mais votre banque peut en prendre.
+          pronunciation: pah shay noo, meh votr bahnk puh ahn prahndr
+          meaning: Not from us, but your bank may charge one.
     withdraw-cash:
       intent: withdraw_cash
       target: Je voudrais retirer de l’argent.
@@ -94,7 +94,7 @@ sections:
           meaning: Use the cash machine outside.
         - target: Au guichet, c’est réservé à nos clients.
           pronunciation: oh gee-sheh, seh ray-zehr-vay ah noh klee-yahn
-          meaning: At the counter, it’s for our customers only.
+          meaning: Counter withdrawals are for our customers only.
     which-notes:
       speakerRole: staff
       target: Vous voulez quels billets ?
@@ -175,8 +175,8 @@ sections:
             - target: À l’instant.
               pronunciation: ah lan-stahn
               english: Just now.
-        - target: Il faut faire une réclamation à votre banque.
-          pronunciation: eel foh fehr ewn ray-klah-mah-syohn ah votr bahnk
+        - target: Il faut faire une réclamation auprès de votre banque.
+          pronunciation: eel foh fehr ewn ray-klah-mah-syohn oh-preh duh votr bahnk
           meaning: You need to make a claim with your bank.
     report-card-declined:
       intent: report_card_declined
@@ -285,9 +285,9 @@ sections:
           meaning: It’s closed in the afternoon.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} pour l’étranger, s’il vous plaît. C’est pour des cartes postales.'
-      pronunciation: '{stamps} poor lay-trahn-zhay, seel voo pleh, seh poor day kahrt pos-tahl'
-      english: '{stamps} for postcards going abroad, please.'
+      target: '{stamps} pour envoyer des cartes postales à l’étranger, s’il vous plaît.'
+      pronunciation: '{stamps} poor ahn-vwah-yay day kahrt pos-tahl ah lay-trahn-zhay, seel voo pleh'
+      english: '{stamps} for sending postcards abroad, please.'
       slots: {stamps: stamps}
       responses:
         - target: Pour quel pays ?
@@ -298,9 +298,9 @@ sections:
               pronunciation: seh poor an nahn-vwah {country}
               english: It’s going {country}.
               slots: {country: to_country}
-            - target: Plusieurs pays.
-              pronunciation: plew-zyuhr pay-ee
-              english: Several countries.
+            - target: Ça dépend, quels sont les tarifs ?
+              pronunciation: sah day-pahn, kehl sohn lay tah-reef
+              english: It depends. What are the rates?
         - target: Voilà, la boîte aux lettres est dehors.
           pronunciation: vwah-lah, lah bwaht oh lehtr eh duh-or
           meaning: There you are. The postbox is outside.
@@ -335,12 +335,12 @@ sections:
       pronunciation: ahn nahn-vwah nor-mahl oo ahn nehks-prehs
       english: Standard or express?
       responses:
-        - target: Le moins cher.
-          pronunciation: luh mwan shehr
-          meaning: The cheapest.
-        - target: Le plus rapide.
-          pronunciation: luh plew rah-peed
-          meaning: The quickest.
+        - target: Le moins cher, s’il vous plaît.
+          pronunciation: luh mwan shehr, seel voo pleh
+          meaning: Whichever is cheaper, please.
+        - target: Le plus rapide, s’il vous plaît.
+          pronunciation: luh plew rah-peed, seel voo pleh
+          meaning: Whichever is quicker, please.
     buy-box:
       target: Vous vendez des cartons pour les colis ?
       pronunciation: voo vahn-day day kahr-tohn poor lay koh-lee

@@ -24,7 +24,7 @@ sections:
           meaning: Yes, right at the back.
         - target: Seulement debout.
           pronunciation: suhl-mahn duh-boo
-          meaning: Standing only.
+          meaning: Standing room only.
     id:
       speakerRole: staff
       target: Vous avez une pièce d’identité ?
@@ -103,17 +103,17 @@ sections:
       responses:
         - target: Blonde, blanche ou ambrée ?
           pronunciation: blohnd, blahnsh oo ahn-bray
-          meaning: Lager, wheat or amber?
+          meaning: Lager, wheat beer or amber ale?
           answers:
-            - target: Blonde.
-              pronunciation: blohnd
-              english: Lager.
-            - target: Blanche.
-              pronunciation: blahnsh
-              english: Wheat.
-            - target: Ambrée.
-              pronunciation: ahn-bray
-              english: Amber.
+            - target: Une blonde, s’il vous plaît.
+              pronunciation: ewn blohnd, seel voo pleh
+              english: Lager, please.
+            - target: Une blanche, s’il vous plaît.
+              pronunciation: ewn blahnsh, seel voo pleh
+              english: Wheat beer, please.
+            - target: Une ambrée, s’il vous plaît.
+              pronunciation: ewn ahn-bray, seel voo pleh
+              english: Amber ale, please.
         - target: Je change le fût, deux minutes.
           pronunciation: zhuh shahnzh luh few, duh mee-newt
           meaning: I’m changing the keg, two minutes.
@@ -194,9 +194,9 @@ sections:
           pronunciation: preh-syohn oo boo-tehy
           meaning: Draught or bottled?
           answers:
-            - target: Pression.
-              pronunciation: preh-syohn
-              english: Draught.
+            - target: Pression, s’il vous plaît.
+              pronunciation: preh-syohn, seel voo pleh
+              english: Draught, please.
             - target: En bouteille.
               pronunciation: ahn boo-tehy
               english: Bottled.
@@ -213,12 +213,12 @@ sections:
           pronunciation: vant-sank oo trahnt-trwah sahn-tee-leetr
           meaning: Twenty-five or thirty-three centilitres?
           answers:
-            - target: Une vingt-cinq.
-              pronunciation: ewn vant-sank
-              english: A twenty-five.
-            - target: Une trente-trois.
-              pronunciation: ewn trahnt-trwah
-              english: A thirty-three.
+            - target: Vingt-cinq, s’il vous plaît.
+              pronunciation: vant-sank, seel voo pleh
+              english: Twenty-five, please.
+            - target: Trente-trois, s’il vous plaît.
+              pronunciation: trahnt-trwah, seel voo pleh
+              english: Thirty-three, please.
         - target: S’il vous plaît !
           pronunciation: seel voo pleh
           meaning: There you are!
@@ -256,9 +256,9 @@ sections:
           meaning: I’ll give you a taste.
     white:
       intent: order_white_wine
-      target: Un verre de blanc bien sec.
-      pronunciation: an vehr duh blahn byan sehk
-      english: A glass of really dry white.
+      target: Un verre de blanc bien sec, s’il vous plaît.
+      pronunciation: an vehr duh blahn byan sehk, seel voo pleh
+      english: A glass of very dry white wine, please.
       responses:
         - target: Un muscadet, ça vous va ?
           pronunciation: an mews-kah-deh, sah voo vah
@@ -285,12 +285,12 @@ sections:
           pronunciation: lay-zhay oo kor-say
           meaning: Light or full-bodied?
           answers:
-            - target: Léger.
-              pronunciation: lay-zhay
-              english: Light.
-            - target: Corsé.
-              pronunciation: kor-say
-              english: Full-bodied.
+            - target: Plutôt léger.
+              pronunciation: plew-toh lay-zhay
+              english: On the light side.
+            - target: Plutôt corsé.
+              pronunciation: plew-toh kor-say
+              english: On the full-bodied side.
     taste:
       target: Je peux goûter avant ?
       pronunciation: zhuh puh goo-tay ah-vahn
@@ -303,9 +303,9 @@ sections:
           pronunciation: lah boo-tehy neh pah zoo-vehrt
           meaning: The bottle isn’t open.
     rose:
-      target: Une bouteille de rosé bien frais.
-      pronunciation: ewn boo-tehy duh roh-zay byan freh
-      english: A well-chilled bottle of rosé.
+      target: Une bouteille de rosé bien frais, s’il vous plaît.
+      pronunciation: ewn boo-tehy duh roh-zay byan freh, seel voo pleh
+      english: A well-chilled bottle of rosé, please.
       responses:
         - target: Combien de verres ?
           pronunciation: kohn-byan duh vehr
@@ -331,29 +331,29 @@ sections:
           pronunciation: kah-sees, mewr oo pehsh
           meaning: Blackcurrant, blackberry or peach?
           answers:
-            - target: Cassis.
-              pronunciation: kah-sees
-              english: Blackcurrant.
-            - target: Mûre.
-              pronunciation: mewr
-              english: Blackberry.
-            - target: Pêche.
-              pronunciation: pehsh
-              english: Peach.
-        - target: Au vin blanc ou royal ?
-          pronunciation: oh van blahn oo rwah-yahl
+            - target: Cassis, s’il vous plaît.
+              pronunciation: kah-sees, seel voo pleh
+              english: Blackcurrant, please.
+            - target: Mûre, s’il vous plaît.
+              pronunciation: mewr, seel voo pleh
+              english: Blackberry, please.
+            - target: Pêche, s’il vous plaît.
+              pronunciation: pehsh, seel voo pleh
+              english: Peach, please.
+        - target: Au vin blanc ou au champagne ?
+          pronunciation: oh van blahn oo oh shahn-pahny
           meaning: With white wine or champagne?
           answers:
             - target: Au vin blanc.
               pronunciation: oh van blahn
               english: With white wine.
-            - target: Royal.
-              pronunciation: rwah-yahl
+            - target: Au champagne.
+              pronunciation: oh shahn-pahny
               english: With champagne.
     pastis:
       target: Un pastis, avec l’eau à part.
       pronunciation: an pahs-tees, ah-vehk loh ah pahr
-      english: A pastis, with the water separate.
+      english: A pastis, with the water on the side.
       responses:
         - target: Voilà la carafe.
           pronunciation: vwah-lah lah kah-rahf
@@ -377,12 +377,12 @@ sections:
           pronunciation: plew-toh dzheen oo rom
           meaning: Gin or rum?
           answers:
-            - target: Gin.
-              pronunciation: dzheen
-              english: Gin.
-            - target: Rhum.
-              pronunciation: rom
-              english: Rum.
+            - target: Gin, s’il vous plaît.
+              pronunciation: dzheen, seel voo pleh
+              english: Gin, please.
+            - target: Rhum, s’il vous plaît.
+              pronunciation: rom, seel voo pleh
+              english: Rum, please.
         - target: Vous aimez l’amertume ?
           pronunciation: voo zeh-may lah-mehr-tewm
           meaning: Do you like bitter flavours?
@@ -411,9 +411,9 @@ sections:
       pronunciation: ah-vehk oo sahn glah-sohn
       english: With or without ice?
       responses:
-        - target: Avec, et du citron.
-          pronunciation: ah-vehk, ay dew see-trohn
-          meaning: With, and some lemon.
+        - target: Avec des glaçons et du citron, s’il vous plaît.
+          pronunciation: ah-vehk day glah-sohn ay dew see-trohn, seel voo pleh
+          meaning: With ice and lemon, please.
         - target: Sans glaçons, merci.
           pronunciation: sahn glah-sohn, mehr-see
           meaning: No ice, thanks.
@@ -443,9 +443,9 @@ sections:
             - target: Oui, très bien.
               pronunciation: wee, treh byan
               english: Yes, that’s fine.
-            - target: Non, en bouteille.
-              pronunciation: nohn, ahn boo-tehy
-              english: No, bottled.
+            - target: Non, en bouteille, s’il vous plaît.
+              pronunciation: nohn, ahn boo-tehy, seel voo pleh
+              english: No, bottled, please.
     order-without-ice:
       intent: order_without_ice
       target: Sans glaçons, s’il vous plaît.
@@ -463,7 +463,7 @@ sections:
       intent: ask_bar_snacks
       target: Vous avez quelque chose à grignoter ?
       pronunciation: voo zah-vay kehl-kuh shohz ah gree-nyoh-tay
-      english: Have you anything to nibble?
+      english: Have you got any nibbles?
       responses:
         - target: Des olives ou du saucisson.
           pronunciation: day zoh-leev oo dew soh-see-sohn
@@ -480,15 +480,15 @@ sections:
           pronunciation: froh-mahzh, shahr-kew-tree oo meekst
           meaning: Cheese, cold meats or mixed?
           answers:
-            - target: Fromage.
-              pronunciation: froh-mahzh
-              english: Cheese.
-            - target: Charcuterie.
-              pronunciation: shahr-kew-tree
-              english: Cold meats.
-            - target: Mixte.
-              pronunciation: meekst
-              english: Mixed.
+            - target: Fromage, s’il vous plaît.
+              pronunciation: froh-mahzh, seel voo pleh
+              english: Cheese, please.
+            - target: Charcuterie, s’il vous plaît.
+              pronunciation: shahr-kew-tree, seel voo pleh
+              english: Cold meats, please.
+            - target: Mixte, s’il vous plaît.
+              pronunciation: meekst, seel voo pleh
+              english: Mixed, please.
         - target: La petite ou la grande ?
           pronunciation: lah puh-teet oo lah grahnd
           meaning: Small or large?
@@ -660,9 +660,9 @@ sections:
         - target: Faites-moi sentir.
           pronunciation: feht mwah sahn-teer
           meaning: Let me smell it.
-        - target: J’en ouvre une autre.
-          pronunciation: zhahn noovr ewn ohtr
-          meaning: I’ll open another.
+        - target: J’ouvre une autre bouteille.
+          pronunciation: zhoovr ewn ohtr boo-tehy
+          meaning: I’ll open another bottle.
     harassed:
       intent: report_harassment
       target: Cette personne me harcèle, aidez-moi.
@@ -706,15 +706,15 @@ sections:
           pronunciation: ehl eh duh kehl koo-luhr
           meaning: What colour is it?
           answers:
-            - target: Voici une photo.
-              pronunciation: vwah-see ewn foh-toh
-              english: Here’s a photo.
-            - target: Foncée.
-              pronunciation: fohn-say
-              english: Dark.
-            - target: Claire.
-              pronunciation: klehr
-              english: Light.
+            - target: Elle est noire.
+              pronunciation: ehl eh nwahr
+              english: It’s black.
+            - target: Elle est de couleur foncée.
+              pronunciation: ehl eh duh koo-luhr fohn-say
+              english: It’s a dark colour.
+            - target: Elle est de couleur claire.
+              pronunciation: ehl eh duh koo-luhr klehr
+              english: It’s a light colour.
         - target: Regardez au vestiaire.
           pronunciation: ruh-gahr-day oh vehs-tyehr
           meaning: Look in the cloakroom.

@@ -167,7 +167,7 @@ sections:
           meaning: Fine, thanks.
         - target: On fait aller.
           pronunciation: ohn feh ah-lay
-          meaning: Getting by.
+          meaning: Can’t complain.
     say-see-you-soon:
       target: À bientôt !
       pronunciation: ah byan-toh
@@ -231,13 +231,13 @@ sections:
         - target: Pas de souci.
           pronunciation: pah duh soo-see
           meaning: No problem.
-        - target: Sans regret ?
-          pronunciation: sahn ruh-greh
+        - target: Vous êtes sûr ?
+          pronunciation: voo zeht sewr
           meaning: Are you sure?
           answers:
-            - target: Sans regret, merci.
-              pronunciation: sahn ruh-greh, mehr-see
-              english: Quite sure, thanks.
+            - target: Oui, tout à fait, merci.
+              pronunciation: wee, too tah feh, mehr-see
+              english: Yes, quite sure, thanks.
             - target: Bon, d’accord.
               pronunciation: bohn, dah-kor
               english: Oh, all right then.
@@ -410,9 +410,9 @@ sections:
             - target: Oui, c’est mieux.
               pronunciation: wee, seh myuh
               english: Yes, that’s better.
-            - target: Encore plus lentement.
-              pronunciation: ahn-kor plew lahnt-mahn
-              english: Slower still.
+            - target: Encore un peu plus lentement, s’il vous plaît.
+              pronunciation: ahn-kor an puh plew lahnt-mahn, seel voo pleh
+              english: A little slower still, please.
     repeat:
       intent: ask_repeat
       target: Vous pouvez répéter ?
@@ -436,7 +436,7 @@ sections:
       intent: ask_write_down
       target: Vous pouvez l’écrire, s’il vous plaît ?
       pronunciation: voo poo-vay lay-kreer, seel voo pleh
-      english: Please write it down.
+      english: Could you write it down, please?
       responses:
         - target: Vous avez un stylo ?
           pronunciation: voo zah-vay an stee-loh
@@ -457,12 +457,12 @@ sections:
       pronunciation: kehs kuh sah vuh deer
       english: What does that mean?
       responses:
-        - target: Que c’est fermé.
-          pronunciation: kuh seh fehr-may
-          meaning: That it’s closed.
+        - target: Ça veut dire que c’est fermé.
+          pronunciation: sah vuh deer kuh seh fehr-may
+          meaning: It means it’s closed.
         - target: Attendez, je cherche le mot.
           pronunciation: ah-tahn-day, zhuh shehrsh luh moh
-          meaning: Hang on, I’m looking for the word.
+          meaning: Hang on, I’m trying to think of the word.
     practise:
       target: Je préfère essayer en français.
       pronunciation: zhuh pray-fehr ay-say-yay ahn frahn-seh
@@ -483,9 +483,9 @@ sections:
         - target: Oui, c’est clair.
           pronunciation: wee, seh klehr
           meaning: Yes, that’s clear.
-        - target: Pas tout.
-          pronunciation: pah too
-          meaning: Not all of it.
+        - target: Non, pas tout.
+          pronunciation: nohn, pah too
+          meaning: No, not all of it.
     say-not-know:
       intent: say_not_know
       target: Je ne sais pas.
@@ -1165,11 +1165,11 @@ sections:
           pronunciation: voo suh-ray oh kahlm ee-see
           meaning: It’s quiet over here.
     deaf:
-      target: Je suis sourd. Vous pouvez m’écrire ?
-      pronunciation: zhuh swee soor, voo poo-vay may-kreer
+      target: Je suis sourd. Vous pouvez me l’écrire ?
+      pronunciation: zhuh swee soor, voo poo-vay muh lay-kreer
       feminineForm:
-        target: Je suis sourde. Vous pouvez m’écrire ?
-        pronunciation: zhuh swee soord, voo poo-vay may-kreer
+        target: Je suis sourde. Vous pouvez me l’écrire ?
+        pronunciation: zhuh swee soord, voo poo-vay muh lay-kreer
       english: I’m deaf. Could you write it down for me?
       responses:
         - target: Oui, passez-moi votre téléphone.
@@ -1271,7 +1271,7 @@ sections:
     wish-courage:
       target: Bon courage !
       pronunciation: bohn koo-rahzh
-      english: Good luck with your work!
+      english: Hope it goes well!
       responses:
         - target: Merci, c’est gentil.
           pronunciation: mehr-see, seh zhahn-tee

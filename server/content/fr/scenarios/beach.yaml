@@ -19,7 +19,7 @@ sections:
       responses:
         - target: Oui, installez-vous.
           pronunciation: wee, an-stah-lay voo
-          meaning: Yes, settle in.
+          meaning: Yes, make yourselves comfortable.
         - target: Seulement après la barrière.
           pronunciation: suhl-mahn ah-preh lah bah-ryehr
           meaning: Only beyond the fence.
@@ -38,8 +38,8 @@ sections:
             - target: Oui, s’il vous plaît.
               pronunciation: wee, seel voo pleh
               english: Yes, please.
-            - target: Non, plutôt en arrière.
-              pronunciation: nohn, plew-toh ahn nah-ryehr
+            - target: Non, plutôt en retrait.
+              pronunciation: nohn, plew-toh ahn ruh-treh
               english: No, further back.
         - target: Tout est loué aujourd’hui.
           pronunciation: too teh loo-ay oh-zhoor-dwee
@@ -137,13 +137,13 @@ sections:
         - target: Baignade interdite.
           pronunciation: beh-nyahd an-tehr-deet
           meaning: No swimming.
-        - target: Surveillée, mais dangereuse.
-          pronunciation: sewr-vay-yay, meh dahnzh-ruhz
-          meaning: Lifeguarded, but dangerous.
+        - target: Baignade surveillée, mais dangereuse.
+          pronunciation: beh-nyahd sewr-vay-yay, meh dahnzh-ruhz
+          meaning: Swimming is supervised, but dangerous.
     current:
       target: Il y a du courant ici ?
       pronunciation: eel yah dew koo-rahn ee-see
-      english: Are there currents here?
+      english: Is there a current here?
       responses:
         - target: Oui, ça vous éloigne du bord.
           pronunciation: wee, sah voo zay-lwahny dew bor
@@ -240,11 +240,8 @@ sections:
           meaning: Stay on the beach, we’re going in.
     jellyfish:
       countryCodes: [FR, BE, MC]
-      target: Une méduse m’a piqué.
-      pronunciation: ewn may-dewz mah pee-kay
-      feminineForm:
-        target: Une méduse m’a piquée.
-        pronunciation: ewn may-dewz mah pee-kay
+      target: Je me suis fait piquer par une méduse.
+      pronunciation: zhuh muh swee feh pee-kay pahr ewn may-dewz
       english: I’ve been stung by a jellyfish.
       responses:
         - target: Rincez à l’eau de mer, sans frotter.

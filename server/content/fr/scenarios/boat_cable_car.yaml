@@ -12,9 +12,9 @@ sections:
         - target: Aller-retour, s’il vous plaît.
           pronunciation: ah-lay ruh-toor, seel voo pleh
           meaning: Return, please.
-        - target: Aller simple.
-          pronunciation: ah-lay sanpl
-          meaning: Single.
+        - target: Aller simple, s’il vous plaît.
+          pronunciation: ah-lay sanpl, seel voo pleh
+          meaning: Single, please.
     buy-ferry-tickets:
       intent: buy_ferry_tickets
       target: '{tickets} pour le prochain bateau, s’il vous plaît.'
@@ -217,9 +217,9 @@ sections:
       english: '{tickets} to the top, please.'
       slots: {tickets: returns}
       responses:
-        - target: Voilà, gardez bien le ticket pour la descente.
-          pronunciation: vwah-lah, gahr-day byan luh tee-keh poor lah day-sahnt
-          meaning: There you are. Keep the ticket for the way down.
+        - target: Voilà, c’est à garder pour la descente.
+          pronunciation: vwah-lah, seh tah gahr-day poor lah day-sahnt
+          meaning: There you are. You’ll need that for the way down.
         - target: Aujourd’hui, on s’arrête à la station intermédiaire.
           pronunciation: oh-zhoor-dwee, ohn sah-reht ah lah stah-syohn an-tehr-may-dyehr
           meaning: Today we only go to the middle station.

@@ -23,8 +23,8 @@ sections:
         - target: Installez-vous, j’arrive.
           pronunciation: an-stah-lay voo, zhah-reev
           meaning: Take a seat, I’ll be right there.
-        - target: Il ne reste que l’intérieur.
-          pronunciation: eel nuh rehst kuh lan-tay-ryuhr
+        - target: Il ne reste de la place qu’à l’intérieur.
+          pronunciation: eel nuh rehst duh lah plahs kah lan-tay-ryuhr
           meaning: There’s only room inside.
     eat-or-drink:
       speakerRole: staff
@@ -184,22 +184,22 @@ sections:
           pronunciation: leh shoh oo frwah
           meaning: Hot or cold milk?
           answers:
-            - target: Chaud.
-              pronunciation: shoh
-              english: Hot.
-            - target: Froid.
-              pronunciation: frwah
-              english: Cold.
+            - target: Chaud, s’il vous plaît.
+              pronunciation: shoh, seel voo pleh
+              english: Hot, please.
+            - target: Froid, s’il vous plaît.
+              pronunciation: frwah, seel voo pleh
+              english: Cold, please.
         - target: Simple ou double ?
           pronunciation: sanpl oo doobl
           meaning: Single or double?
           answers:
-            - target: Simple.
-              pronunciation: sanpl
-              english: Single.
-            - target: Double.
-              pronunciation: doobl
-              english: Double.
+            - target: Simple, s’il vous plaît.
+              pronunciation: sanpl, seel voo pleh
+              english: Single, please.
+            - target: Double, s’il vous plaît.
+              pronunciation: doobl, seel voo pleh
+              english: Double, please.
     decaf:
       intent: ask_decaf
       target: Vous faites du déca ?
@@ -210,9 +210,9 @@ sections:
           pronunciation: wee, nwahr oo krehm
           meaning: Yes, black or white?
           answers:
-            - target: Noir.
-              pronunciation: nwahr
-              english: Black.
+            - target: Noir, s’il vous plaît.
+              pronunciation: nwahr, seel voo pleh
+              english: Black, please.
             - target: Avec du lait.
               pronunciation: ah-vehk dew leh
               english: With milk.
@@ -235,9 +235,9 @@ sections:
         - target: Oui, avec un supplément.
           pronunciation: wee, ah-vehk an sew-play-mahn
           meaning: Yes, for an extra charge.
-        - target: Que du lait de vache.
-          pronunciation: kuh dew leh duh vahsh
-          meaning: Only cow’s milk.
+        - target: Non, seulement du lait de vache.
+          pronunciation: nohn, suhl-mahn dew leh duh vahsh
+          meaning: No, only cow’s milk.
     iced-coffee:
       intent: ask_iced_coffee
       target: C’est possible d’avoir un café glacé ?
@@ -248,9 +248,9 @@ sections:
           pronunciation: wee, sew-kray oo pah
           meaning: Yes, sweetened or not?
           answers:
-            - target: Sucré.
-              pronunciation: sew-kray
-              english: Sweetened.
+            - target: Sucré, s’il vous plaît.
+              pronunciation: sew-kray, seel voo pleh
+              english: Sweetened, please.
             - target: Sans sucre.
               pronunciation: sahn sewkr
               english: No sugar.
@@ -314,9 +314,9 @@ sections:
           pronunciation: nah-tewr oo ah lah behr-gah-mot
           meaning: Plain or Earl Grey?
           answers:
-            - target: Nature.
-              pronunciation: nah-tewr
-              english: Plain.
+            - target: Nature, s’il vous plaît.
+              pronunciation: nah-tewr, seel voo pleh
+              english: Plain, please.
             - target: À la bergamote.
               pronunciation: ah lah behr-gah-mot
               english: Earl Grey.
@@ -330,10 +330,10 @@ sections:
       responses:
         - target: Oui, à l’ancienne.
           pronunciation: wee, ah lahn-syehn
-          meaning: Yes, the thick old-fashioned kind.
+          meaning: Yes, the old-fashioned way.
         - target: Non, c’est de la poudre.
           pronunciation: nohn, seh duh lah poodr
-          meaning: No, it’s from powder.
+          meaning: No, it’s made from powder.
     orange-juice:
       intent: order_orange_juice
       target: Une orange pressée, s’il vous plaît.
@@ -362,12 +362,12 @@ sections:
           pronunciation: mahnt oo gruh-nah-deen
           meaning: Mint or grenadine?
           answers:
-            - target: Menthe.
-              pronunciation: mahnt
-              english: Mint.
-            - target: Grenadine.
-              pronunciation: gruh-nah-deen
-              english: Grenadine.
+            - target: Menthe, s’il vous plaît.
+              pronunciation: mahnt, seel voo pleh
+              english: Mint, please.
+            - target: Grenadine, s’il vous plaît.
+              pronunciation: gruh-nah-deen, seel voo pleh
+              english: Grenadine, please.
         - target: Avec une paille ?
           pronunciation: ah-vehk ewn pahy
           meaning: With a straw?
@@ -399,8 +399,8 @@ sections:
         - target: Je vous mets un couvercle.
           pronunciation: zhuh voo meh an koo-vehrkl
           meaning: I’ll put a lid on it.
-        - target: On ne fait pas à emporter.
-          pronunciation: ohn nuh feh pah ah ahn-por-tay
+        - target: On ne fait pas de vente à emporter.
+          pronunciation: ohn nuh feh pah duh vahnt ah ahn-por-tay
           meaning: We don’t do takeaway.
     order-for-here:
       intent: order_for_here
@@ -429,7 +429,7 @@ sections:
     set-breakfast:
       target: Qu’est-ce qu’il y a dans la formule ?
       pronunciation: kehs keel yah dahn lah for-mewl
-      english: What’s in the set deal?
+      english: What’s in the set menu?
       responses:
         - target: Boisson chaude, jus et tartine.
           pronunciation: bwah-sohn shohd, zhew ay tahr-teen
@@ -449,20 +449,20 @@ sections:
           pronunciation: nohn, meh zhay day tahr-teen
           meaning: No, but I have bread and butter.
     tartine:
-      target: Une tartine avec de la confiture.
-      pronunciation: ewn tahr-teen ah-vehk duh lah kohn-fee-tewr
-      english: Buttered baguette with jam.
+      target: Une tartine avec de la confiture, s’il vous plaît.
+      pronunciation: ewn tahr-teen ah-vehk duh lah kohn-fee-tewr, seel voo pleh
+      english: Bread and butter with jam, please.
       responses:
         - target: Fraise ou abricot ?
           pronunciation: frehz oo ah-bree-koh
           meaning: Strawberry or apricot?
           answers:
-            - target: Fraise.
-              pronunciation: frehz
-              english: Strawberry.
-            - target: Abricot.
-              pronunciation: ah-bree-koh
-              english: Apricot.
+            - target: Fraise, s’il vous plaît.
+              pronunciation: frehz, seel voo pleh
+              english: Strawberry, please.
+            - target: Abricot, s’il vous plaît.
+              pronunciation: ah-bree-koh, seel voo pleh
+              english: Apricot, please.
         - target: Je vous la fais griller ?
           pronunciation: zhuh voo lah feh gree-yay
           meaning: Shall I toast it?
@@ -592,9 +592,9 @@ sections:
         - target: Oui, allez-y.
           pronunciation: wee, ah-lay zee
           meaning: Yes, go ahead.
-        - target: Je n’ai pas fini.
-          pronunciation: zhuh nay pah fee-nee
-          meaning: I haven’t finished.
+        - target: Non, je n’ai pas encore fini.
+          pronunciation: nohn, zhuh nay pah zahn-kor fee-nee
+          meaning: No, I haven’t finished yet.
     ask-wifi-password:
       intent: ask_wifi_password
       target: Quel est le code du wifi ?

@@ -21,9 +21,9 @@ sections:
           meaning: I only have a debit card.
     collect-hire-car:
       intent: collect_hire_car
-      target: J’ai réservé une voiture. Mon nom, c’est {name}.
-      pronunciation: zhay ray-zehr-vay ewn vwah-tewr, mohn nohn, seh {name}
-      english: I’ve booked a car. My name is {name}.
+      target: J’ai réservé une voiture au nom de {name}.
+      pronunciation: zhay ray-zehr-vay ewn vwah-tewr oh nohn duh {name}
+      english: I’ve booked a car in the name of {name}.
       slots: {name: surname}
       responses:
         - target: Oui, elle est prête.
@@ -53,9 +53,9 @@ sections:
             - target: La moins chère.
               pronunciation: lah mwan shehr
               english: The cheapest.
-            - target: Pour {people}, avec des bagages.
-              pronunciation: poor {people}, ah-vehk day bah-gahzh
-              english: For {people}, with luggage.
+            - target: Une voiture pour {people}, avec des bagages.
+              pronunciation: ewn vwah-tewr poor {people}, ah-vehk day bah-gahzh
+              english: A car for {people}, with luggage.
               slots: {people: people=4}
         - target: Je n’ai plus rien de disponible.
           pronunciation: zhuh nay plew ryan duh dees-poh-neebl
@@ -121,9 +121,9 @@ sections:
             - target: Oui, tenez.
               pronunciation: wee, tuh-nay
               english: Yes, here you are.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Non, je n’en ai pas.
+              pronunciation: nohn, zhuh nahn nay pah
+              english: No, I don’t have one.
     add-second-driver:
       intent: add_second_driver
       target: Je peux ajouter un deuxième conducteur ?
@@ -205,7 +205,7 @@ sections:
       responses:
         - target: Pour aller où ?
           pronunciation: poor ah-lay oo
-          meaning: To go where?
+          meaning: Where to?
           answers:
             - target: Dans le pays voisin.
               pronunciation: dahn luh pay-ee vwah-zan
@@ -266,7 +266,7 @@ sections:
           meaning: Yes, drive as far as you like.
         - target: Non, les kilomètres en plus sont payants.
           pronunciation: nohn, lay kee-loh-mehtr ahn plews sohn pay-yahn
-          meaning: No, extra kilometres are charged.
+          meaning: No, there’s a charge for extra kilometres.
     winter-tyres:
       target: Elle a des pneus hiver ou des chaînes ?
       pronunciation: ehl ah day pnuh ee-vehr oo day shehn
@@ -300,9 +300,9 @@ sections:
         - target: Oui, aucun problème.
           pronunciation: wee, oh-kan proh-blehm
           meaning: Yes, no problems.
-        - target: Il y a un problème avec {part}.
-          pronunciation: eel yah an proh-blehm ah-vehk {part}
-          meaning: There’s a problem with {part}.
+        - target: Non, il y a un problème avec {part}.
+          pronunciation: nohn, eel yah an proh-blehm ah-vehk {part}
+          meaning: No, there’s a problem with {part}.
           slots: {part: car_part}
     ask-where-return-car:
       intent: ask_where_return_car
@@ -329,8 +329,8 @@ sections:
           meaning: No, only when the office is open.
     dispute-car-damage:
       intent: dispute_car_damage
-      target: Ce dégât était déjà là.
-      pronunciation: suh day-gah ay-teh day-zhah lah
+      target: Ces dégâts étaient déjà là.
+      pronunciation: say day-gah ay-teh day-zhah lah
       english: That damage was already there.
       responses:
         - target: Vous avez des photos ?

@@ -14,7 +14,7 @@ sections:
       speakerRole: staff
       target: Vous cherchez votre chemin ?
       pronunciation: voo shehr-shay votr shuh-man
-      english: Are you looking for the way?
+      english: Do you need directions?
       responses:
         - target: Oui, je vais {place}.
           pronunciation: wee, zhuh veh {place}
@@ -141,9 +141,9 @@ sections:
               pronunciation: zhuh vyan {country}
               english: I’m {country}.
               slots: {country: from_country}
-            - target: Voici mon passeport.
-              pronunciation: vwah-see mohn pahs-por
-              english: Here’s my passport.
+            - target: C’est indiqué sur mon passeport, regardez.
+              pronunciation: seh tan-dee-kay sewr mohn pahs-por, ruh-gahr-day
+              english: It’s on my passport. Have a look.
         - target: Il n’y en a pas dans cette ville.
           pronunciation: eel nyahn nah pah dahn seht veel
           meaning: There isn’t one in this town.
@@ -191,14 +191,14 @@ sections:
       intent: ask_walking_minutes
       target: C’est à combien de minutes à pied ?
       pronunciation: seh tah kohn-byan duh mee-newt ah pyay
-      english: How many minutes on foot?
+      english: How many minutes’ walk is it?
       responses:
         - target: Cinq minutes à peine.
           pronunciation: sank mee-newt ah pehn
           meaning: Barely five minutes.
-        - target: Une bonne vingtaine.
-          pronunciation: ewn bon van-tehn
-          meaning: A good twenty.
+        - target: Une bonne vingtaine de minutes.
+          pronunciation: ewn bon van-tehn duh mee-newt
+          meaning: A good twenty minutes.
     ask-way-without-steps:
       intent: ask_way_without_steps
       target: Il y a un chemin sans marches ?

@@ -36,9 +36,9 @@ sections:
       pronunciation: votr nohn ay votr daht duh neh-sahns
       english: Your name and date of birth?
       responses:
-        - target: Voici mon passeport.
-          pronunciation: vwah-see mohn pahs-por
-          meaning: Here’s my passport.
+        - target: Tout est sur mon passeport, tenez.
+          pronunciation: too teh sewr mohn pahs-por, tuh-nay
+          meaning: It’s all on my passport. Here you are.
         - target: Je vous les écris.
           pronunciation: zhuh voo lay zay-kree
           meaning: I’ll write them down.
@@ -164,7 +164,7 @@ sections:
       responses:
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: For how long?
+          meaning: How long have you felt like this?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
@@ -192,9 +192,9 @@ sections:
             - target: Oui, un peu.
               pronunciation: wee, an puh
               english: Yes, a little.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Non, pas du tout.
+              pronunciation: nohn, pah dew too
+              english: No, not at all.
         - target: Sur dix, vous avez mal à combien ?
           pronunciation: sewr dees, voo zah-vay mahl ah kohn-byan
           meaning: Out of ten, how bad is the pain?
@@ -285,7 +285,7 @@ sections:
       responses:
         - target: Vous arrivez à boire ?
           pronunciation: voo zah-ree-vay ah bwahr
-          meaning: Are you managing to drink?
+          meaning: Can you keep fluids down?
           answers:
             - target: Oui, un peu.
               pronunciation: wee, an puh
@@ -306,12 +306,12 @@ sections:
           pronunciation: voo zah-vay pehr-dew koh-neh-sahns
           meaning: Did you pass out?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, j’ai perdu connaissance.
+              pronunciation: wee, zhay pehr-dew koh-neh-sahns
+              english: Yes, I passed out.
+            - target: Non, à aucun moment.
+              pronunciation: nohn, ah oh-kan moh-mahn
+              english: No, not at any point.
         - target: Asseyez-vous, je prends votre tension.
           pronunciation: ah-say-yay voo, zhuh prahn votr tahn-syohn
           meaning: Sit down, I’ll take your blood pressure.
@@ -442,12 +442,12 @@ sections:
           pronunciation: votr vahk-san kohntr luh tay-tah-nohs eh tah zhoor
           meaning: Is your tetanus jab up to date?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, il est à jour.
+              pronunciation: wee, eel eh tah zhoor
+              english: Yes, it’s up to date.
+            - target: Non, il n’est pas à jour.
+              pronunciation: nohn, eel neh pah zah zhoor
+              english: No, it isn’t up to date.
             - target: Je ne sais pas.
               pronunciation: zhuh nuh seh pah
               english: I don’t know.
@@ -472,17 +472,14 @@ sections:
               english: A flame.
             - target: Un objet brûlant.
               pronunciation: an nob-zheh brew-lahn
-              english: Something hot.
+              english: Something very hot.
         - target: Je vais vous faire un pansement.
           pronunciation: zhuh veh voo fehr an pahns-mahn
           meaning: I’ll put a dressing on it.
     report-dog-bite:
       intent: report_dog_bite
-      target: Un chien m’a mordu.
-      pronunciation: an shyan mah mor-dew
-      feminineForm:
-        target: Un chien m’a mordue.
-        pronunciation: an shyan mah mor-dew
+      target: Je me suis fait mordre par un chien.
+      pronunciation: zhuh muh swee feh mordr pahr an shyan
       english: I’ve been bitten by a dog.
       responses:
         - target: Vous connaissez le propriétaire ?
@@ -492,19 +489,16 @@ sections:
             - target: Oui, j’ai son numéro.
               pronunciation: wee, zhay sohn new-may-roh
               english: Yes, I have their number.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Non, je ne le connais pas.
+              pronunciation: nohn, zhuh nuh luh koh-neh pah
+              english: No, I don’t know them.
         - target: Je vais nettoyer la plaie.
           pronunciation: zhuh veh neh-twah-yay lah pleh
           meaning: I’m going to clean the wound.
     report-tick-bite:
       intent: report_tick_bite
-      target: Une tique m’a piqué.
-      pronunciation: ewn teek mah pee-kay
-      feminineForm:
-        target: Une tique m’a piquée.
-        pronunciation: ewn teek mah pee-kay
+      target: Je me suis fait piquer par une tique.
+      pronunciation: zhuh muh swee feh pee-kay pahr ewn teek
       english: I’ve been bitten by a tick.
       responses:
         - target: Elle est encore là ?
@@ -608,8 +602,8 @@ sections:
           pronunciation: kehl ray-ahk-syohn ah-vay voo ew
           meaning: What reaction did you have?
           answers:
-            - target: Une éruption sur la peau.
-              pronunciation: ewn ay-rewp-syohn sewr lah poh
+            - target: Une éruption cutanée.
+              pronunciation: ewn ay-rewp-syohn kew-tah-nay
               english: A rash.
             - target: Un gonflement et du mal à respirer.
               pronunciation: an gohn-fluh-mahn ay dew mahl ah rehs-pee-ray
@@ -779,9 +773,9 @@ sections:
             - target: Oui, tenez.
               pronunciation: wee, tuh-nay
               english: Yes, here you are.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Non, je ne l’ai pas.
+              pronunciation: nohn, zhuh nuh lay pah
+              english: No, I haven’t got it.
         - target: Ouvrez grand la bouche.
           pronunciation: oo-vray grahn lah boosh
           meaning: Open wide.
@@ -798,12 +792,12 @@ sections:
           pronunciation: seh sahn-seebl oh frwah
           meaning: Is it sensitive to cold?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, très.
+              pronunciation: wee, treh
+              english: Yes, very.
+            - target: Non, pas du tout.
+              pronunciation: nohn, pah dew too
+              english: No, not at all.
   In hospital:
     ask-accompany-patient:
       intent: ask_accompany_patient
@@ -827,9 +821,9 @@ sections:
           pronunciation: kehl eh sohn nohn duh fah-meey
           meaning: What’s their surname?
           answers:
-            - target: '{name}.'
-              pronunciation: '{name}'
-              english: '{name}.'
+            - target: Son nom de famille est {name}.
+              pronunciation: sohn nohn duh fah-meey eh {name}
+              english: Their surname is {name}.
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree

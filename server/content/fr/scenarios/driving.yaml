@@ -28,9 +28,9 @@ sections:
           pronunciation: lah {pump}
           meaning: Number {pump}.
           slots: {pump: pump_number}
-        - target: La voiture là-bas.
-          pronunciation: lah vwah-tewr lah bah
-          meaning: The car over there.
+        - target: Celle où est la voiture, là-bas.
+          pronunciation: sehl oo eh lah vwah-tewr, lah bah
+          meaning: The one where that car is, over there.
     ask-petrol-station:
       intent: ask_petrol_station
       target: Où est la station-service la plus proche ?
@@ -47,7 +47,7 @@ sections:
       intent: fill_up_petrol
       target: Le plein de sans-plomb, s’il vous plaît.
       pronunciation: luh plan duh sahn plohn, seel voo pleh
-      english: Fill it up with petrol, please.
+      english: Fill it up with unleaded petrol, please.
       responses:
         - countryCodes: [FR, MC]
           target: Du quatre-vingt-quinze ?
@@ -80,9 +80,9 @@ sections:
       pronunciation: luh plan duh dyay-zehl, seel voo pleh
       english: Fill it up with diesel, please.
       responses:
-        - target: Ouvrez le réservoir.
-          pronunciation: oo-vray luh ray-zehr-vwahr
-          meaning: Open the fuel cap.
+        - target: Ouvrez la trappe, s’il vous plaît.
+          pronunciation: oo-vray lah trahp, seel voo pleh
+          meaning: Open the fuel flap, please.
         - target: Avancez à la pompe suivante.
           pronunciation: ah-vahn-say ah lah pohnp swee-vahnt
           meaning: Move up to the next pump.
@@ -326,12 +326,12 @@ sections:
           pronunciation: voo zah-vay ewn roo duh suh-koor
           meaning: Do you have a spare wheel?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, j’en ai une.
+              pronunciation: wee, zhahn nay ewn
+              english: Yes, I have one.
+            - target: Non, je n’en ai pas.
+              pronunciation: nohn, zhuh nahn nay pah
+              english: No, I don’t have one.
             - target: Je ne sais pas.
               pronunciation: zhuh nuh seh pah
               english: I don’t know.
@@ -386,7 +386,7 @@ sections:
       responses:
         - target: Je vous envoie un dépanneur.
           pronunciation: zhuh voo zahn-vwah an day-pah-nuhr
-          meaning: I’ll send you a breakdown mechanic.
+          meaning: I’ll send a mechanic out to you.
         - target: C’est une voiture de location ?
           pronunciation: seh tewn vwah-tewr duh loh-kah-syohn
           meaning: Is it a hire car?
@@ -423,9 +423,9 @@ sections:
           pronunciation: lah vwah-tewr puh roo-lay
           meaning: Can the car be driven?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
+            - target: Oui, elle roule encore.
+              pronunciation: wee, ehl rool ahn-kor
+              english: Yes, it can still be driven.
             - target: Non, il faut une dépanneuse.
               pronunciation: nohn, eel foh ewn day-pah-nuhz
               english: No, it needs a tow truck.

@@ -292,8 +292,8 @@ sections:
           meaning: I’m coming. Call the emergency services!
     stroke:
       intent: report_stroke
-      target: Je crois que c’est une attaque cérébrale.
-      pronunciation: zhuh krwah kuh seh tewn ah-tahk say-ray-brahl
+      target: Je crois que c’est un AVC.
+      pronunciation: zhuh krwah kuh seh tan nah-vay-say
       english: I think it’s a stroke.
       responses:
         - target: Ça a commencé à quelle heure ?
@@ -552,12 +552,12 @@ sections:
           pronunciation: voo voo zeht koh-nyay lah teht
           meaning: Did you hit your head?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, je me suis cogné la tête.
+              pronunciation: wee, zhuh muh swee koh-nyay lah teht
+              english: Yes, I hit my head.
+            - target: Non, pas la tête.
+              pronunciation: nohn, pah lah teht
+              english: No, not my head.
             - target: Je ne sais pas.
               pronunciation: zhuh nuh seh pah
               english: I don’t know.
@@ -599,18 +599,18 @@ sections:
             - target: Non, je vais vous le décrire.
               pronunciation: nohn, zhuh veh voo luh day-kreer
               english: No, I’ll describe them.
-        - target: Quel âge, quels vêtements ?
-          pronunciation: kehl ahzh, kehl veht-mahn
-          meaning: What age, and what clothes?
+        - target: Votre enfant a quel âge ?
+          pronunciation: votr ahn-fahn ah kehl ahzh
+          meaning: How old is your child?
           answers:
             - target: '{age}. Voici une photo.'
               pronunciation: '{age}, vwah-see ewn foh-toh'
               english: '{age}. Here’s a photo.'
               slots: {age: child_age}
-            - target: Son haut est {colour}.
-              pronunciation: sohn oh eh {colour}
-              english: Their top is {colour}.
-              slots: {colour: colour=red}
+            - target: '{age}. Son haut est {colour}.'
+              pronunciation: '{age}, sohn oh eh {colour}'
+              english: '{age}. Their top is {colour}.'
+              slots: {age: child_age, colour: colour=red}
     report-missing-son:
       intent: report_missing_son
       target: Je ne trouve plus mon fils.
@@ -805,9 +805,9 @@ sections:
               pronunciation: zhuh vyan {country}
               english: I’m {country}.
               slots: {country: from_country}
-            - target: Voici mon passeport.
-              pronunciation: vwah-see mohn pahs-por
-              english: Here’s my passport.
+            - target: C’est indiqué sur mon passeport, regardez.
+              pronunciation: seh tan-dee-kay sewr mohn pahs-por, ruh-gahr-day
+              english: It’s on my passport. Have a look.
         - target: Je vous cherche le numéro.
           pronunciation: zhuh voo shehrsh luh new-may-roh
           meaning: I’ll find you the number.

@@ -26,7 +26,7 @@ sections:
           meaning: One of each.
         - target: Tout sauf du chèvre.
           pronunciation: too sohf dew shehvr
-          meaning: Anything but goat’s.
+          meaning: Anything but goat’s cheese.
     board:
       isKeyPhrase: true
       target: Je voudrais un plateau pour {people}.
@@ -34,16 +34,16 @@ sections:
       english: I’d like a cheeseboard for {people}.
       slots: {people: people=4}
       responses:
-        - target: En fin de repas ou en plat ?
-          pronunciation: ahn fan duh ruh-pah oo ahn plah
-          meaning: After a meal or as the meal?
+        - target: Pour la fin du repas ou en plat principal ?
+          pronunciation: poor lah fan dew ruh-pah oo ahn plah pran-see-pahl
+          meaning: For the end of the meal or as the main course?
           answers:
-            - target: En fin de repas.
-              pronunciation: ahn fan duh ruh-pah
-              english: After a meal.
+            - target: Pour la fin du repas.
+              pronunciation: poor lah fan dew ruh-pah
+              english: For the end of the meal.
             - target: En plat principal.
               pronunciation: ahn plah pran-see-pahl
-              english: As the meal.
+              english: As the main course.
         - target: Trois fromages, ça suffira.
           pronunciation: trwah froh-mahzh, sah sew-fee-rah
           meaning: Three cheeses will be enough.
@@ -65,12 +65,12 @@ sections:
       pronunciation: voo zah-vay an froh-mahzh duh lah ray-zhyohn
       english: Do you have a cheese from this region?
       responses:
-        - target: Cette tomme fermière.
-          pronunciation: seht tom fehr-myehr
-          meaning: This farmhouse tomme.
-        - target: Toute cette rangée.
-          pronunciation: toot seht rahn-zhay
-          meaning: This whole row.
+        - target: Oui, cette tomme fermière.
+          pronunciation: wee, seht tom fehr-myehr
+          meaning: Yes, this farmhouse tomme.
+        - target: Oui, toute cette rangée.
+          pronunciation: wee, toot seht rahn-zhay
+          meaning: Yes, this whole row.
     taste:
       isKeyPhrase: true
       isWidgetEligible: true
@@ -90,9 +90,9 @@ sections:
       pronunciation: eel eh toh leh krew
       english: Is it made with raw milk?
       responses:
-        - target: Oui, il n’est pas pasteurisé.
-          pronunciation: wee, eel neh pah pahs-tuh-ree-zay
-          meaning: Yes, it’s unpasteurised.
+        - target: Oui, il est au lait cru.
+          pronunciation: wee, eel eh toh leh krew
+          meaning: Yes, it’s made with raw milk.
         - target: Non, il est pasteurisé.
           pronunciation: nohn, eel eh pahs-tuh-ree-zay
           meaning: No, it’s pasteurised.
@@ -135,12 +135,12 @@ sections:
           pronunciation: zhuhn oo vyuh
           meaning: Young or aged?
           answers:
-            - target: Jeune.
-              pronunciation: zhuhn
-              english: Young.
-            - target: Vieux.
-              pronunciation: vyuh
-              english: Aged.
+            - target: Jeune, s’il vous plaît.
+              pronunciation: zhuhn, seel voo pleh
+              english: Young, please.
+            - target: Vieux, s’il vous plaît.
+              pronunciation: vyuh, seel voo pleh
+              english: Aged, please.
         - target: Douze ou vingt-quatre mois ?
           pronunciation: dooz oo vant-kahtr mwah
           meaning: Twelve or twenty-four months?
@@ -159,7 +159,7 @@ sections:
       responses:
         - target: Comme ça, très bien.
           pronunciation: kom sah, treh byan
-          meaning: Just like that.
+          meaning: That’s fine like that.
         - target: La moitié seulement.
           pronunciation: lah mwah-tyay suhl-mahn
           meaning: Only half that.
@@ -186,12 +186,12 @@ sections:
           pronunciation: nah-tewr oo sahn-dray
           meaning: Plain or ash-coated?
           answers:
-            - target: Nature.
-              pronunciation: nah-tewr
-              english: Plain.
-            - target: Cendré.
-              pronunciation: sahn-dray
-              english: Ash-coated.
+            - target: Nature, s’il vous plaît.
+              pronunciation: nah-tewr, seel voo pleh
+              english: Plain, please.
+            - target: Cendré, s’il vous plaît.
+              pronunciation: sahn-dray, seel voo pleh
+              english: Ash-coated, please.
     blue:
       target: Il me faudrait un bleu pas trop fort.
       pronunciation: eel muh foh-dreh an bluh pah troh for
@@ -204,9 +204,9 @@ sections:
           pronunciation: ay-vee-tay luh rok-for, ah-lor
           meaning: Avoid the Roquefort, then.
     raclette:
-      target: Du fromage à raclette pour {people}.
-      pronunciation: dew froh-mahzh ah rah-kleht poor {people}
-      english: Raclette cheese for {people}.
+      target: Du fromage à raclette pour {people}, s’il vous plaît.
+      pronunciation: dew froh-mahzh ah rah-kleht poor {people}, seel voo pleh
+      english: Raclette cheese for {people}, please.
       slots: {people: people=6}
       responses:
         - target: Je vous le tranche ?
@@ -223,12 +223,12 @@ sections:
           pronunciation: nah-tewr oo few-may
           meaning: Plain or smoked?
           answers:
-            - target: Nature.
-              pronunciation: nah-tewr
-              english: Plain.
-            - target: Fumé.
-              pronunciation: few-may
-              english: Smoked.
+            - target: Nature, s’il vous plaît.
+              pronunciation: nah-tewr, seel voo pleh
+              english: Plain, please.
+            - target: Fumé, s’il vous plaît.
+              pronunciation: few-may, seel voo pleh
+              english: Smoked, please.
     butter:
       target: Vous avez du beurre à la motte ?
       pronunciation: voo zah-vay dew buhr ah lah mot

@@ -117,7 +117,7 @@ sections:
           meaning: Check the trip switch in the hall.
         - target: C’est une coupure dans tout le quartier.
           pronunciation: seh tewn koo-pewr dahn too luh kahr-tyay
-          meaning: It’s a power cut in the whole area.
+          meaning: There’s a power cut across the whole area.
     report-water-leak:
       intent: report_water_leak
       target: Il y a une fuite d’eau.
@@ -352,7 +352,7 @@ sections:
           meaning: In the bins in the courtyard.
         - target: Dans les conteneurs de la rue, le verre à part.
           pronunciation: dahn lay kohn-tuh-nuhr duh lah rew, luh vehr ah pahr
-          meaning: In the containers in the street, with glass separate.
+          meaning: In the bins on the street. Glass goes separately.
     ask-leave-keys:
       intent: ask_leave_keys
       target: Où est-ce que je laisse les clés ?
