@@ -39,9 +39,9 @@ items:
     english: 400 grams
   '500':
     label: 500 g
-    target: une livre
-    pronunciation: ewn leevr
-    english: half a kilo
+    target: cinq cents grammes
+    pronunciation: san sahn grahm
+    english: 500 grams
   '750':
     label: 750 g
     target: sept cent cinquante grammes

@@ -8,17 +8,17 @@ sections:
       pronunciation: bohn-zhoor, zhay ewn ray-zehr-vah-syohn
       english: Hello, I have a booking.
       responses:
-        - target: À quel nom ?
-          pronunciation: ah kehl nohn
-          meaning: Under what name?
+        - target: C’est à quel nom ?
+          pronunciation: seh tah kehl nohn
+          meaning: What name is it under?
           answers:
             - target: '{name}.'
               pronunciation: '{name}'
               english: '{name}.'
               slots: {name: surname}
-            - target: Voici mon passeport.
-              pronunciation: vwah-see mohn pahs-por
-              english: Here’s my passport.
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
         - target: Vous avez le numéro de dossier ?
           pronunciation: voo zah-vay luh new-may-roh duh doh-syay
           meaning: Do you have the booking reference?
@@ -38,12 +38,12 @@ sections:
           pronunciation: wee, sanpl oo doobl
           meaning: Yes, single or double?
           answers:
-            - target: Simple.
-              pronunciation: sanpl
-              english: Single.
-            - target: Double.
-              pronunciation: doobl
-              english: Double.
+            - target: Une simple, s’il vous plaît.
+              pronunciation: ewn sanpl, seel voo pleh
+              english: A single, please.
+            - target: Une double, s’il vous plaît.
+              pronunciation: ewn doobl, seel voo pleh
+              english: A double, please.
         - target: L’hôtel est complet.
           pronunciation: loh-tehl eh kohn-pleh
           meaning: The hotel is full.
@@ -51,7 +51,7 @@ sections:
       speakerRole: staff
       target: C’est pour combien de nuits ?
       pronunciation: seh poor kohn-byan duh nwee
-      english: For how many nights?
+      english: How many nights is it for?
       responses:
         - target: Une seule nuit.
           pronunciation: ewn suhl nwee
@@ -134,7 +134,7 @@ sections:
       responses:
         - target: À partir de quand ?
           pronunciation: ah pahr-teer duh kahn
-          meaning: From when?
+          meaning: Starting when?
           answers:
             - target: Ce soir.
               pronunciation: suh swahr
@@ -148,8 +148,8 @@ sections:
           meaning: Sorry, we’re full.
     check-in-hotel:
       intent: check_in_hotel
-      target: J’ai réservé une chambre. Mon nom, c’est {name}.
-      pronunciation: zhay ray-zehr-vay ewn shahnbr, mohn nohn, seh {name}
+      target: J’ai réservé une chambre. Je m’appelle {name}.
+      pronunciation: zhay ray-zehr-vay ewn shahnbr, zhuh mah-pehl {name}
       english: I’ve booked a room. My name is {name}.
       slots: {name: surname}
       responses:
@@ -160,9 +160,9 @@ sections:
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
-            - target: Voici mon passeport.
-              pronunciation: vwah-see mohn pahs-por
-              english: Here’s my passport.
+            - target: C’est écrit ici, sur mon passeport.
+              pronunciation: seh tay-kree ee-see, sewr mohn pahs-por
+              english: It’s written here, in my passport.
         - target: Oui, j’ai bien votre réservation.
           pronunciation: wee, zhay byan votr ray-zehr-vah-syohn
           meaning: Yes, I have your booking.
@@ -217,11 +217,11 @@ sections:
       responses:
         - target: Oui, pour quel jour ?
           pronunciation: wee, poor kehl zhoor
-          meaning: Yes, to which day?
+          meaning: Yes, for which day?
           answers:
-            - target: '{day}.'
-              pronunciation: '{day}'
-              english: '{day}.'
+            - target: Pour {day}, s’il vous plaît.
+              pronunciation: poor {day}, seel voo pleh
+              english: For {day}, please.
               slots: {day: for_day=tomorrow}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
@@ -241,7 +241,7 @@ sections:
           meaning: A double, please.
         - target: Deux lits, si possible.
           pronunciation: duh lee, see poh-seebl
-          meaning: Twins, if possible.
+          meaning: Twin beds, if possible.
     quiet:
       target: Je préférerais une chambre calme.
       pronunciation: zhuh pray-fay-ruh-reh ewn shahnbr kahlm
@@ -285,7 +285,7 @@ sections:
       responses:
         - target: C’est bien ce qui est prévu.
           pronunciation: seh byan suh kee eh pray-vew
-          meaning: That’s what you have.
+          meaning: That’s what’s been booked.
         - target: On peut rapprocher les deux lits.
           pronunciation: ohn puh rah-proh-shay lay duh lee
           meaning: We can push the two beds together.
@@ -425,7 +425,7 @@ sections:
           meaning: Ring, and the night porter will open up.
         - target: Il y a un code à la porte.
           pronunciation: eel yah an kod ah lah port
-          meaning: There’s a door code.
+          meaning: There’s a code for the door.
     dinner:
       target: Vous connaissez un bon restaurant dans le quartier ?
       pronunciation: voo koh-neh-say an bohn rehs-toh-rahn dahn luh kahr-tyay
@@ -445,12 +445,12 @@ sections:
           pronunciation: voo zah-vay kehl bewd-zheh
           meaning: What’s your budget?
           answers:
-            - target: Pas trop cher.
-              pronunciation: pah troh shehr
-              english: Not too expensive.
-            - target: Peu importe.
-              pronunciation: puh an-port
-              english: I don’t mind.
+            - target: Quelque chose de pas trop cher.
+              pronunciation: kehl-kuh shohz duh pah troh shehr
+              english: Something not too expensive.
+            - target: Le prix n’a pas d’importance.
+              pronunciation: luh pree nah pah dan-por-tahns
+              english: The price doesn’t matter.
     extend:
       intent: ask_extra_night
       target: Je voudrais rester une nuit de plus.
@@ -467,7 +467,7 @@ sections:
       intent: ask_pool_hours
       target: La piscine est ouverte jusqu’à quelle heure ?
       pronunciation: lah pee-seen eh too-vehrt zhews-kah kehl uhr
-      english: Until what time is the pool open?
+      english: What time is the pool open until?
       responses:
         - target: Jusqu’à vingt heures.
           pronunciation: zhews-kah van tuhr
@@ -518,7 +518,7 @@ sections:
               english: Just one.
             - target: Pour {people}.
               pronunciation: poor {people}
-              english: For {people}.
+              english: Enough for {people}.
               slots: {people: people}
     pillow:
       target: Je peux avoir un oreiller en plus ?
@@ -545,12 +545,12 @@ sections:
       english: Could you lend me {item}?
       slots: {item: borrowed_item}
       responses:
-        - target: Oui, je vous fais monter ça.
-          pronunciation: wee, zhuh voo feh mohn-tay sah
-          meaning: Yes, I’ll have one sent up.
+        - target: Oui, je vais vous chercher ça.
+          pronunciation: wee, zhuh veh voo shehr-shay sah
+          meaning: Yes, I’ll get that for you.
         - target: Désolé, on n’en a pas.
           pronunciation: day-zoh-lay, ohn nahn nah pah
-          meaning: Sorry, we don’t have one.
+          meaning: Sorry, we don’t have any.
     adaptor:
       target: Vous avez un adaptateur pour prise anglaise ?
       pronunciation: voo zah-vay an nah-dahp-tah-tuhr poor preez ahn-glehz
@@ -570,9 +570,9 @@ sections:
         - target: Il y a une laverie dans la rue.
           pronunciation: eel yah ewn lahv-ree dahn lah rew
           meaning: There’s a launderette in this street.
-        - target: On s’en charge pour demain.
-          pronunciation: ohn sahn shahrzh poor duh-man
-          meaning: We can do it by tomorrow.
+        - target: On peut s’en charger pour demain.
+          pronunciation: ohn puh sahn shahr-zhay poor duh-man
+          meaning: We can have them done by tomorrow.
     wake-up:
       intent: ask_wake_up_call
       target: Vous pouvez me réveiller à {time} ?
@@ -615,7 +615,7 @@ sections:
       intent: report_key_fault
       target: Ma carte n’ouvre plus la porte.
       pronunciation: mah kahrt noovr plew lah port
-      english: My key card has stopped working.
+      english: My key card won’t open the door any more.
       responses:
         - target: Je vous la réactive.
           pronunciation: zhuh voo lah ray-ahk-teev
@@ -635,8 +635,8 @@ sections:
           pronunciation: rah-play mwah votr nohn
           meaning: What’s your name again?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
+            - target: Je m’appelle {name}.
+              pronunciation: zhuh mah-pehl {name}
               english: My name is {name}.
               slots: {name: surname}
             - target: Je vous l’écris.
@@ -734,9 +734,9 @@ sections:
           pronunciation: voo poo-vay muh mohn-tray
           meaning: Can you show me?
           answers:
-            - target: Voici une photo.
-              pronunciation: vwah-see ewn foh-toh
-              english: Here’s a photo.
+            - target: Oui, voici une photo.
+              pronunciation: wee, vwah-see ewn foh-toh
+              english: Yes, here’s a photo.
             - target: Oui, venez voir.
               pronunciation: wee, vuh-nay vwahr
               english: Yes, come and look.
@@ -754,9 +754,9 @@ sections:
               pronunciation: shahnbr {room}
               english: Room {room}.
               slots: {room: room_number}
-            - target: Je ne sais plus. Mon nom, c’est {name}.
-              pronunciation: zhuh nuh seh plew, mohn nohn, seh {name}
-              english: I can’t remember. My name is {name}.
+            - target: Je ne sais plus, mais je m’appelle {name}.
+              pronunciation: zhuh nuh seh plew, meh zhuh mah-pehl {name}
+              english: I can’t remember, but my name is {name}.
               slots: {name: surname}
         - target: Je vous en donne une autre.
           pronunciation: zhuh voo zahn don ewn ohtr
@@ -808,9 +808,9 @@ sections:
         - target: Jusqu’à treize heures, sans frais.
           pronunciation: zhews-kah trehz uhr, sahn freh
           meaning: Until one, free of charge.
-        - target: Non, elle est relouée.
-          pronunciation: nohn, ehl eh ruh-loo-ay
-          meaning: No, it’s booked again.
+        - target: Non, elle est déjà réservée.
+          pronunciation: nohn, ehl eh day-zhah ray-zehr-vay
+          meaning: No, it’s already booked.
     pay:
       intent: check_out_hotel
       answerInput: price
@@ -820,7 +820,7 @@ sections:
       responses:
         - target: Il reste juste la taxe de séjour.
           pronunciation: eel rehst zhewst lah tahks duh say-zhoor
-          meaning: There’s just the tourist tax.
+          meaning: There’s just the tourist tax left to pay.
         - target: Tout est déjà payé.
           pronunciation: too teh day-zhah pay-yay
           meaning: It’s all paid already.
@@ -833,9 +833,9 @@ sections:
         - target: Non, rien du tout.
           pronunciation: nohn, ryan dew too
           meaning: No, nothing at all.
-        - target: Juste une eau.
-          pronunciation: zhewst ewn oh
-          meaning: Just a water.
+        - target: Juste une bouteille d’eau.
+          pronunciation: zhewst ewn boo-tehy doh
+          meaning: Just a bottle of water.
     charge:
       target: Ce montant correspond à quoi ?
       pronunciation: suh mohn-tahn koh-rehs-pohn ah kwah
@@ -843,7 +843,7 @@ sections:
       responses:
         - target: C’est le parking.
           pronunciation: seh luh pahr-keeng
-          meaning: That’s the parking.
+          meaning: That’s for the parking.
         - target: C’est une erreur, je l’enlève.
           pronunciation: seh tewn eh-ruhr, zhuh lahn-lehv
           meaning: It’s a mistake, I’ll remove it.

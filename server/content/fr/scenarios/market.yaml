@@ -35,7 +35,7 @@ sections:
       responses:
         - target: Les abricots, ils sont superbes.
           pronunciation: lay zah-bree-koh, eel sohn sew-pehrb
-          meaning: The apricots are superb.
+          meaning: Apricots. They’re superb.
         - target: Les poires et les noix.
           pronunciation: lay pwahr ay lay nwah
           meaning: Pears and walnuts.
@@ -61,7 +61,7 @@ sections:
           meaning: I’d love one!
         - target: Non merci, c’est gentil.
           pronunciation: nohn mehr-see, seh zhahn-tee
-          meaning: No thanks, that’s kind.
+          meaning: No thanks, but that’s kind of you.
     per-kilo:
       target: Le prix, c’est au kilo ?
       pronunciation: luh pree, seh toh kee-loh
@@ -69,10 +69,10 @@ sections:
       responses:
         - target: Non, à la pièce.
           pronunciation: nohn, ah lah pyehs
-          meaning: No, it’s for each one.
-        - target: C’est pour cent grammes.
-          pronunciation: seh poor sahn grahm
-          meaning: It’s per hundred grams.
+          meaning: No, they’re priced individually.
+        - target: Non, c’est pour cent grammes.
+          pronunciation: nohn, seh poor sahn grahm
+          meaning: No, it’s per hundred grams.
     ask-what-is-this:
       intent: ask_what_is_this
       target: Ça s’appelle comment ?
@@ -81,7 +81,7 @@ sections:
       responses:
         - target: C’est écrit sur l’ardoise.
           pronunciation: seh tay-kree sewr lahr-dwahz
-          meaning: It’s on the slate.
+          meaning: It’s written on the chalkboard.
         - target: Ce sont des blettes.
           pronunciation: suh sohn day bleht
           meaning: That’s chard.
@@ -127,9 +127,9 @@ sections:
       pronunciation: sah vyan duh lah ray-zhyohn
       english: Is it from around here?
       responses:
-        - target: Oui, à vingt kilomètres d’ici.
-          pronunciation: wee, ah van kee-loh-mehtr dee-see
-          meaning: Yes, twenty kilometres away.
+        - target: Oui, c’est produit à vingt kilomètres d’ici.
+          pronunciation: wee, seh proh-dwee ah van kee-loh-mehtr dee-see
+          meaning: Yes, it’s produced twenty kilometres from here.
         - target: Non, c’est importé.
           pronunciation: nohn, seh tan-por-tay
           meaning: No, it’s imported.
@@ -160,19 +160,19 @@ sections:
             - target: Oui, très bien.
               pronunciation: wee, treh byan
               english: Yes, that’s fine.
-            - target: Un peu plus.
-              pronunciation: an puh plews
-              english: A little more.
-            - target: Un peu moins.
-              pronunciation: an puh mwan
-              english: A little less.
+            - target: Un peu plus, s’il vous plaît.
+              pronunciation: an puh plews, seel voo pleh
+              english: A little more, please.
+            - target: Un peu moins, s’il vous plaît.
+              pronunciation: an puh mwan, seel voo pleh
+              english: A little less, please.
         - target: Il ne m’en reste pas assez.
           pronunciation: eel nuh mahn rehst pah ah-say
-          meaning: I haven’t enough left.
+          meaning: I don’t have enough left.
     strawberries:
-      target: Une barquette de fraises.
-      pronunciation: ewn bahr-keht duh frehz
-      english: A punnet of strawberries.
+      target: Une barquette de fraises, s’il vous plaît.
+      pronunciation: ewn bahr-keht duh frehz, seel voo pleh
+      english: A punnet of strawberries, please.
       responses:
         - target: C’est moins cher par deux.
           pronunciation: seh mwan shehr pahr duh
@@ -343,20 +343,20 @@ sections:
           pronunciation: nohn, eel yah dew sahn-glee-yay
           meaning: No, there’s wild boar in it.
     olives:
-      target: Une petite louche d’olives.
-      pronunciation: ewn puh-teet loosh doh-leev
-      english: A small scoop of olives.
+      target: Une petite louche d’olives, s’il vous plaît.
+      pronunciation: ewn puh-teet loosh doh-leev, seel voo pleh
+      english: A small scoop of olives, please.
       responses:
         - target: À l’ail ou aux herbes ?
           pronunciation: ah lahy oo oh zehrb
-          meaning: Garlic or herb?
+          meaning: With garlic or with herbs?
           answers:
             - target: À l’ail.
               pronunciation: ah lahy
-              english: Garlic.
+              english: With garlic.
             - target: Aux herbes.
               pronunciation: oh zehrb
-              english: Herb.
+              english: With herbs.
         - target: Je vous fais un mélange ?
           pronunciation: zhuh voo feh an may-lahnzh
           meaning: Shall I do you a mixture?
@@ -380,9 +380,9 @@ sections:
             - target: Oui, très bien.
               pronunciation: wee, treh byan
               english: Yes, that’s fine.
-            - target: Plus petit.
-              pronunciation: plew puh-tee
-              english: Smaller.
+            - target: Un peu moins, s’il vous plaît.
+              pronunciation: an puh mwan, seel voo pleh
+              english: A little less, please.
         - target: Celui-là se vend entier.
           pronunciation: suh-lwee lah suh vahn ahn-tyay
           meaning: That one is sold whole.
@@ -424,16 +424,16 @@ sections:
       english: Does this stall take cards?
       responses:
         - countryCodes: [FR, BE, MC]
-          target: À partir de dix euros.
-          pronunciation: ah pahr-teer duh dee zuh-roh
-          meaning: From ten euros.
+          target: Oui, à partir de dix euros.
+          pronunciation: wee, ah pahr-teer duh dee zuh-roh
+          meaning: Yes, for ten euros or more.
         - target: Non, il y a un distributeur sur la place.
           pronunciation: nohn, eel yah an dees-tree-bew-tuhr sewr lah plahs
           meaning: No, there’s a cash machine in the square.
         - countryCodes: [CH]
-          target: À partir de dix francs.
-          pronunciation: ah pahr-teer duh dee frahn
-          meaning: From ten francs.
+          target: Oui, à partir de dix francs.
+          pronunciation: wee, ah pahr-teer duh dee frahn
+          meaning: Yes, for ten francs or more.
     own-bag:
       target: Pas de sachet, j’ai mon cabas.
       pronunciation: pah duh sah-sheh, zhay mohn kah-bah
@@ -506,12 +506,12 @@ sections:
           meaning: I have cheaper ones here.
         - target: C’est mon dernier prix.
           pronunciation: seh mohn dehr-nyay pree
-          meaning: That’s my last price.
+          meaning: That’s my final price.
     ask-pack-for-travel:
       intent: ask_pack_for_travel
       target: Vous pouvez l’emballer pour le voyage ?
       pronunciation: voo poo-vay lahn-bah-lay poor luh vwah-yahzh
-      english: Can you pack it for travelling?
+      english: Can you wrap it for the journey?
       responses:
         - target: Oui, je vous l’emballe bien.
           pronunciation: wee, zhuh voo lahn-bahl byan

@@ -30,16 +30,16 @@ sections:
       english: '{tickets}, please.'
       slots: {tickets: transit_tickets}
       responses:
-        - target: Vous avez la monnaie ?
-          pronunciation: voo zah-vay lah moh-neh
-          meaning: Do you have change?
+        - target: Vous avez de la monnaie ?
+          pronunciation: voo zah-vay duh lah moh-neh
+          meaning: Do you have any change?
           answers:
             - target: Oui, tenez.
               pronunciation: wee, tuh-nay
               english: Yes, here you are.
-            - target: Non, seulement une carte.
-              pronunciation: nohn, suhl-mahn ewn kahrt
-              english: No, only a card.
+            - target: Non, je n’ai que ma carte.
+              pronunciation: nohn, zhuh neh kuh mah kahrt
+              english: No, I only have my card.
         - target: Je n’en vends pas à bord.
           pronunciation: zhuh nahn vahn pah ah bor
           meaning: I don’t sell them on board.
@@ -94,9 +94,9 @@ sections:
               pronunciation: '{count}, seel voo pleh'
               english: '{count}, please.'
               slots: {count: count}
-            - target: Un forfait pour la journée.
-              pronunciation: an for-feh poor lah zhoor-nay
-              english: A day pass.
+            - target: Plutôt un forfait pour la journée.
+              pronunciation: plew-toh an for-feh poor lah zhoor-nay
+              english: I’d rather have a day pass.
         - target: Posez-la sur le lecteur.
           pronunciation: poh-zay lah sewr luh lehk-tuhr
           meaning: Put it on the reader.
@@ -130,7 +130,7 @@ sections:
       responses:
         - target: Pas avant quatre ans.
           pronunciation: pah zah-vahn kahtr ahn
-          meaning: Not under four.
+          meaning: Not if they’re under four.
         - target: Ils ont un tarif réduit.
           pronunciation: eel zohn tan tah-reef ray-dwee
           meaning: They get a reduced fare.
@@ -180,7 +180,7 @@ sections:
       intent: ask_nearest_metro
       target: Où est le métro le plus proche ?
       pronunciation: oo eh luh may-troh luh plew prosh
-      english: Where’s the nearest metro?
+      english: Where’s the nearest metro station?
       responses:
         - target: Au prochain carrefour.
           pronunciation: oh proh-shan kahr-foor
@@ -277,7 +277,7 @@ sections:
       intent: ask_which_bus
       target: Quel bus faut-il prendre pour aller {place} ?
       pronunciation: kehl bews foh teel prahndr poor ah-lay {place}
-      english: Which bus goes {place}?
+      english: Which bus do I take to get {place}?
       slots: {place: to_place=town_centre}
       responses:
         - target: Le douze, de l’autre côté de la rue.
@@ -285,7 +285,7 @@ sections:
           meaning: The twelve, on the other side of the road.
         - target: Aucun n’y va directement.
           pronunciation: oh-kan nee vah dee-rehk-tuh-mahn
-          meaning: None goes there directly.
+          meaning: There isn’t a direct one.
   Times:
     next-bus:
       intent: ask_next_bus
@@ -341,7 +341,7 @@ sections:
       responses:
         - target: À vingt-trois heures quinze.
           pronunciation: ah vant-trwah zuhr kanz
-          meaning: At quarter past eleven.
+          meaning: At 11:15 pm.
         - target: Il est déjà passé.
           pronunciation: eel eh day-zhah pah-say
           meaning: It’s already gone.
@@ -356,7 +356,7 @@ sections:
           meaning: Yes, hop on.
         - target: Non, c’est le bus derrière.
           pronunciation: nohn, seh luh bews deh-ryehr
-          meaning: No, it’s the bus behind.
+          meaning: No, you want the bus behind.
     tell-me:
       intent: ask_tell_stop
       target: Vous pourrez me dire où descendre ?
@@ -476,7 +476,7 @@ sections:
           meaning: Yes, hop on.
         - target: Non, prenez-le dans l’autre sens.
           pronunciation: nohn, pruh-nay luh dahn lohtr sahns
-          meaning: No, take it in the other direction.
+          meaning: No, take the one going the other way.
     ask-priority-seat:
       intent: ask_priority_seat
       target: Je peux m’asseoir ? J’ai du mal à rester debout.
@@ -486,9 +486,9 @@ sections:
         - target: Bien sûr, prenez ma place.
           pronunciation: byan sewr, pruh-nay mah plahs
           meaning: Of course, take my seat.
-        - target: Moi aussi, désolé.
-          pronunciation: mwah oh-see, day-zoh-lay
-          meaning: So do I, sorry.
+        - target: Désolé, moi aussi j’ai du mal à rester debout.
+          pronunciation: day-zoh-lay, mwah oh-see zhay dew mahl ah rehs-tay duh-boo
+          meaning: Sorry, I find it hard to stand too.
   Problems:
     ticket-fails:
       target: Mon ticket ne marche pas.
@@ -516,13 +516,13 @@ sections:
       intent: report_ticket_machine
       target: La machine a gardé mon argent sans donner de ticket.
       pronunciation: lah mah-sheen ah gahr-day mohn nahr-zhahn sahn doh-nay duh tee-keh
-      english: The machine kept my money and gave no ticket.
+      english: The machine took my money but didn’t give me a ticket.
       responses:
         - target: Laquelle ? Je viens voir.
           pronunciation: lah-kehl, zhuh vyan vwahr
           meaning: Which one? I’ll come and look.
-        - target: Remplissez cette réclamation.
-          pronunciation: rahn-plee-say seht ray-klah-mah-syohn
+        - target: Remplissez ce formulaire de réclamation.
+          pronunciation: rahn-plee-say suh for-mew-lehr duh ray-klah-mah-syohn
           meaning: Fill in this claim form.
     missed-stop:
       intent: report_missed_stop
@@ -530,8 +530,8 @@ sections:
       pronunciation: zhay rah-tay mohn nah-reh
       english: I’ve missed my stop.
       responses:
-        - target: Reprenez dans l’autre sens.
-          pronunciation: ruh-pruh-nay dahn lohtr sahns
+        - target: Repartez dans l’autre sens.
+          pronunciation: ruh-pahr-tay dahn lohtr sahns
           meaning: Go back the other way.
         - target: C’est à cinq minutes à pied.
           pronunciation: seh tah sank mee-newt ah pyay
@@ -546,7 +546,7 @@ sections:
           meaning: There’s a replacement bus.
         - target: Ça reprend dans vingt minutes.
           pronunciation: sah ruh-prahn dahn van mee-newt
-          meaning: It restarts in twenty minutes.
+          meaning: It’ll be running again in twenty minutes.
     did-not-know:
       countryCodes: [FR, BE, MC]
       target: Je ne savais pas qu’il fallait valider.
@@ -571,8 +571,8 @@ sections:
           pronunciation: wee, zhuh voo feh an ruh-sew
           meaning: Yes, I’ll give you a receipt.
     lost:
-      target: J’ai laissé {item} dans le bus.
-      pronunciation: zhay leh-say {item} dahn luh bews
+      target: J’ai oublié {item} dans le bus.
+      pronunciation: zhay oo-blee-yay {item} dahn luh bews
       english: I left {item} on the bus.
       slots: {item: portable_item}
       responses:
@@ -580,9 +580,9 @@ sections:
           pronunciation: sewr kehl leeny
           meaning: On which line?
           answers:
-            - target: Je vous l’écris.
-              pronunciation: zhuh voo lay-kree
-              english: I’ll write it down for you.
+            - target: Je vous écris le numéro.
+              pronunciation: zhuh voo zay-kree luh new-may-roh
+              english: I’ll write the number down for you.
             - target: Je ne sais plus.
               pronunciation: zhuh nuh seh plew
               english: I can’t remember.

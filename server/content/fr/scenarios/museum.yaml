@@ -22,7 +22,7 @@ sections:
               english: No, thank you.
         - target: Il n’y a plus de place avant quinze heures.
           pronunciation: eel nyah plew duh plahs ah-vahn kanz uhr
-          meaning: There’s no space until three.
+          meaning: There are no places left before three.
     tickets:
       answerInput: price
       target: '{tickets}, s’il vous plaît.'
@@ -79,9 +79,9 @@ sections:
               pronunciation: luh plew grahn ah {age}
               english: The eldest is {age}.
               slots: {age: child_age=10}
-            - target: Je vous l’écris.
-              pronunciation: zhuh voo lay-kree
-              english: I’ll write it down for you.
+            - target: Je vous écris leurs âges.
+              pronunciation: zhuh voo zay-kree luhr zahzh
+              english: I’ll write their ages down for you.
     senior:
       intent: ask_senior_discount
       target: Vous faites une réduction pour les retraités ?
@@ -96,13 +96,13 @@ sections:
           meaning: No, it’s full price.
     companion:
       intent: ask_companion_free
-      target: L’accompagnateur d’une personne handicapée paie ?
-      pronunciation: lah-kohn-pah-nyah-tuhr dewn pehr-son ahn-dee-kah-pay peh
-      english: Does a disabled visitor’s companion pay?
+      target: Est-ce que l’accompagnateur d’une personne handicapée doit payer ?
+      pronunciation: ehs kuh lah-kohn-pah-nyah-tuhr dewn pehr-son ahn-dee-kah-pay dwah pay-yay
+      english: Does a disabled visitor’s companion have to pay?
       responses:
-        - target: Non, avec un justificatif.
-          pronunciation: nohn, ah-vehk an zhews-tee-fee-kah-teef
-          meaning: Not if you have proof.
+        - target: Non, c’est gratuit avec un justificatif.
+          pronunciation: nohn, seh grah-twee ah-vehk an zhews-tee-fee-kah-teef
+          meaning: No, it’s free with proof.
         - target: Il a droit au tarif réduit.
           pronunciation: eel ah drwah oh tah-reef ray-dwee
           meaning: They get the reduced rate.
@@ -118,7 +118,7 @@ sections:
           slots: {country: from_country}
         - target: D’Irlande.
           pronunciation: deer-lahnd
-          meaning: Ireland.
+          meaning: From Ireland.
     pass:
       target: Ce pass est accepté ici ?
       pronunciation: suh pahs eh tahk-sehp-tay ee-see
@@ -148,9 +148,9 @@ sections:
       pronunciation: voo zah-vay ray-zehr-vay an kray-noh
       english: Have you booked a time slot?
       responses:
-        - target: Oui, à {time}.
-          pronunciation: wee, ah {time}
-          meaning: Yes, at {time}.
+        - target: Oui, pour {time}.
+          pronunciation: wee, poor {time}
+          meaning: Yes, for {time}.
           slots: {time: time=11:00}
         - target: Non, il reste des places ?
           pronunciation: nohn, eel rehst day plahs
@@ -448,10 +448,10 @@ sections:
       responses:
         - target: Pardon, je ne l’avais pas vue.
           pronunciation: pahr-dohn, zhuh nuh lah-veh pah vew
-          meaning: Sorry, I hadn’t seen it.
+          meaning: Sorry, I didn’t see it.
         - target: Ici, ça va ?
           pronunciation: ee-see, sah vah
-          meaning: Is here all right?
+          meaning: Am I all right here?
     closed-room:
       target: Pourquoi cette salle est fermée ?
       pronunciation: poor-kwah seht sahl eh fehr-may
@@ -528,9 +528,9 @@ sections:
           pronunciation: seh kehl new-may-roh
           meaning: Which number is it?
           answers:
-            - target: Je vous montre.
-              pronunciation: zhuh voo mohntr
-              english: I’ll show you.
+            - target: Venez, je vous montre.
+              pronunciation: vuh-nay, zhuh voo mohntr
+              english: Come with me, I’ll show you.
             - target: Je ne sais plus.
               pronunciation: zhuh nuh seh plew
               english: I can’t remember.

@@ -24,10 +24,9 @@ sections:
             - target: Oui, c’est ça.
               pronunciation: wee, seh sah
               english: Yes, that’s right.
-            - target: Non, ça fait {count}.
-              pronunciation: nohn, sah feh {count}
-              english: No, that makes {count}.
-              slots: {count: count}
+            - target: Non, je vais recompter.
+              pronunciation: nohn, zhuh veh ruh-kohn-tay
+              english: No, I’ll count again.
         - target: Le compte est bon.
           pronunciation: luh kohnt eh bohn
           meaning: That’s the right number.
@@ -159,12 +158,12 @@ sections:
       pronunciation: voo zah-vay dee duh oo dooz
       english: Did you say two or twelve?
       responses:
-        - target: Deux, un plus un.
-          pronunciation: duh, an plews an
-          meaning: Two, one plus one.
-        - target: Douze, dix plus deux.
-          pronunciation: dooz, dees plews duh
-          meaning: Twelve, ten plus two.
+        - target: J’ai dit deux.
+          pronunciation: zhay dee duh
+          meaning: I said two.
+        - target: J’ai dit douze.
+          pronunciation: zhay dee dooz
+          meaning: I said twelve.
     show-price:
       answerInput: price
       target: Vous pouvez me montrer le montant ?
@@ -207,9 +206,9 @@ sections:
       pronunciation: voo zah-vay lah moh-neh duh san-kahnt
       english: Do you have change for a fifty?
       responses:
-        - target: Deux de vingt et un de dix.
-          pronunciation: duh duh van ay an duh dees
-          meaning: Two twenties and a ten.
+        - target: Oui, deux billets de vingt et un de dix.
+          pronunciation: wee, duh bee-yeh duh van, ay an duh dees
+          meaning: Yes, two twenties and a ten.
         - target: Non, ma caisse est vide.
           pronunciation: nohn, mah kehs eh veed
           meaning: No, my till is empty.
@@ -333,9 +332,9 @@ sections:
         - target: Du matin.
           pronunciation: dew mah-tan
           meaning: In the morning.
-        - target: Du soir, vingt heures.
-          pronunciation: dew swahr, van tuhr
-          meaning: In the evening, 20.00.
+        - target: Du soir.
+          pronunciation: dew swahr
+          meaning: In the evening.
     how-long:
       intent: ask_duration
       target: Ça prend combien de temps ?
@@ -358,9 +357,9 @@ sections:
         - target: Merci de prévenir.
           pronunciation: mehr-see duh prayv-neer
           meaning: Thanks for letting us know.
-        - target: On ne pourra pas attendre.
-          pronunciation: ohn nuh poo-rah pah ah-tahndr
-          meaning: We won’t be able to wait.
+        - target: On ne pourra pas vous attendre.
+          pronunciation: ohn nuh poo-rah pah voo zah-tahndr
+          meaning: We won’t be able to wait for you.
     what-time:
       speakerRole: staff
       target: Quelle heure vous arrange ?
@@ -431,9 +430,9 @@ sections:
         - target: Donc en semaine.
           pronunciation: dohnk ahn suh-mehn
           meaning: Weekdays, then.
-        - target: Tous sauf le mardi.
-          pronunciation: toos sohf luh mahr-dee
-          meaning: All except Tuesday.
+        - target: Tous les jours, sauf le mardi.
+          pronunciation: too lay zhoor, sohf luh mahr-dee
+          meaning: Every day except Tuesday.
     weekend:
       target: Samedi ou dimanche ?
       pronunciation: sahm-dee oo dee-mahnsh
@@ -450,9 +449,9 @@ sections:
       pronunciation: seh toh-zhoor-dwee oo duh-man
       english: Is it today or tomorrow?
       responses:
-        - target: Après-demain.
-          pronunciation: ah-preh duh-man
-          meaning: The day after tomorrow.
+        - target: Non, c’est après-demain.
+          pronunciation: nohn, seh tah-preh duh-man
+          meaning: No, it’s the day after tomorrow.
         - target: C’était hier.
           pronunciation: say-teh yehr
           meaning: It was yesterday.
@@ -482,14 +481,14 @@ sections:
     fortnight:
       target: Quinze jours, ça veut dire deux semaines ?
       pronunciation: kanz zhoor, sah vuh deer duh suh-mehn
-      english: Does fifteen days mean two weeks?
+      english: Does “quinze jours” mean two weeks?
       responses:
         - target: Oui, exactement.
           pronunciation: wee, ehg-zahk-tuh-mahn
           meaning: Yes, exactly.
         - target: Oui, et huit jours, une semaine.
           pronunciation: wee, ay wee zhoor, ewn suh-mehn
-          meaning: Yes, and eight days means a week.
+          meaning: Yes, and “huit jours” means a week.
     ask-open-on-day:
       intent: ask_open_on_day
       target: Vous êtes ouverts {day} ?

@@ -95,7 +95,7 @@ sections:
       responses:
         - target: Non, c’est interdit.
           pronunciation: nohn, seh tan-tehr-dee
-          meaning: No, it’s forbidden.
+          meaning: No, it’s not allowed.
         - target: Il faut une autorisation.
           pronunciation: eel foh ewn oh-toh-ree-zah-syohn
           meaning: You need a permit.
@@ -192,10 +192,10 @@ sections:
       responses:
         - target: Seulement dans la zone surveillée.
           pronunciation: suhl-mahn dahn lah zohnn sewr-vay-yay
-          meaning: Only in the lifeguarded area.
+          meaning: Only in the supervised area.
         - target: Non, la baignade est interdite.
           pronunciation: nohn, lah beh-nyahd eh tan-tehr-deet
-          meaning: No, swimming is forbidden.
+          meaning: No, swimming isn’t allowed.
     hire-sun-loungers:
       intent: hire_sun_loungers
       target: Je voudrais louer {loungers} et un parasol.
@@ -273,7 +273,7 @@ sections:
       responses:
         - target: Oui, il est goudronné.
           pronunciation: wee, eel eh goo-droh-nay
-          meaning: Yes, it’s surfaced.
+          meaning: Yes, it’s tarmacked.
         - target: Non, il y a des marches et des cailloux.
           pronunciation: nohn, eel yah day mahrsh ay day kah-yoo
           meaning: No, there are steps and stones.
@@ -316,7 +316,7 @@ sections:
       responses:
         - target: Je vous les montre sur le plan.
           pronunciation: zhuh voo lay mohntr sewr luh plahn
-          meaning: I’ll show you them on the map.
+          meaning: I’ll show them to you on the map.
         - target: Il n’y a rien de facile par ici.
           pronunciation: eel nyah ryan duh fah-seel pahr ee-see
           meaning: There’s nothing easy around here.
@@ -367,9 +367,9 @@ sections:
           pronunciation: wee, poor kehl zhoor
           meaning: Yes, for which day?
           answers:
-            - target: '{day}.'
-              pronunciation: '{day}'
-              english: '{day}.'
+            - target: Pour {day}, s’il vous plaît.
+              pronunciation: poor {day}, seel voo pleh
+              english: For {day}, please.
               slots: {day: for_day=tomorrow}
             - target: Le plus tôt possible.
               pronunciation: luh plew toh poh-seebl

@@ -94,12 +94,12 @@ sections:
           pronunciation: voo zah-vay duh lah fyehvr
           meaning: Do you have a temperature?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
-            - target: Non.
-              pronunciation: nohn
-              english: No.
+            - target: Oui, j’ai de la fièvre.
+              pronunciation: wee, zhay duh lah fyehvr
+              english: Yes, I have a temperature.
+            - target: Non, pas de fièvre.
+              pronunciation: nohn, pah duh fyehvr
+              english: No, I don’t have a temperature.
             - target: Je ne sais pas.
               pronunciation: zhuh nuh seh pah
               english: I don’t know.
@@ -122,12 +122,12 @@ sections:
           pronunciation: ewn too sehsh oo grahs
           meaning: A dry or a chesty cough?
           answers:
-            - target: Sèche.
-              pronunciation: sehsh
-              english: Dry.
-            - target: Grasse.
-              pronunciation: grahs
-              english: Chesty.
+            - target: Une toux sèche.
+              pronunciation: ewn too sehsh
+              english: A dry cough.
+            - target: Une toux grasse.
+              pronunciation: ewn too grahs
+              english: A chesty cough.
         - target: Vous avez du mal à respirer ?
           pronunciation: voo zah-vay dew mahl ah rehs-pee-ray
           meaning: Are you having trouble breathing?
@@ -162,17 +162,18 @@ sections:
       pronunciation: mohn nahn-fahn ah duh lah fyehvr
       english: My child has a temperature.
       responses:
-        - target: Quel âge et quel poids ?
-          pronunciation: kehl ahzh ay kehl pwah
-          meaning: What age and weight?
+        - target: Il a quel âge, et il pèse combien ?
+          pronunciation: eel ah kehl ahzh, ay eel pehz kohn-byan
+          meaning: How old is your child, and how much do they weigh?
           answers:
             - target: '{age}, {weight}.'
               pronunciation: '{age}, {weight}'
               english: '{age}, {weight}.'
               slots: {age: child_age, weight: body_weight=15}
-            - target: Moins de trois mois.
-              pronunciation: mwan duh trwah mwah
-              english: Under three months old.
+            - target: Il a moins de trois mois et il pèse {weight}.
+              pronunciation: eel ah mwan duh trwah mwah ay eel pehz {weight}
+              english: They’re under three months old and weigh {weight}.
+              slots: {weight: body_weight=5}
             - target: Moins d’un an, {weight}.
               pronunciation: mwan dan nahn, {weight}
               english: Under a year old, {weight}.
@@ -237,11 +238,11 @@ sections:
       responses:
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: For how long?
+          meaning: Since when?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
-              english: For {elapsed}.
+              english: For {elapsed} now.
               slots: {elapsed: elapsed}
             - target: Depuis ce matin.
               pronunciation: duh-pwee suh mah-tan
@@ -268,11 +269,11 @@ sections:
               english: I don’t know.
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: For how long?
+          meaning: Since when?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
-              english: For {elapsed}.
+              english: For {elapsed} now.
               slots: {elapsed: elapsed}
             - target: Depuis ce matin.
               pronunciation: duh-pwee suh mah-tan
@@ -290,9 +291,9 @@ sections:
         - target: Buvez beaucoup d’eau.
           pronunciation: bew-vay boh-koo doh
           meaning: Drink plenty of water.
-        - target: Il y a du sang ou de la fièvre ?
-          pronunciation: eel yah dew sahn oo duh lah fyehvr
-          meaning: Is there any blood or fever?
+        - target: Vous avez du sang dans les selles, ou de la fièvre ?
+          pronunciation: voo zah-vay dew sahn dahn lay sehl, oo duh lah fyehvr
+          meaning: Do you have blood in your stools, or a fever?
           answers:
             - target: Oui, du sang.
               pronunciation: wee, dew sahn
@@ -318,8 +319,8 @@ sections:
             - target: Non, je ne garde rien.
               pronunciation: nohn, zhuh nuh gahrd ryan
               english: No, I can’t keep anything down.
-        - target: Si ça continue, consultez.
-          pronunciation: see sah kohn-tee-new, kohn-sewl-tay
+        - target: Si ça continue, consultez un médecin.
+          pronunciation: see sah kohn-tee-new, kohn-sewl-tay an mayd-san
           meaning: If it continues, see a doctor.
     heartburn:
       target: J’ai des brûlures d’estomac.
@@ -350,7 +351,7 @@ sections:
       intent: report_sunburn
       target: J’ai pris un coup de soleil.
       pronunciation: zhay pree an koo duh soh-lehy
-      english: I’ve got sunburnt.
+      english: I’ve got sunburn.
       responses:
         - target: Il y a des cloques ?
           pronunciation: eel yah day klok
@@ -399,7 +400,7 @@ sections:
       intent: report_urine_burning
       target: Ça me brûle quand j’urine.
       pronunciation: sah muh brewl kahn zhew-reen
-      english: It burns when I pass water.
+      english: It burns when I urinate.
       responses:
         - target: On peut faire un test ici.
           pronunciation: ohn puh fehr an tehst ee-see
@@ -478,9 +479,9 @@ sections:
       pronunciation: eel muh foh day pahns-mahn poor ahn-pool
       english: I need blister plasters.
       responses:
-        - target: Talon ou orteil ?
-          pronunciation: tah-lohn oo or-tehy
-          meaning: Heel or toe?
+        - target: Pour le talon ou pour un orteil ?
+          pronunciation: poor luh tah-lohn oo poor an nor-tehy
+          meaning: For the heel or for a toe?
           answers:
             - target: Pour le talon.
               pronunciation: poor luh tah-lohn
@@ -496,9 +497,9 @@ sections:
       pronunciation: voo zah-vay kehl-kuh shohz kohntr luh mahl day trahn-spor
       english: Do you have anything for travel sickness?
       responses:
-        - target: Ceci, avant le départ.
-          pronunciation: suh-see, ah-vahn luh day-pahr
-          meaning: This, before you set off.
+        - target: Oui, prenez ça avant le départ.
+          pronunciation: wee, pruh-nay sah ah-vahn luh day-pahr
+          meaning: Yes, take this before you set off.
         - target: C’est vous qui conduisez ?
           pronunciation: seh voo kee kohn-dwee-zay
           meaning: Will you be driving?
@@ -515,8 +516,8 @@ sections:
       pronunciation: zhay buh-zwan duh lah pee-lewl dew lahnd-man
       english: I need the morning-after pill.
       responses:
-        - target: Le rapport date de quand ?
-          pronunciation: luh rah-por daht duh kahn
+        - target: Le rapport a eu lieu quand ?
+          pronunciation: luh rah-por ah ew lyuh kahn
           meaning: When did you have sex?
           answers:
             - target: Il y a moins de vingt-quatre heures.
@@ -570,7 +571,7 @@ sections:
           meaning: You need a prescription.
         - target: Je n’en ai pas en stock.
           pronunciation: zhuh nahn nay pah ahn stok
-          meaning: I have none in stock.
+          meaning: I don’t have any in stock.
     ask-remedy-for-symptom:
       intent: ask_remedy_for_symptom
       target: Vous avez quelque chose contre {symptom} ?
@@ -578,9 +579,9 @@ sections:
       english: Do you have something for {symptom}?
       slots: {symptom: ailment}
       responses:
-        - target: Oui. Ça dure depuis quand ?
-          pronunciation: wee, sah dewr duh-pwee kahn
-          meaning: Yes. How long has it been going on?
+        - target: Oui. Vous avez ça depuis quand ?
+          pronunciation: wee, voo zah-vay sah duh-pwee kahn
+          meaning: Yes. How long have you had the problem?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
@@ -648,8 +649,8 @@ sections:
           meaning: No, it’s sold without one.
     present-prescription:
       intent: present_prescription
-      target: J’ai une ordonnance de l’étranger.
-      pronunciation: zhay ewn or-doh-nahns duh lay-trahn-zhay
+      target: J’ai une ordonnance faite à l’étranger.
+      pronunciation: zhay ewn or-doh-nahns feht ah lay-trahn-zhay
       english: I have a prescription from abroad.
       responses:
         - target: Faites voir, je regarde si je peux la délivrer.
@@ -729,7 +730,7 @@ sections:
           meaning: Yes, this one.
         - target: C’est déjà le générique.
           pronunciation: seh day-zhah luh zhay-nay-reek
-          meaning: This is the generic.
+          meaning: This is already the generic.
   Taking it safely:
     other-medicines:
       speakerRole: staff
@@ -769,9 +770,9 @@ sections:
         - target: Non, surtout pas.
           pronunciation: nohn, sewr-too pah
           meaning: No, definitely not.
-        - target: De combien de semaines ?
-          pronunciation: duh kohn-byan duh suh-mehn
-          meaning: How many weeks?
+        - target: Vous êtes enceinte de combien de semaines ?
+          pronunciation: voo zeht ahn-sant duh kohn-byan duh suh-mehn
+          meaning: How many weeks pregnant are you?
           answers:
             - target: De {weeks}.
               pronunciation: duh {weeks}
@@ -798,9 +799,9 @@ sections:
       pronunciation: sah suh prahn pahn-dahn luh ruh-pah
       english: Do I take it with food?
       responses:
-        - target: Oui, en mangeant.
-          pronunciation: wee, ahn mahn-zhahn
-          meaning: Yes, while eating.
+        - target: Oui, au cours du repas.
+          pronunciation: wee, oh koor dew ruh-pah
+          meaning: Yes, during a meal.
         - target: Non, à jeun.
           pronunciation: nohn, ah zhan
           meaning: No, on an empty stomach.
@@ -934,7 +935,7 @@ sections:
         - countryCodes: [FR, MC]
           target: Je vous fais une feuille de soins.
           pronunciation: zhuh voo feh ewn fuhy duh swan
-          meaning: I’ll give you a treatment form.
+          meaning: I’ll give you a medical claim form.
         - target: Voici la facture détaillée.
           pronunciation: vwah-see lah fahk-tewr day-tah-yay
           meaning: Here’s the itemised bill.
@@ -987,7 +988,7 @@ sections:
       responses:
         - target: Non, je vais payer directement.
           pronunciation: nohn, zhuh veh pay-yay dee-rehk-tuh-mahn
-          meaning: No, I’ll pay myself.
+          meaning: No, I’ll pay for it myself.
         - target: J’ai une assurance voyage.
           pronunciation: zhay ewn ah-sew-rahns vwah-yahzh
           meaning: I have travel insurance.

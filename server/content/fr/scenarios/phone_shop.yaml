@@ -55,12 +55,12 @@ sections:
           meaning: Yes, if your phone is compatible.
         - target: Pas en prépayé.
           pronunciation: pah ahn pray-pay-yay
-          meaning: Not on prepaid.
+          meaning: Not on pay-as-you-go.
     ask-data-plan:
       intent: ask_data_plan
       target: Il me faut un forfait internet pour {duration}.
       pronunciation: eel muh foh an for-feh an-tehr-neht poor {duration}
-      english: I need data for {duration}.
+      english: I need a data plan for {duration}.
       slots: {duration: duration=two_weeks}
       responses:
         - target: Celui-ci devrait suffire.
@@ -73,9 +73,9 @@ sections:
             - target: Oui, beaucoup.
               pronunciation: wee, boh-koo
               english: Yes, a lot.
-            - target: Non, surtout les plans et les messages.
-              pronunciation: nohn, sewr-too lay plahn ay lay meh-sahzh
-              english: No, mostly maps and messages.
+            - target: Non, j’utilise surtout le GPS et la messagerie.
+              pronunciation: nohn, zhew-tee-leez sewr-too luh zhay-pay-ehs ay lah meh-sahzh-ree
+              english: No, I mostly use GPS and messaging.
     ask-data-allowance:
       intent: ask_data_allowance
       target: Il y a combien de gigas ?
@@ -156,11 +156,11 @@ sections:
       responses:
         - target: De combien ?
           pronunciation: duh kohn-byan
-          meaning: By how much?
+          meaning: How much by?
           answers:
-            - target: Le minimum.
-              pronunciation: luh mee-nee-mom
-              english: The minimum.
+            - target: Le minimum, s’il vous plaît.
+              pronunciation: luh mee-nee-mom, seel voo pleh
+              english: The minimum, please.
             - target: De quoi tenir {duration}.
               pronunciation: duh kwah tuh-neer {duration}
               english: Enough for {duration}.
@@ -187,9 +187,9 @@ sections:
       pronunciation: seh kehl moh-dehl
       english: Which model is it?
       responses:
-        - target: Le voici.
-          pronunciation: luh vwah-see
-          meaning: Here it is.
+        - target: Je ne sais pas, le voici.
+          pronunciation: zhuh nuh seh pah, luh vwah-see
+          meaning: I don’t know. Here it is.
         - target: Je regarde dans les réglages.
           pronunciation: zhuh ruh-gahrd dahn lay ray-glahzh
           meaning: I’ll look in the settings.
@@ -206,9 +206,9 @@ sections:
             - target: Oui, s’il vous plaît.
               pronunciation: wee, seel voo pleh
               english: Yes, please.
-            - target: Il me faut seulement le câble.
-              pronunciation: eel muh foh suhl-mahn luh kahbl
-              english: I only need the cable.
+            - target: En fait, il me faut seulement le câble.
+              pronunciation: ahn feht, eel muh foh suhl-mahn luh kahbl
+              english: Actually, I only need the cable.
         - target: Je n’en ai plus pour ce modèle.
           pronunciation: zhuh nahn nay plew poor suh moh-dehl
           meaning: I have none left for this model.
@@ -286,10 +286,10 @@ sections:
               english: Yes.
             - target: Non, il est tombé.
               pronunciation: nohn, eel eh tohn-bay
-              english: No, it was dropped.
+              english: No, it fell.
             - target: Non, il s’est éteint tout seul.
               pronunciation: nohn, eel seh tay-tan too suhl
-              english: No, it went off by itself.
+              english: No, it switched itself off.
         - target: C’est peut-être la batterie.
           pronunciation: seh puh-tehtr lah baht-ree
           meaning: It may be the battery.

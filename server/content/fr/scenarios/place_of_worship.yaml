@@ -24,7 +24,7 @@ sections:
       responses:
         - target: Oui, en silence.
           pronunciation: wee, ahn see-lahns
-          meaning: Yes, in silence.
+          meaning: Yes, but please be silent.
         - target: Pas pendant la cérémonie.
           pronunciation: pah pahn-dahn lah say-ray-moh-nee
           meaning: Not during the service.
@@ -34,9 +34,9 @@ sections:
       pronunciation: kehl sohn lay zuhr duh vee-zeet
       english: When is it open to visitors?
       responses:
-        - target: Jusqu’à dix-huit heures.
-          pronunciation: zhews-kah deez-weet uhr
-          meaning: Until six.
+        - target: De neuf heures à dix-huit heures.
+          pronunciation: duh nuh vuhr ah dee-zwee tuhr
+          meaning: From 9 am to 6 pm.
         - target: L’après-midi seulement.
           pronunciation: lah-preh mee-dee suhl-mahn
           meaning: Only in the afternoon.
@@ -105,14 +105,14 @@ sections:
       intent: ask_borrow_scarf
       target: Je peux emprunter de quoi me couvrir ?
       pronunciation: zhuh puh ahn-pran-tay duh kwah muh koo-vreer
-      english: Can I borrow something to cover up?
+      english: Can I borrow something to cover up with?
       responses:
         - target: Oui, prenez un foulard à l’entrée.
           pronunciation: wee, pruh-nay an foo-lahr ah lahn-tray
           meaning: Yes, take a scarf at the entrance.
-        - target: On n’en prête pas, désolé.
-          pronunciation: ohn nahn preht pah, day-zoh-lay
-          meaning: We don’t lend any, sorry.
+        - target: Désolé, on n’a rien à prêter.
+          pronunciation: day-zoh-lay, ohn nah ryan ah preh-tay
+          meaning: Sorry, we have nothing to lend you.
     ask-remove-shoes:
       intent: ask_remove_shoes
       target: Je dois enlever mes chaussures ?
@@ -122,9 +122,9 @@ sections:
         - target: Non, gardez-les.
           pronunciation: nohn, gahr-day lay
           meaning: No, keep them on.
-        - target: Oui, avant la salle de prière.
-          pronunciation: wee, ah-vahn lah sahl duh pree-yehr
-          meaning: Yes, before the prayer hall.
+        - target: Oui, avant d’entrer dans la salle de prière.
+          pronunciation: wee, ah-vahn dahn-tray dahn lah sahl duh pree-yehr
+          meaning: Yes, before you go into the prayer hall.
   Looking round:
     service-starting:
       speakerRole: staff
@@ -188,9 +188,9 @@ sections:
           meaning: That isn’t done here.
     ask-donation:
       intent: ask_donation
-      target: Où est-ce que je peux laisser un don ?
-      pronunciation: oo ehs kuh zhuh puh leh-say an dohn
-      english: Where can I leave a donation?
+      target: Où est-ce que je peux faire un don ?
+      pronunciation: oo ehs kuh zhuh puh fehr an dohn
+      english: Where can I make a donation?
       responses:
         - target: Près de la sortie, merci.
           pronunciation: preh duh lah sor-tee, mehr-see

@@ -68,13 +68,13 @@ sections:
       pronunciation: zhay buh-zwan dan nan-tehr-preht
       english: I need an interpreter.
       responses:
-        - target: Dans quelle langue ?
-          pronunciation: dahn kehl lahng
-          meaning: In which language?
+        - target: Pour quelle langue ?
+          pronunciation: poor kehl lahng
+          meaning: For which language?
           answers:
-            - target: En anglais.
-              pronunciation: ahn nahn-gleh
-              english: In English.
+            - target: L’anglais, s’il vous plaît.
+              pronunciation: lahn-gleh, seel voo pleh
+              english: English, please.
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
@@ -189,9 +189,9 @@ sections:
           pronunciation: eel eh koh-mahn
           meaning: What does it look like?
           answers:
-            - target: Voici une photo.
-              pronunciation: vwah-see ewn foh-toh
-              english: Here’s a photo.
+            - target: Regardez, j’ai une photo de lui.
+              pronunciation: ruh-gahr-day, zhay ewn foh-toh duh lwee
+              english: Look, I have a photo of it.
             - target: Il est petit.
               pronunciation: eel eh puh-tee
               english: It’s small.
@@ -451,9 +451,9 @@ sections:
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
-            - target: Je préfère par mail.
-              pronunciation: zhuh pray-fehr pahr mehl
-              english: I’d prefer an email.
+            - target: Plutôt par mail, s’il vous plaît.
+              pronunciation: plew-toh pahr mehl, seel voo pleh
+              english: I’d rather you emailed me, please.
         - target: Oui, on vous préviendra.
           pronunciation: wee, ohn voo pray-vyan-drah
           meaning: Yes, we’ll let you know.
@@ -486,7 +486,7 @@ sections:
       intent: ask_reason_stopped
       target: Quel est le motif de ce contrôle ?
       pronunciation: kehl eh luh moh-teef duh suh kohn-trohl
-      english: Why have I been stopped?
+      english: What’s the reason for this check?
       responses:
         - target: C’est un simple contrôle.
           pronunciation: seh tan sanpl kohn-trohl
@@ -504,12 +504,12 @@ sections:
           pronunciation: voo zah-vay ewn ohtr pyehs dee-dahn-tee-tay
           meaning: Do you have any other ID?
           answers:
-            - target: Mon permis de conduire.
-              pronunciation: mohn pehr-mee duh kohn-dweer
-              english: My driving licence.
-            - target: J’ai une photo du passeport.
-              pronunciation: zhay ewn foh-toh dew pahs-por
-              english: I have a photo of the passport.
+            - target: Oui, mon permis de conduire.
+              pronunciation: wee, mohn pehr-mee duh kohn-dweer
+              english: Yes, my driving licence.
+            - target: Non, mais j’ai une photo de mon passeport.
+              pronunciation: nohn, meh zhay ewn foh-toh duh mohn pahs-por
+              english: No, but I have a photo of my passport.
         - target: Il faut nous suivre au poste.
           pronunciation: eel foh noo sweevr oh post
           meaning: You’ll have to come to the station.
@@ -538,9 +538,9 @@ sections:
           pronunciation: voo zahn koh-neh-say an
           meaning: Do you know one?
           answers:
-            - target: Non, je demande un avocat d’office.
-              pronunciation: nohn, zhuh duh-mahnd an nah-voh-kah doh-fees
-              english: No, I’m asking for a duty lawyer.
-            - target: Contactez mon consulat.
-              pronunciation: kohn-tahk-tay mohn kohn-sew-lah
-              english: Contact my consulate.
+            - target: Non, je voudrais un avocat commis d’office.
+              pronunciation: nohn, zhuh voo-dreh an nah-voh-kah koh-mee doh-fees
+              english: No, I’d like a duty lawyer.
+            - target: Non, contactez mon consulat, s’il vous plaît.
+              pronunciation: nohn, kohn-tahk-tay mohn kohn-sew-lah, seel voo pleh
+              english: No, please contact my consulate.

@@ -70,7 +70,7 @@ sections:
               english: As early as possible.
         - target: C’est à quel nom ?
           pronunciation: seh tah kehl nohn
-          meaning: What name is it?
+          meaning: What name shall I put it under?
           answers:
             - target: '{name}.'
               pronunciation: '{name}'
@@ -117,8 +117,8 @@ sections:
           meaning: Only a booster seat.
     state-table-booking:
       intent: state_table_booking
-      target: J’ai réservé une table. Mon nom, c’est {name}.
-      pronunciation: zhay ray-zehr-vay ewn tahbl, mohn nohn, seh {name}
+      target: J’ai réservé une table. Je m’appelle {name}.
+      pronunciation: zhay ray-zehr-vay ewn tahbl, zhuh mah-pehl {name}
       english: I’ve booked a table. My name is {name}.
       slots: {name: surname}
       responses:
@@ -133,9 +133,9 @@ sections:
               pronunciation: poor {time}
               english: For {time}.
               slots: {time: time=20:00}
-            - target: Voici la confirmation.
-              pronunciation: vwah-see lah kohn-feer-mah-syohn
-              english: Here’s the confirmation.
+            - target: L’heure est sur la confirmation, tenez.
+              pronunciation: luhr eh sewr lah kohn-feer-mah-syohn, tuh-nay
+              english: The time is on the confirmation. Here you are.
     ask-sit-outside:
       intent: ask_sit_outside
       target: On peut manger en terrasse ?
@@ -167,20 +167,20 @@ sections:
       english: I’d like to book a table for {people} {day} at {time}.
       slots: {people: people, day: day=tomorrow, time: time=20:00}
       responses:
-        - target: C’est complet. Une autre heure ?
-          pronunciation: seh kohn-pleh, ewn ohtr uhr
-          meaning: We’re full. Another time?
+        - target: C’est complet à cette heure-là. Une autre heure vous irait ?
+          pronunciation: seh kohn-pleh ah seht uhr lah, ewn ohtr uhr voo zee-reh
+          meaning: We’re full then. Would another time suit you?
           answers:
-            - target: À {time}, alors.
-              pronunciation: ah {time}, ah-lor
-              english: At {time}, then.
+            - target: Oui, à {time}, si possible.
+              pronunciation: wee, ah {time}, see poh-seebl
+              english: Yes, at {time}, if possible.
               slots: {time: time=21:00}
             - target: Non, merci.
               pronunciation: nohn, mehr-see
               english: No, thank you.
         - target: C’est à quel nom ?
           pronunciation: seh tah kehl nohn
-          meaning: What name is it?
+          meaning: What name shall I put it under?
           answers:
             - target: '{name}.'
               pronunciation: '{name}'
@@ -197,7 +197,7 @@ sections:
       responses:
         - target: Très bien, suivez-moi.
           pronunciation: treh byan, swee-vay mwah
-          meaning: Very well, follow me.
+          meaning: Certainly, follow me.
         - target: Au comptoir, ça vous va ?
           pronunciation: oh kohn-twahr, sah voo vah
           meaning: Is the counter all right for you?
@@ -279,9 +279,9 @@ sections:
               pronunciation: nee lan nee lohtr
               english: Neither.
     offal:
-      target: Ce plat, ce sont des abats ?
-      pronunciation: suh plah, suh sohn day zah-bah
-      english: Is this dish offal?
+      target: Il y a des abats dans ce plat ?
+      pronunciation: eel yah day zah-bah dahn suh plah
+      english: Is there offal in this dish?
       responses:
         - target: Oui, des rognons.
           pronunciation: wee, day roh-nyohn
@@ -323,9 +323,9 @@ sections:
       pronunciation: voo zah-vay an muh-new ahn-fahn
       english: Is there a children’s meal?
       responses:
-        - target: Steak haché, frites et une glace.
-          pronunciation: stehk ah-shay, freet ay ewn glahs
-          meaning: Beef patty, chips and an ice cream.
+        - target: Oui, steak haché, frites et une glace.
+          pronunciation: wee, stehk ah-shay, freet ay ewn glahs
+          meaning: Yes, a beef patty, chips and an ice cream.
         - target: On peut faire une demi-portion.
           pronunciation: ohn puh fehr ewn duh-mee por-syohn
           meaning: We can do a half portion.
@@ -375,9 +375,9 @@ sections:
         - target: Oui, je vais prendre ça.
           pronunciation: wee, zhuh veh prahndr sah
           meaning: Yes, I’ll have this.
-        - target: Pas encore, deux minutes.
-          pronunciation: pah zahn-kor, duh mee-newt
-          meaning: Not yet, two minutes.
+        - target: Pas encore, deux minutes, s’il vous plaît.
+          pronunciation: pah zahn-kor, duh mee-newt, seel voo pleh
+          meaning: Not yet. Two minutes, please.
     set-menu:
       target: Je vais prendre le menu.
       pronunciation: zhuh veh prahndr luh muh-new
@@ -453,12 +453,12 @@ sections:
           pronunciation: dah-kor, ay ahn-sweet
           meaning: All right, and to follow?
           answers:
-            - target: Ensuite, ce plat.
-              pronunciation: ahn-sweet, suh plah
-              english: This dish to follow.
-            - target: Ce sera tout.
-              pronunciation: suh suh-rah too
-              english: That’s all.
+            - target: Ensuite, on va prendre ce plat.
+              pronunciation: ahn-sweet, ohn vah prahndr suh plah
+              english: Then we’ll have this dish.
+            - target: Ce sera tout, merci.
+              pronunciation: suh suh-rah too, mehr-see
+              english: That’s all, thank you.
     order-dish:
       intent: order_dish
       target: '{dish}, s’il vous plaît.'
@@ -476,15 +476,15 @@ sections:
       intent: order_without_food
       target: Sans {food}, s’il vous plaît.
       pronunciation: sahn {food}, seel voo pleh
-      english: Without {food}, please.
+      english: No {food}, please.
       slots: {food: left_out}
       responses:
         - target: Pas de problème.
           pronunciation: pah duh proh-blehm
           meaning: No problem.
-        - target: C’est déjà dans la préparation.
-          pronunciation: seh day-zhah dahn lah pray-pah-rah-syohn
-          meaning: It’s already mixed in.
+        - target: Désolé, on ne peut pas modifier ce plat.
+          pronunciation: day-zoh-lay, ohn nuh puh pah moh-dee-fyay suh plah
+          meaning: Sorry, we can’t change this dish.
     order-meat-well-done:
       intent: order_meat_well_done
       target: Bien cuit, s’il vous plaît.
@@ -506,9 +506,9 @@ sections:
         - target: Très bien, rouge à cœur.
           pronunciation: treh byan, roozh ah kuhr
           meaning: Very good, red in the middle.
-        - target: Quelle sauce avec ?
-          pronunciation: kehl sohs ah-vehk
-          meaning: Which sauce with it?
+        - target: Et comme sauce ?
+          pronunciation: ay kom sohs
+          meaning: And which sauce would you like?
           answers:
             - target: Au poivre.
               pronunciation: oh pwahvr
@@ -539,7 +539,7 @@ sections:
       intent: order_to_share
       target: C’est pour partager.
       pronunciation: seh poor pahr-tah-zhay
-      english: We’d like to share this.
+      english: It’s to share.
       responses:
         - target: Je le mets au milieu.
           pronunciation: zhuh luh meh oh mee-lyuh
@@ -655,9 +655,9 @@ sections:
         - target: Gazeuse, s’il vous plaît.
           pronunciation: gah-zuhz, seel voo pleh
           meaning: Sparkling, please.
-        - target: Une carafe, ça ira.
-          pronunciation: ewn kah-rahf, sah ee-rah
-          meaning: Tap water will do.
+        - target: Une carafe d’eau, ça ira.
+          pronunciation: ewn kah-rahf doh, sah ee-rah
+          meaning: A jug of tap water will be fine.
     pairing:
       target: Quel vin irait bien avec ça ?
       pronunciation: kehl van ee-reh byan ah-vehk sah
@@ -683,11 +683,11 @@ sections:
       responses:
         - target: Un quart ou un demi ?
           pronunciation: an kahr oo an duh-mee
-          meaning: A quarter or half a litre?
+          meaning: A quarter of a litre or half a litre?
           answers:
-            - target: Un quart.
-              pronunciation: an kahr
-              english: A quarter.
+            - target: Un quart, s’il vous plaît.
+              pronunciation: an kahr, seel voo pleh
+              english: A quarter, please.
             - target: Un demi-litre.
               pronunciation: an duh-mee leetr
               english: Half a litre.
@@ -742,9 +742,9 @@ sections:
         - target: C’était délicieux, merci.
           pronunciation: say-teh day-lee-syuh, mehr-see
           meaning: It was delicious, thank you.
-        - target: Bon, mais un peu salé.
-          pronunciation: bohn, meh an puh sah-lay
-          meaning: Good, but a little salty.
+        - target: C’était bon, mais un peu salé.
+          pronunciation: say-teh bohn, meh an puh sah-lay
+          meaning: It was good, but a little salty.
     desserts:
       target: On peut voir les desserts ?
       pronunciation: ohn puh vwahr lay day-sehr
@@ -770,10 +770,10 @@ sections:
       responses:
         - target: Un café avec trois petits desserts.
           pronunciation: an kah-fay ah-vehk trwah puh-tee day-sehr
-          meaning: An espresso with three mini desserts.
+          meaning: A coffee with three mini desserts.
         - target: Un café servi avec des mignardises.
           pronunciation: an kah-fay sehr-vee ah-vehk day mee-nyahr-deez
-          meaning: A coffee served with little sweets.
+          meaning: A coffee served with petits fours.
     leftovers:
       intent: ask_pack_leftovers
       target: Je peux emporter le reste ?
@@ -855,8 +855,8 @@ sections:
             - target: Oui, s’il vous plaît.
               pronunciation: wee, seel voo pleh
               english: Yes, please.
-            - target: Divisez en {count}, s’il vous plaît.
-              pronunciation: dee-vee-zay ahn {count}, seel voo pleh
+            - target: Divisez par {count}, s’il vous plaît.
+              pronunciation: dee-vee-zay pahr {count}, seel voo pleh
               english: Split it {count} ways, please.
               slots: {count: group_size=3}
         - target: Dites-moi qui a pris quoi.
@@ -921,16 +921,16 @@ sections:
         - target: Je le ramène en cuisine.
           pronunciation: zhuh luh rah-mehn ahn kwee-zeen
           meaning: I’ll take it back to the kitchen.
-        - target: Plus du tout rosé ?
-          pronunciation: plew dew too roh-zay
-          meaning: No pink at all?
+        - target: Vous le voulez bien cuit ?
+          pronunciation: voo luh voo-lay byan kwee
+          meaning: Would you like it well done?
           answers:
-            - target: Bien cuit, s’il vous plaît.
-              pronunciation: byan kwee, seel voo pleh
-              english: Well done, please.
-            - target: Un peu rosé, ça va.
-              pronunciation: an puh roh-zay, sah vah
-              english: A little pink is fine.
+            - target: Oui, bien cuit, s’il vous plaît.
+              pronunciation: wee, byan kwee, seel voo pleh
+              english: Yes, well done, please.
+            - target: Non, un peu rosé, ça ira.
+              pronunciation: nohn, an puh roh-zay, sah ee-rah
+              english: No, a little pink is fine.
     still-waiting:
       intent: report_food_waiting
       target: On attend toujours nos plats.

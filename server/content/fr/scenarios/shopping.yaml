@@ -56,14 +56,14 @@ sections:
               pronunciation: poor an nahn-fahn {age}
               english: For a child {age}.
               slots: {age: child_of_age}
-        - target: On n’en fait pas, désolé.
-          pronunciation: ohn nahn feh pah, day-zoh-lay
-          meaning: We don’t do those, sorry.
+        - target: On n’en vend pas, désolé.
+          pronunciation: ohn nahn vahn pah, day-zoh-lay
+          meaning: We don’t sell any, sorry.
     ask-souvenir:
       intent: ask_souvenir
       target: Je cherche un cadeau typique de la région.
       pronunciation: zhuh shehrsh an kah-doh tee-peek duh lah ray-zhyohn
-      english: I’m looking for a local gift.
+      english: I’m looking for a gift that’s typical of the area.
       responses:
         - target: Tout ça est fabriqué ici.
           pronunciation: too sah eh fah-bree-kay ee-see
@@ -117,9 +117,9 @@ sections:
   Trying on:
     which-size:
       speakerRole: staff
-      target: Vous faites quelle taille ?
-      pronunciation: voo feht kehl tahy
-      english: What size are you?
+      target: Vous le voulez en quelle taille ?
+      pronunciation: voo luh voo-lay ahn kehl tahy
+      english: What size would you like it in?
       responses:
         - target: Je le voudrais {size}.
           pronunciation: zhuh luh voo-dreh {size}
@@ -138,9 +138,9 @@ sections:
         - target: Je vais voir en réserve.
           pronunciation: zhuh veh vwahr ahn ray-zehrv
           meaning: I’ll look in the stockroom.
-        - target: Tout est en rayon.
-          pronunciation: too teh tahn ray-yohn
-          meaning: Everything we have is out.
+        - target: Tout ce qu’on a est en rayon.
+          pronunciation: too skohn nah eh tahn reh-yohn
+          meaning: Everything we have is on display.
     ask-shoe-size:
       intent: ask_shoe_size
       target: Vous avez ces chaussures en {size} ?
@@ -151,9 +151,9 @@ sections:
         - target: Oui, je vous les apporte.
           pronunciation: wee, zhuh voo lay zah-port
           meaning: Yes, I’ll bring them.
-        - target: Non, seulement la pointure au-dessus.
-          pronunciation: nohn, suhl-mahn lah pwan-tewr oh duh-sew
-          meaning: No, only the next size up.
+        - target: Non, je n’ai plus cette pointure.
+          pronunciation: nohn, zhuh neh plew seht pwan-tewr
+          meaning: No, I don’t have that size left.
     ask-other-colour:
       intent: ask_other_colour
       target: Vous l’avez {colour} ?
@@ -337,4 +337,4 @@ sections:
           meaning: Yes, come back tomorrow.
         - target: Non, ce n’est pas réparable.
           pronunciation: nohn, suh neh pah ray-pah-rahbl
-          meaning: No, it can’t be repaired.
+          meaning: No, that’s beyond repair.

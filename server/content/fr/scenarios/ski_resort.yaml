@@ -28,9 +28,9 @@ sections:
             - target: Non, juste ce secteur.
               pronunciation: nohn, zhewst suh sehk-tuhr
               english: No, just this sector.
-        - target: Vous avez déjà les cartes ?
-          pronunciation: voo zah-vay day-zhah lay kahrt
-          meaning: Do you already have the cards?
+        - target: Vous avez déjà une carte à recharger ?
+          pronunciation: voo zah-vay day-zhah ewn kahrt ah ruh-shahr-zhay
+          meaning: Do you already have a card to top up?
           answers:
             - target: Oui, tenez.
               pronunciation: wee, tuh-nay
@@ -68,9 +68,9 @@ sections:
       pronunciation: toot lay ruh-mohn-tay sohn too-vehrt
       english: Are all the lifts open?
       responses:
-        - target: Sauf en haut, trop de vent.
-          pronunciation: sohf ahn oh, troh duh vahn
-          meaning: Except at the top, it’s too windy.
+        - target: Oui, sauf en haut, il y a trop de vent.
+          pronunciation: wee, sohf ahn oh, eel yah troh duh vahn
+          meaning: Yes, except at the top. It’s too windy.
         - target: Ouverture retardée ce matin.
           pronunciation: oo-vehr-tewr ruh-tahr-day suh mah-tan
           meaning: Opening is delayed this morning.
@@ -101,9 +101,9 @@ sections:
               pronunciation: zhuh feh dew {size}
               english: I’m a European size {size}.
               slots: {size: shoe_size}
-            - target: Vous pouvez mesurer ?
-              pronunciation: voo poo-vay muh-zew-ray
-              english: Could you measure?
+            - target: Je ne sais pas. Vous pouvez mesurer mon pied ?
+              pronunciation: zhuh nuh seh pah, voo poo-vay muh-zew-ray mohn pyay
+              english: I don’t know. Could you measure my foot?
     level:
       speakerRole: staff
       target: Quel est votre niveau ?
@@ -118,17 +118,17 @@ sections:
           meaning: I can ski reds.
     weight:
       speakerRole: staff
-      target: Votre poids, pour régler les fixations ?
-      pronunciation: votr pwah, poor ray-glay lay feek-sah-syohn
-      english: Your weight, to set the bindings?
+      target: Vous pesez combien ? C’est pour régler les fixations.
+      pronunciation: voo puh-zay kohn-byan, seh poor ray-glay lay feek-sah-syohn
+      english: How much do you weigh? It’s for setting the bindings.
       responses:
         - target: '{weight}.'
           pronunciation: '{weight}'
           meaning: '{weight}.'
           slots: {weight: body_weight}
-        - target: Vous avez une balance ?
-          pronunciation: voo zah-vay ewn bah-lahns
-          meaning: Do you have scales?
+        - target: Je ne sais pas. Vous avez une balance ?
+          pronunciation: zhuh nuh seh pah, voo zah-vay ewn bah-lahns
+          meaning: I don’t know. Do you have any scales?
     boots:
       target: Ces chaussures me serrent trop.
       pronunciation: say shoh-sewr muh sehr troh
@@ -137,8 +137,8 @@ sections:
         - target: Pliez les genoux, pour voir.
           pronunciation: plee-yay lay zhuh-noo, poor vwahr
           meaning: Try bending your knees.
-        - target: Essayez la taille au-dessus.
-          pronunciation: ay-say-yay lah tahy oh duh-sew
+        - target: Essayez la pointure au-dessus.
+          pronunciation: eh-say-yay lah pwan-tewr oh duh-sew
           meaning: Try the next size up.
     helmet:
       target: Le casque est compris ?
@@ -267,9 +267,9 @@ sections:
           pronunciation: kehl peest, kehl bah-leez
           meaning: Which run, and which marker number?
           answers:
-            - target: Ici, sur le plan.
-              pronunciation: ee-see, sewr luh plahn
-              english: Here, on the map.
+            - target: Je vous montre sur le plan.
+              pronunciation: zhuh voo mohntr sewr luh plahn
+              english: I’ll show you on the map.
             - target: Je vous lis le panneau.
               pronunciation: zhuh voo lee luh pah-noh
               english: I’ll read you the sign.

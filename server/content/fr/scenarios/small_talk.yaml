@@ -33,10 +33,10 @@ sections:
       responses:
         - target: Très bien aussi.
           pronunciation: treh byan oh-see
-          meaning: Very well too.
+          meaning: I’m very well too.
         - target: On fait aller.
           pronunciation: ohn feh ah-lay
-          meaning: Getting by.
+          meaning: Can’t complain.
     introduce-self:
       intent: introduce_self
       target: Je m’appelle {name}.
@@ -83,7 +83,7 @@ sections:
           meaning: Yes, gladly.
         - target: Je ne connais que les phrases avec « vous » !
           pronunciation: zhuh nuh koh-neh kuh lay frahz ah-vehk voo
-          meaning: I only know the sentences with “vous”!
+          meaning: I only know phrases with “vous”!
     introduce-partner:
       intent: introduce_partner
       target: Je vous présente mon compagnon.
@@ -113,17 +113,17 @@ sections:
       pronunciation: zhay rahn-day voo ah-vehk seht pehr-son
       english: I have an appointment with this person.
       responses:
-        - target: Vous êtes ?
-          pronunciation: voo zeht
-          meaning: And your name is?
+        - target: Quel est votre nom, s’il vous plaît ?
+          pronunciation: kehl eh votr nohn, seel voo pleh
+          meaning: What’s your name, please?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
+            - target: Je m’appelle {name}.
+              pronunciation: zhuh mah-pehl {name}
               english: My name is {name}.
               slots: {name: surname}
-            - target: Voici ma carte.
-              pronunciation: vwah-see mah kahrt
-              english: Here’s my card.
+            - target: Il est sur ma carte, tenez.
+              pronunciation: eel eh sewr mah kahrt, tuh-nay
+              english: It’s on my card. Here you are.
         - target: Je la préviens, asseyez-vous.
           pronunciation: zhuh lah pray-vyan, ah-say-yay voo
           meaning: I’ll let them know. Have a seat.
@@ -152,7 +152,7 @@ sections:
           meaning: I’d love to go there.
         - target: De quelle ville ?
           pronunciation: duh kehl veel
-          meaning: From which town?
+          meaning: Which town are you from?
           answers:
             - target: Je vous montre sur la carte.
               pronunciation: zhuh voo mohntr sewr lah kahrt
@@ -193,7 +193,7 @@ sections:
       responses:
         - target: Je suis prof, et vous ?
           pronunciation: zhuh swee prof, ay voo
-          meaning: I’m a teacher, and you?
+          meaning: I’m a teacher. What about you?
           answers:
             - target: Je travaille dans un bureau.
               pronunciation: zhuh trah-vahy dahn zan bew-roh
@@ -229,9 +229,9 @@ sections:
         - target: Profitez-en bien !
           pronunciation: proh-fee-tay zahn byan
           meaning: Make the most of it!
-        - target: Vous restez longtemps ?
-          pronunciation: voo rehs-tay lohn-tahn
-          meaning: Are you staying long?
+        - target: Vous restez combien de temps ?
+          pronunciation: voo rehs-tay kohn-byan duh tahn
+          meaning: How long are you staying?
           answers:
             - target: '{duration}.'
               pronunciation: '{duration}'
@@ -405,9 +405,9 @@ sections:
           pronunciation: wee, kehl zhoor voo zah-rahnzh
           meaning: Yes, which day suits you?
           answers:
-            - target: '{day}.'
-              pronunciation: '{day}'
-              english: '{day}.'
+            - target: Plutôt {day}, si possible.
+              pronunciation: plew-toh {day}, see poh-seebl
+              english: Preferably {day}, if possible.
               slots: {day: for_day=tomorrow}
             - target: Peu importe.
               pronunciation: puh an-port

@@ -22,9 +22,9 @@ sections:
         - target: Tenez, gardez-le.
           pronunciation: tuh-nay, gahr-day luh
           meaning: Here, keep it.
-        - target: Une pièce de monnaie marche aussi.
-          pronunciation: ewn pyehs duh moh-neh mahrsh oh-see
-          meaning: A coin works too.
+        - target: Non, mais ça marche avec une pièce.
+          pronunciation: nohn, meh sah mahrsh ah-vehk ewn pyehs
+          meaning: No, but it works with a coin.
     sunday:
       target: Le magasin ouvre le dimanche ?
       pronunciation: luh mah-gah-zan oovr luh dee-mahnsh
@@ -57,17 +57,17 @@ sections:
         - target: À côté des yaourts.
           pronunciation: ah koh-tay day yah-oort
           meaning: Next to the yoghurts.
-        - target: On n’a que du longue conservation.
-          pronunciation: ohn nah kuh dew lohng kohn-sehr-vah-syohn
-          meaning: We only have long-life.
+        - target: On n’a que du lait longue conservation.
+          pronunciation: ohn nah kuh dew leh lohng kohn-sehr-vah-syohn
+          meaning: We only have long-life milk.
     eggs:
       target: Les œufs sont dans quel rayon ?
       pronunciation: lay zuh sohn dahn kehl ray-yohn
       english: Which aisle are the eggs in?
       responses:
-        - target: Au fond, pas au frais.
-          pronunciation: oh fohn, pah oh freh
-          meaning: At the back, not in the fridges.
+        - target: Au fond, pas au rayon frais.
+          pronunciation: oh fohn, pah oh reh-yohn freh
+          meaning: At the back, not in the chilled section.
         - target: Je vous montre.
           pronunciation: zhuh voo mohntr
           meaning: I’ll show you.
@@ -148,7 +148,7 @@ sections:
     stock:
       target: Il vous en reste en réserve ?
       pronunciation: eel voo zahn rehst ahn ray-zehrv
-      english: Have you any more in the back?
+      english: Do you have any more in the back?
       responses:
         - target: Je vais voir.
           pronunciation: zhuh veh vwahr
@@ -160,7 +160,7 @@ sections:
       intent: ask_reach_shelf
       target: Vous pouvez m’attraper ça, là-haut ?
       pronunciation: voo poo-vay mah-trah-pay sah, lah oh
-      english: Could you reach that down for me?
+      english: Could you get that down for me from up there?
       responses:
         - target: Le paquet bleu ?
           pronunciation: luh pah-keh bluh
@@ -174,7 +174,7 @@ sections:
               english: No, the one next to it.
         - target: Je vais chercher l’escabeau.
           pronunciation: zhuh veh shehr-shay lehs-kah-boh
-          meaning: I’ll fetch the steps.
+          meaning: I’ll fetch the stepladder.
     ask-find-food:
       intent: ask_find_food
       target: Je cherche {product}.
@@ -190,7 +190,7 @@ sections:
           meaning: In the next aisle.
         - target: On n’en vend pas.
           pronunciation: ohn nahn vahn pah
-          meaning: We don’t sell that.
+          meaning: We don’t sell any.
   Baby and household:
     nappies:
       target: Où sont les couches pour bébé ?
@@ -241,9 +241,9 @@ sections:
         - target: Au bout du rayon vin.
           pronunciation: oh boo dew ray-yohn van
           meaning: At the end of the wine aisle.
-        - target: Prenez une bouteille à vis.
-          pronunciation: pruh-nay ewn boo-tehy ah vees
-          meaning: Get a screw-top bottle.
+        - target: On n’en a pas, prenez une bouteille avec un bouchon à vis.
+          pronunciation: ohn nahn nah pah, pruh-nay ewn boo-tehy ah-vehk an boo-shohn ah vees
+          meaning: We don’t have any. Get a screw-top bottle.
     ask-baby-products:
       intent: ask_baby_products
       target: Où sont les couches et les petits pots ?
@@ -291,7 +291,7 @@ sections:
           meaning: Enter the number on the label.
         - target: Ça, c’est à la pièce.
           pronunciation: sah, seh tah lah pyehs
-          meaning: Those are priced each.
+          meaning: Those are sold individually.
     ham:
       target: '{slices} de jambon, s’il vous plaît.'
       pronunciation: '{slices} duh zhahn-bohn, seel voo pleh'
@@ -310,7 +310,7 @@ sections:
               english: Cured ham.
         - target: Je coupe fin ?
           pronunciation: zhuh koop fan
-          meaning: Shall I slice it thin?
+          meaning: Shall I slice it thinly?
           answers:
             - target: Oui, s’il vous plaît.
               pronunciation: wee, seel voo pleh
@@ -372,7 +372,7 @@ sections:
               english: A little less, please.
         - target: Il ne m’en reste plus.
           pronunciation: eel nuh mahn rehst plew
-          meaning: I’ve none left.
+          meaning: I don’t have any left.
   At the till:
     till-open:
       intent: ask_till_open
@@ -508,7 +508,7 @@ sections:
       responses:
         - target: Très bien.
           pronunciation: treh byan
-          meaning: Very good.
+          meaning: That’s fine.
         - target: Gardez bien le ticket.
           pronunciation: gahr-day byan luh tee-keh
           meaning: Do keep the receipt.
@@ -523,7 +523,7 @@ sections:
           meaning: Yes, I have to check it.
         - target: Vous n’avez pas plus petit ?
           pronunciation: voo nah-vay pah plew puh-tee
-          meaning: Haven’t you anything smaller?
+          meaning: Don’t you have anything smaller?
           answers:
             - target: Si, attendez.
               pronunciation: see, ah-tahn-day
@@ -547,7 +547,7 @@ sections:
     self-checkout:
       target: La caisse automatique est bloquée.
       pronunciation: lah kehs oh-toh-mah-teek eh bloh-kay
-      english: The self-checkout is stuck.
+      english: The self-checkout has frozen.
       responses:
         - target: J’arrive avec mon badge.
           pronunciation: zhah-reev ah-vehk mohn bahdzh
@@ -583,8 +583,8 @@ sections:
       pronunciation: mah kahrt nuh pahs pah
       english: My card isn’t going through.
       responses:
-        - target: Insérez-la et faites le code.
-          pronunciation: an-say-ray lah ay feht luh kod
+        - target: Insérez-la et tapez votre code.
+          pronunciation: an-say-ray lah ay tah-pay votr kod
           meaning: Insert it and enter your PIN.
         - target: Vous en avez une autre ?
           pronunciation: voo zahn nah-vay ewn ohtr

@@ -65,9 +65,9 @@ sections:
               pronunciation: '{place}'
               english: '{place}.'
               slots: {place: to_place=airport}
-            - target: Je vous l’écris.
-              pronunciation: zhuh voo lay-kree
-              english: I’ll write it down for you.
+            - target: Je vous écris l’adresse.
+              pronunciation: zhuh voo zay-kree lah-drehs
+              english: I’ll write the address down for you.
         - target: Oui, laissez-moi un numéro.
           pronunciation: wee, leh-say mwah an new-may-roh
           meaning: Yes, leave me a number.
@@ -93,9 +93,9 @@ sections:
         - target: Oui, il y a de la place.
           pronunciation: wee, eel yah duh lah plahs
           meaning: Yes, there’s room.
-        - target: Non, il faut une voiture plus grande.
-          pronunciation: nohn, eel foh ewn vwah-tewr plew grahnd
-          meaning: No, you need a bigger car.
+        - target: Non, ça fait trop de monde pour ma voiture.
+          pronunciation: nohn, sah feh troh duh mohnd poor mah vwah-tewr
+          meaning: No, that’s too many people for my car.
     child-seat:
       intent: ask_taxi_child_seat
       target: Vous avez un siège enfant ?
@@ -124,9 +124,9 @@ sections:
       pronunciation: voo zahk-sehp-tay lay shyan
       english: Do you take dogs?
       responses:
-        - target: S’il reste à vos pieds.
-          pronunciation: seel rehst ah voh pyay
-          meaning: If it stays at your feet.
+        - target: Oui, s’ils restent à vos pieds.
+          pronunciation: wee, seel rehst ah voh pyay
+          meaning: Yes, if they stay at your feet.
         - target: Seulement les chiens guides.
           pronunciation: suhl-mahn lay shyan geed
           meaning: Only guide dogs.
@@ -161,7 +161,7 @@ sections:
       responses:
         - target: Vous restez dans le fauteuil ?
           pronunciation: voo rehs-tay dahn luh foh-tuhy
-          meaning: Do you stay in the wheelchair?
+          meaning: Will you be staying in your wheelchair?
           answers:
             - target: Oui, il me faut une rampe.
               pronunciation: wee, eel muh foh ewn rahnp
@@ -196,9 +196,9 @@ sections:
         - target: Je vois où c’est.
           pronunciation: zhuh vwah oo seh
           meaning: I know where that is.
-        - target: C’est piéton, je vous laisse à côté.
-          pronunciation: seh pyay-tohn, zhuh voo lehs ah koh-tay
-          meaning: It’s pedestrianised, I’ll drop you nearby.
+        - target: C’est une rue piétonne, je vous dépose à côté.
+          pronunciation: seh tewn rew pyay-ton, zhuh voo day-pohz ah koh-tay
+          meaning: It’s a pedestrian street. I’ll drop you nearby.
     airport:
       target: À l’aéroport, s’il vous plaît.
       pronunciation: ah lah-ay-roh-por, seel voo pleh
@@ -261,9 +261,9 @@ sections:
         - target: Oui, j’ai la machine.
           pronunciation: wee, zhay lah mah-sheen
           meaning: Yes, I have a card reader.
-        - target: Elle est en panne aujourd’hui.
-          pronunciation: ehl eh tahn pahnn oh-zhoor-dwee
-          meaning: The reader’s broken today.
+        - target: Non, la machine est en panne aujourd’hui.
+          pronunciation: nohn, lah mah-sheen eh tahn pahn oh-zhoor-dwee
+          meaning: No, the card reader isn’t working today.
     luggage:
       speakerRole: staff
       target: Je mets vos valises dans le coffre ?
@@ -309,9 +309,9 @@ sections:
         - target: C’est parti.
           pronunciation: seh pahr-tee
           meaning: Off we go.
-        - target: C’est tout près, vous irez plus vite à pied.
-          pronunciation: seh too preh, voo zee-ray plew veet ah pyay
-          meaning: It’s very close. You’d be quicker walking.
+        - target: D’accord, mais il y a de la circulation.
+          pronunciation: dah-kor, meh eel yah duh lah seer-kew-lah-syohn
+          meaning: All right, but the traffic’s heavy.
   On the way:
     route:
       speakerRole: staff
@@ -348,7 +348,7 @@ sections:
           meaning: Ten minutes, the traffic’s moving.
         - target: Une demi-heure, ça bouchonne.
           pronunciation: ewn duh-mee uhr, sah boo-shon
-          meaning: Half an hour, it’s jammed.
+          meaning: Half an hour, there’s a traffic jam.
     train:
       target: J’ai un train dans {minutes}.
       pronunciation: zhay an tran dahn {minutes}
@@ -506,8 +506,8 @@ sections:
         - target: Il y a les frais de réservation.
           pronunciation: eel yah lay freh duh ray-zehr-vah-syohn
           meaning: There’s the booking fee.
-        - target: C’est le minimum de course.
-          pronunciation: seh luh mee-nee-mom duh koors
+        - target: C’est le tarif minimum.
+          pronunciation: seh luh tah-reef mee-nee-mom
           meaning: That’s the minimum fare.
     round-up:
       target: Arrondissez à vingt.
@@ -522,8 +522,8 @@ sections:
           meaning: That’s kind, enjoy your stay.
     receipt:
       speakerRole: staff
-      target: Il vous faut une note ?
-      pronunciation: eel voo foh ewn not
+      target: Il vous faut un reçu ?
+      pronunciation: eel voo foh an ruh-sew
       english: Do you need a receipt?
       responses:
         - target: Oui, avec la date.

@@ -37,7 +37,7 @@ sections:
       responses:
         - target: Tenez, nous sommes ici.
           pronunciation: tuh-nay, noo som ee-see
-          meaning: Here you are. We’re here.
+          meaning: Here you go. This is where we are.
         - target: Il ne m’en reste qu’en français.
           pronunciation: eel nuh mahn rehst kahn frahn-seh
           meaning: I only have French ones left.
@@ -69,7 +69,7 @@ sections:
       intent: ask_free_sights
       target: Qu’est-ce qu’on peut visiter gratuitement ?
       pronunciation: kehs kohn puh vee-zee-tay grah-tweet-mahn
-      english: What can I see for free?
+      english: What can we visit for free?
       responses:
         - target: Les églises et les jardins.
           pronunciation: lay zay-gleez ay lay zhahr-dan
@@ -166,18 +166,18 @@ sections:
       intent: ask_day_trip
       target: Vous me conseillez quelle excursion à la journée ?
       pronunciation: voo muh kohn-say-yay kehl ehks-kewr-syohn ah lah zhoor-nay
-      english: Can you suggest a day trip?
+      english: Which day trip would you recommend?
       responses:
         - target: Vous avez une voiture ?
           pronunciation: voo zah-vay ewn vwah-tewr
           meaning: Do you have a car?
           answers:
-            - target: Oui.
-              pronunciation: wee
-              english: Yes.
+            - target: Oui, j’en ai une.
+              pronunciation: wee, zhahn nay ewn
+              english: Yes, I do.
             - target: Non, je prends le train ou le bus.
               pronunciation: nohn, zhuh prahn luh tran oo luh bews
-              english: No, I’m using trains or buses.
+              english: No, I’m travelling by train or bus.
         - target: Ce village vaut le détour.
           pronunciation: suh vee-lahzh voh luh day-toor
           meaning: This village is worth the trip.
@@ -234,9 +234,9 @@ sections:
             - target: Juste ce soir.
               pronunciation: zhewst suh swahr
               english: Just tonight.
-        - target: Voici la liste, il faut les appeler.
-          pronunciation: vwah-see lah leest, eel foh lay zah-play
-          meaning: Here’s the list. You’ll need to ring them.
+        - target: Voici la liste des hôtels, il faut les appeler.
+          pronunciation: vwah-see lah leest day zoh-tehl, eel foh lay zah-play
+          meaning: Here’s the list of hotels. You’ll need to ring them.
     ask-local-restaurant:
       intent: ask_local_restaurant
       target: Où mangent les gens d’ici ?
@@ -246,9 +246,9 @@ sections:
         - target: Dans les petites rues, derrière le marché.
           pronunciation: dahn lay puh-teet rew, deh-ryehr luh mahr-shay
           meaning: In the side streets behind the market.
-        - target: Je ne peux pas en recommander un, mais voici le guide.
-          pronunciation: zhuh nuh puh pah ahn ruh-koh-mahn-day an, meh vwah-see luh geed
-          meaning: I can’t recommend one, but here’s the guide.
+        - target: Je ne peux pas recommander de restaurant, mais voici le guide.
+          pronunciation: zhuh nuh puh pah ruh-koh-mahn-day duh rehs-toh-rahn, meh vwah-see luh geed
+          meaning: I can’t recommend a restaurant, but here’s the guide.
     ask-bike-hire:
       intent: ask_bike_hire
       target: Où est-ce que je peux louer un vélo ?

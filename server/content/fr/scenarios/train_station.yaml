@@ -42,18 +42,18 @@ sections:
             - target: Oui, pour aujourd’hui.
               pronunciation: wee, poor oh-zhoor-dwee
               english: Yes, for today.
-            - target: C’est pour {day}.
-              pronunciation: seh poor {day}
-              english: It’s for {day}.
+            - target: Non, pour {day}.
+              pronunciation: nohn, poor {day}
+              english: No, for {day}.
               slots: {day: for_day=tomorrow}
         - target: Le prochain est complet.
           pronunciation: luh proh-shan eh kohn-pleh
           meaning: The next train is full.
     return:
       intent: buy_return_ticket
-      target: '{tickets} pour {destination}.'
-      pronunciation: '{tickets} poor {destination}'
-      english: '{tickets} to {destination}.'
+      target: '{tickets} pour {destination}, s’il vous plaît.'
+      pronunciation: '{tickets} poor {destination}, seel voo pleh'
+      english: '{tickets} to {destination}, please.'
       slots: {tickets: returns, destination: destination=this_town}
       responses:
         - target: Vous revenez quand ?
@@ -74,9 +74,9 @@ sections:
             - target: Oui, dans la journée.
               pronunciation: wee, dahn lah zhoor-nay
               english: Yes, the same day.
-            - target: Je reviens {day}.
-              pronunciation: zhuh ruh-vyan {day}
-              english: I’m coming back {day}.
+            - target: Non, je reviens {day}.
+              pronunciation: nohn, zhuh ruh-vyan {day}
+              english: No, I’m coming back {day}.
               slots: {day: day=tomorrow}
     when:
       speakerRole: staff
@@ -97,12 +97,12 @@ sections:
       pronunciation: pruh-myehr oo suh-gohnd klahs
       english: First or second class?
       responses:
-        - target: En seconde.
-          pronunciation: ahn suh-gohnd
-          meaning: Second.
+        - target: En seconde, s’il vous plaît.
+          pronunciation: ahn suh-gohnd, seel voo pleh
+          meaning: Second class, please.
         - target: C’est combien en première ?
           pronunciation: seh kohn-byan ahn pruh-myehr
-          meaning: How much is first?
+          meaning: How much is first class?
     railcard:
       speakerRole: staff
       target: Vous avez une carte de réduction ?
@@ -253,7 +253,7 @@ sections:
       responses:
         - target: À quatorze heures douze.
           pronunciation: ah kah-torz uhr dooz
-          meaning: At twelve minutes past two.
+          meaning: At 2:12 pm.
         - target: Il n’y en a plus aujourd’hui.
           pronunciation: eel nyahn nah plew oh-zhoor-dwee
           meaning: There are no more today.
@@ -496,12 +496,12 @@ sections:
       pronunciation: bohn-zhoor, kohn-trohl day bee-yeh
       english: Hello, tickets please.
       responses:
-        - target: Il est sur mon téléphone.
-          pronunciation: eel eh sewr mohn tay-lay-fon
-          meaning: It’s on my phone.
-        - target: Un instant, je le cherche.
-          pronunciation: an nan-stahn, zhuh luh shehrsh
-          meaning: One moment, I’m looking for it.
+        - target: Mon billet est sur mon téléphone.
+          pronunciation: mohn bee-yeh eh sewr mohn tay-lay-fon
+          meaning: My ticket is on my phone.
+        - target: Un instant, je cherche mon billet.
+          pronunciation: an nan-stahn, zhuh shehrsh mohn bee-yeh
+          meaning: One moment, I’m looking for my ticket.
     my-seat:
       intent: claim_reserved_seat
       target: Pardon, je crois que c’est ma place.
@@ -561,9 +561,9 @@ sections:
       pronunciation: eel yah ewn vwah-tewr bahr
       english: Is there a buffet car?
       responses:
-        - target: Voiture quatre, en haut.
-          pronunciation: vwah-tewr kahtr, ahn oh
-          meaning: Coach four, upstairs.
+        - target: Oui, voiture quatre, en haut.
+          pronunciation: wee, vwah-tewr kahtr, ahn oh
+          meaning: Yes, coach four, upstairs.
         - target: Elle est fermée aujourd’hui.
           pronunciation: ehl eh fehr-may oh-zhoor-dwee
           meaning: It’s closed today.
@@ -587,17 +587,17 @@ sections:
           target: C’est plus cher à bord.
           pronunciation: seh plew shehr ah bor
           meaning: It costs more on board.
-        - target: Vous avez pris le train où ?
-          pronunciation: voo zah-vay pree luh tran oo
-          meaning: Where did you get on?
+        - target: Quelle est votre gare de départ ?
+          pronunciation: kehl eh votr gahr duh day-pahr
+          meaning: Which station did you get on at?
           answers:
             - target: '{station}.'
               pronunciation: '{station}'
               english: '{station}.'
               slots: {station: destination}
-            - target: À la dernière gare.
-              pronunciation: ah lah dehr-nyehr gahr
-              english: At the last station.
+            - target: La gare précédente.
+              pronunciation: lah gahr pray-say-dahnt
+              english: The previous station.
         - countryCodes: [BE, CH]
           target: Sans billet, il y a un supplément à payer.
           pronunciation: sahn bee-yeh, eel yah an sew-play-mahn ah pay-yay
@@ -655,9 +655,9 @@ sections:
       pronunciation: lay tran seer-kewl pahn-dahn lah grehv
       english: Are trains running during the strike?
       responses:
-        - target: Un sur trois.
-          pronunciation: an sewr trwah
-          meaning: One in three.
+        - target: Oui, un train sur trois.
+          pronunciation: wee, an tran sewr trwah
+          meaning: Yes, one train in three.
         - target: Vérifiez la veille au soir.
           pronunciation: vay-ree-fyay lah vehy oh swahr
           meaning: Check the evening before.

@@ -41,7 +41,7 @@ sections:
     cellar:
       target: On peut visiter le chai ?
       pronunciation: ohn puh vee-zee-tay luh sheh
-      english: Can we see the winery and barrel store?
+      english: Can we visit the wine cellar?
       responses:
         - target: Oui, prenez une petite laine.
           pronunciation: wee, pruh-nay ewn puh-teet lehn
@@ -60,7 +60,7 @@ sections:
           meaning: Not at all, they’re new to me.
         - target: Oui, j’en ai bu au restaurant.
           pronunciation: wee, zhahn nay bew oh rehs-toh-rahn
-          meaning: Yes, I had one in a restaurant.
+          meaning: Yes, I’ve had some in a restaurant.
     vines:
       target: On peut se promener dans les vignes ?
       pronunciation: ohn puh suh prom-nay dahn lay veeny
@@ -166,7 +166,7 @@ sections:
           meaning: Yes, for fifteen years.
         - target: On est en conversion.
           pronunciation: ohn neh tahn kohn-vehr-syohn
-          meaning: We’re converting.
+          meaning: We’re in the process of going organic.
     soil:
       target: Les vignes sont sur quel type de sol ?
       pronunciation: lay veeny sohn sewr kehl teep duh sol
@@ -218,7 +218,7 @@ sections:
     mixed:
       target: On peut panacher un carton de six ?
       pronunciation: ohn puh pah-nah-shay an kahr-tohn duh sees
-      english: Can we mix a case of six?
+      english: Can we have a mixed case of six?
       responses:
         - target: Oui, comme vous voulez.
           pronunciation: wee, kom voo voo-lay
@@ -232,9 +232,9 @@ sections:
       english: Do you deliver {country}?
       slots: {country: to_country}
       responses:
-        - target: On a un importateur là-bas.
-          pronunciation: ohn nah an nan-por-tah-tuhr lah bah
-          meaning: We have an importer there.
+        - target: Non, mais on a un importateur là-bas.
+          pronunciation: nohn, meh ohn nah an nan-por-tah-tuhr lah bah
+          meaning: No, but we have an importer there.
         - target: Non, les taxes sont trop lourdes.
           pronunciation: nohn, lay tahks sohn troh loord
           meaning: No, the duties are too high.
