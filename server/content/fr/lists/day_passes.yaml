@@ -5,48 +5,48 @@ items:
   '1':
     target: un forfait journée
     pronunciation: an for-feh zhoor-nay
-    english: one day pass
+    english: a one-day pass
   '2':
     target: deux forfaits journée
     pronunciation: duh for-feh zhoor-nay
-    english: two day passes
+    english: two one-day passes
   '3':
     target: trois forfaits journée
     pronunciation: trwah for-feh zhoor-nay
-    english: three day passes
+    english: three one-day passes
   '4':
     target: quatre forfaits journée
     pronunciation: kahtr for-feh zhoor-nay
-    english: four day passes
+    english: four one-day passes
   '5':
     target: cinq forfaits journée
     pronunciation: sank for-feh zhoor-nay
-    english: five day passes
+    english: five one-day passes
   '6':
     target: six forfaits journée
     pronunciation: see for-feh zhoor-nay
-    english: six day passes
+    english: six one-day passes
   '7':
     target: sept forfaits journée
     pronunciation: seht for-feh zhoor-nay
-    english: seven day passes
+    english: seven one-day passes
   '8':
     target: huit forfaits journée
     pronunciation: wee for-feh zhoor-nay
-    english: eight day passes
+    english: eight one-day passes
   '9':
     target: neuf forfaits journée
     pronunciation: nuhf for-feh zhoor-nay
-    english: nine day passes
+    english: nine one-day passes
   '10':
     target: dix forfaits journée
     pronunciation: dee for-feh zhoor-nay
-    english: ten day passes
+    english: ten one-day passes
   '11':
     target: onze forfaits journée
     pronunciation: ohnz for-feh zhoor-nay
-    english: eleven day passes
+    english: eleven one-day passes
   '12':
     target: douze forfaits journée
     pronunciation: dooz for-feh zhoor-nay
-    english: twelve day passes
+    english: twelve one-day passes

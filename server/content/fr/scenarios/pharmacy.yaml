@@ -238,11 +238,11 @@ sections:
       responses:
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: Since when?
+          meaning: How long for?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
-              english: For {elapsed} now.
+              english: For {elapsed}.
               slots: {elapsed: elapsed}
             - target: Depuis ce matin.
               pronunciation: duh-pwee suh mah-tan
@@ -269,11 +269,11 @@ sections:
               english: I don’t know.
         - target: Depuis quand ?
           pronunciation: duh-pwee kahn
-          meaning: Since when?
+          meaning: How long has she had it?
           answers:
             - target: Depuis {elapsed}.
               pronunciation: duh-pwee {elapsed}
-              english: For {elapsed} now.
+              english: For {elapsed}.
               slots: {elapsed: elapsed}
             - target: Depuis ce matin.
               pronunciation: duh-pwee suh mah-tan

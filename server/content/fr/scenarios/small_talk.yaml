@@ -405,9 +405,9 @@ sections:
           pronunciation: wee, kehl zhoor voo zah-rahnzh
           meaning: Yes, which day suits you?
           answers:
-            - target: Plutôt {day}, si possible.
-              pronunciation: plew-toh {day}, see poh-seebl
-              english: Preferably {day}, if possible.
+            - target: '{day}, si possible.'
+              pronunciation: '{day}, see poh-seebl'
+              english: '{day}, if possible.'
               slots: {day: for_day=tomorrow}
             - target: Peu importe.
               pronunciation: puh an-port

@@ -42,10 +42,10 @@ sections:
             - target: Oui, pour aujourd’hui.
               pronunciation: wee, poor oh-zhoor-dwee
               english: Yes, for today.
-            - target: Non, pour {day}.
-              pronunciation: nohn, poor {day}
-              english: No, for {day}.
-              slots: {day: for_day=tomorrow}
+            - target: Je voudrais partir {day}.
+              pronunciation: zhuh voo-dreh pahr-teer {day}
+              english: I’d like to leave {day}.
+              slots: {day: day=tomorrow}
         - target: Le prochain est complet.
           pronunciation: luh proh-shan eh kohn-pleh
           meaning: The next train is full.
@@ -74,9 +74,9 @@ sections:
             - target: Oui, dans la journée.
               pronunciation: wee, dahn lah zhoor-nay
               english: Yes, the same day.
-            - target: Non, je reviens {day}.
-              pronunciation: nohn, zhuh ruh-vyan {day}
-              english: No, I’m coming back {day}.
+            - target: Je compte revenir {day}.
+              pronunciation: zhuh kohnt ruh-vuh-neer {day}
+              english: I plan to come back {day}.
               slots: {day: day=tomorrow}
     when:
       speakerRole: staff
