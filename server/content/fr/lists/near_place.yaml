@@ -106,8 +106,3 @@ items:
     target: près du camping
     pronunciation: preh dew kahn-peeng
     english: near the campsite
-  this_hotel:
-    label: This hotel
-    target: près de cet hôtel
-    pronunciation: preh duh seht oh-tehl
-    english: near this hotel

@@ -976,13 +976,13 @@ Regional dishes:
   aligot:
     target: aligot
     pronunciation: ah-lee-goh
-    english: cheese mash
+    english: cheesy mashed potato
     description: Mashed potato beaten with cheese until it stretches.
     usualIngredients: [milk]
   truffade:
     target: truffade
     pronunciation: trew-fahd
-    english: potato and cheese pan
+    english: fried potatoes with cheese
     description: Sliced potatoes fried with bacon fat and young cheese.
     usualIngredients: [milk, meat, pork]
   potee:
@@ -1070,7 +1070,7 @@ Regional dishes:
   flamiche:
     target: flamiche
     pronunciation: flah-meesh
-    english: northern tart
+    english: leek or cheese tart
     description: A creamy tart of leeks or Maroilles cheese.
     usualIngredients: [gluten, egg, milk]
   barbajuan:
@@ -2125,7 +2125,7 @@ On the menu:
   formule:
     target: formule
     pronunciation: for-mewl
-    english: set deal
+    english: fixed-price meal
     description: Two or three items for a fixed price.
   menu_degustation:
     target: menu dégustation
@@ -2145,7 +2145,7 @@ On the menu:
   selon_arrivage:
     target: selon arrivage
     pronunciation: suh-lohn ah-ree-vahzh
-    english: depending on supply
+    english: subject to availability
     description: What is served, and often its price, changes from day to day.
   pichet:
     target: pichet
