@@ -20,6 +20,6 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@gorhom|@rapideditor|@shopify|lucide-react-native|@?storybook|standard-navigation|nanoid|stemmer))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@gorhom|@rapideditor|@shopify|lucide-react-native|@?storybook|standard-navigation|nanoid|stemmer|d3-random))',
   ],
 };
