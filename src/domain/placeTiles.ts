@@ -2,8 +2,8 @@ import type { PlaceGroup, PlaceTile } from '../api/schema';
 import { getBoundingBox, type Position } from '../utils/geometry';
 import { INDEX_UNITS_PER_DEGREE, type MapPlace, MAX_ANSWER_PLACE_COUNT } from './places';
 
-/** The default search radius. */
-const INNER_RADIUS_M = 150;
+/** The default search radius, then one with about a third of the largest radius's area. */
+const INNER_RADII_M = [150, 275];
 
 /** In index units. */
 type TileBounds = Omit<PlaceTile, 'groups'>;
@@ -58,7 +58,7 @@ function decodeTile(tile: StoredTile, bounds: TileBounds): MapPlace[] {
   return places;
 }
 
-/** Covers `radiusM`, or only INNER_RADIUS_M where that holds enough places for a card and chips. */
+/** Covers `radiusM`, or the first of INNER_RADII_M that holds enough places for a card and chips. */
 export function decodeNearestPlaces(
   tiles: StoredTile[],
   centre: Position,
@@ -68,8 +68,10 @@ export function decodeNearestPlaces(
     const bounds = getIndexBounds(centre, distanceM);
     return tiles.flatMap(tile => decodeTile(tile, bounds));
   };
-  const innerPlaces = decodeWithin(Math.min(radiusM, INNER_RADIUS_M));
-  const pointCount = innerPlaces.filter(place => !place.outline && !place.isMinor).length;
-  const isSufficient = radiusM <= INNER_RADIUS_M || pointCount >= MAX_ANSWER_PLACE_COUNT;
-  return isSufficient ? innerPlaces : decodeWithin(radiusM);
+  for (const innerRadiusM of INNER_RADII_M.filter(distanceM => distanceM < radiusM)) {
+    const places = decodeWithin(innerRadiusM);
+    const pointCount = places.filter(place => !place.outline && !place.isMinor).length;
+    if (pointCount >= MAX_ANSWER_PLACE_COUNT) return places;
+  }
+  return decodeWithin(radiusM);
 }
